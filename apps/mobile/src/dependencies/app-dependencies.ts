@@ -1,0 +1,36 @@
+import type { Clock } from '@food-journal/core';
+import { createContext, use } from 'react';
+import type { Connectivity } from './connectivity.ts';
+import type { DateTimePicker } from './date-time-picker.ts';
+import type { DeviceLocale } from './device-locale.ts';
+import type { Dialogs } from './dialogs.ts';
+import type { Haptics } from './haptics.ts';
+import type { KeyValueStorage } from './key-value-storage.ts';
+import type { PhotoFiles } from './photo-files.ts';
+import type { PhotoPicker } from './photo-picker.ts';
+import type { TokenStore } from './token-store.ts';
+
+/** Everything that differs between the phone, the preview and tests. An entry point supplies it. */
+export interface AppDependencies {
+  apiUrl: string;
+  clock: Clock;
+  connectivity: Connectivity;
+  DateTimePicker: DateTimePicker;
+  dialogs: Dialogs;
+  generateId: () => string;
+  getDeviceLocale: () => DeviceLocale;
+  haptics: Haptics;
+  openSystemSettings: () => Promise<void>;
+  photoFiles: PhotoFiles;
+  photoPicker: PhotoPicker;
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+}
+
+export const DependenciesContext = createContext<AppDependencies | null>(null);
+
+export function useDependencies(): AppDependencies {
+  const dependencies = use(DependenciesContext);
+  if (dependencies === null) throw new Error('useDependencies requires a DependenciesContext provider');
+  return dependencies;
+}

@@ -1,0 +1,6 @@
+/** Holds one secret, the serialised session, in the platform's secure storage. */
+export interface TokenStore {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}

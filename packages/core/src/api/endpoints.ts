@@ -1,0 +1,18 @@
+import { accountEndpoints } from '../account/endpoints.ts';
+import { authEndpoints } from '../auth/endpoints.ts';
+import { journalEndpoints } from '../journal/endpoints.ts';
+import { recognitionEndpoints } from '../recognition/endpoints.ts';
+import type { InputOf, OutputOf } from './endpoint.ts';
+
+/** Every JSON endpoint. This table types the server's handlers and the phone's client. */
+export const endpoints = {
+  ...accountEndpoints,
+  ...authEndpoints,
+  ...journalEndpoints,
+  ...recognitionEndpoints,
+};
+
+export type Endpoints = typeof endpoints;
+export type EndpointName = keyof Endpoints;
+export type EndpointInput<Name extends EndpointName> = InputOf<Endpoints[Name]>;
+export type EndpointOutput<Name extends EndpointName> = OutputOf<Endpoints[Name]>;

@@ -1,0 +1,24 @@
+/** Every error code of the API, with its HTTP status. The phone reads any 401 as an expired session. */
+export const ERROR_STATUS_CODES = {
+  invalid_input: 400,
+  entry_in_future: 400,
+  invalid_photo: 400,
+  unauthenticated: 401,
+  invalid_credentials: 401,
+  smart_features_off: 403,
+  not_found: 404,
+  email_taken: 409,
+  entry_deleted: 410,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  recognition_limit_reached: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  storage_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS_CODES;
+
+export interface ErrorBody {
+  error: { code: ErrorCode; message: string };
+}

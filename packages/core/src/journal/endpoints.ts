@@ -1,0 +1,41 @@
+import { object } from 'yup';
+import { declareOutput, type Endpoint } from '../api/endpoint.ts';
+import { idSchema } from '../api/schemas.ts';
+import { entryChangesSchema, newEntrySchema } from './entry-schemas.ts';
+import type { Entry } from './entry.ts';
+import { journalQuerySchema, type Journal } from './journal.ts';
+
+export const entryIdSchema = object({ id: idSchema.required() });
+
+export const journalEndpoints = {
+  createEntry: {
+    method: 'POST',
+    path: '/v1/entries',
+    input: newEntrySchema,
+    output: declareOutput<Entry>(),
+  },
+  getEntry: {
+    method: 'GET',
+    path: '/v1/entries/:id',
+    input: entryIdSchema,
+    output: declareOutput<Entry>(),
+  },
+  updateEntry: {
+    method: 'PATCH',
+    path: '/v1/entries/:id',
+    input: entryIdSchema.concat(entryChangesSchema),
+    output: declareOutput<Entry>(),
+  },
+  deleteEntry: {
+    method: 'DELETE',
+    path: '/v1/entries/:id',
+    input: entryIdSchema,
+    output: declareOutput(),
+  },
+  getJournal: {
+    method: 'GET',
+    path: '/v1/users/:userId/journal',
+    input: journalQuerySchema,
+    output: declareOutput<Journal>(),
+  },
+} satisfies Record<string, Endpoint>;

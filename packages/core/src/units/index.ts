@@ -1,0 +1,2 @@
+export * from './parse-decimal.ts';
+export * from './volume.ts';
