@@ -1,0 +1,4 @@
+export * from './entitlement.ts';
+export * from './products.ts';
+export * from './seats.ts';
+export * from './subscription.ts';

@@ -1,0 +1,2 @@
+export * from './default-flags.ts';
+export * from './flags.ts';
