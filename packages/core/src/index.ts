@@ -1,6 +1,7 @@
 export * from './account/index.ts';
 export * from './api/index.ts';
 export * from './auth/index.ts';
+export * from './glucose/index.ts';
 export * from './billing/index.ts';
 export * from './flags/index.ts';
 export * from './journal/index.ts';

@@ -1,0 +1,3 @@
+export * from './line-segments.ts';
+export * from './meal-response.ts';
+export * from './units.ts';
