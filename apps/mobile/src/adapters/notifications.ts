@@ -1,0 +1,88 @@
+import * as ExpoNotifications from 'expo-notifications';
+import type {
+  LocalNotification,
+  NotificationPermission,
+  Notifications,
+  NotificationTrigger,
+} from '../dependencies/notifications.ts';
+
+const REMINDER_CHANNEL_ID = 'reminders';
+
+export function createNotifications(): Notifications {
+  ExpoNotifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+
+  let previousReplacement = Promise.resolve();
+
+  return {
+    async getPermission() {
+      return convertPermission(await ExpoNotifications.getPermissionsAsync());
+    },
+
+    async requestPermission() {
+      // Android 13 shows its prompt only after a channel exists.
+      await createChannels();
+      return convertPermission(await ExpoNotifications.requestPermissionsAsync());
+    },
+
+    replaceSchedule(notifications) {
+      // Calls run in sequence, because interleaved ones could leave a notification of the older schedule.
+      const replace = () => replaceSchedule(notifications);
+      previousReplacement = previousReplacement.then(replace, replace);
+      return previousReplacement;
+    },
+
+    subscribeToTaps,
+  };
+}
+
+async function createChannels(): Promise<void> {
+  await ExpoNotifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
+    name: 'Reminders',
+    importance: ExpoNotifications.AndroidImportance.DEFAULT,
+  });
+}
+
+function convertPermission(status: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
+  if (status.granted) return 'granted';
+  return status.canAskAgain ? 'undetermined' : 'denied';
+}
+
+async function replaceSchedule(notifications: readonly LocalNotification[]): Promise<void> {
+  await ExpoNotifications.cancelAllScheduledNotificationsAsync();
+  await createChannels();
+  for (const { id, title, body, path, trigger } of notifications) {
+    await ExpoNotifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data: { path } },
+      trigger: convertTrigger(trigger),
+    });
+  }
+}
+
+function convertTrigger(trigger: NotificationTrigger): ExpoNotifications.NotificationTriggerInput {
+  const { DAILY, DATE } = ExpoNotifications.SchedulableTriggerInputTypes;
+  return trigger.type === 'daily'
+    ? { type: DAILY, hour: trigger.hour, minute: trigger.minute, channelId: REMINDER_CHANNEL_ID }
+    : { type: DATE, date: new Date(trigger.instant), channelId: REMINDER_CHANNEL_ID };
+}
+
+function subscribeToTaps(listener: (path: string) => void): () => void {
+  function handleResponse(response: ExpoNotifications.NotificationResponse): void {
+    // Otherwise the next subscriber would receive this tap as the one that launched the app.
+    ExpoNotifications.clearLastNotificationResponse();
+    const path = response.notification.request.content.data?.path;
+    if (typeof path === 'string' && path.startsWith('/')) listener(path);
+  }
+
+  const launchResponse = ExpoNotifications.getLastNotificationResponse();
+  if (launchResponse !== null) handleResponse(launchResponse);
+  const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
+  return () => subscription.remove();
+}

@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import type { Mail } from '@food-journal/server/features/auth/mailer.ts';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export interface LocalSmtpServer {
+  url: string;
+  close(): Promise<void>;
+}
+
+/** Starts an SMTP server on a free loopback port. It passes each mail to `onMail` and delivers nothing. */
+export async function startSmtpServer(onMail: (mail: Mail) => void): Promise<LocalSmtpServer> {
+  const server = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData(stream, { envelope }, callback) {
+      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+        for (const { address } of envelope.rcptTo) onMail({ to: address, subject, text, html: html || '' });
+        callback();
+      }, callback);
+    },
+  });
+  const listener = server.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const { port } = listener.address() as AddressInfo;
+
+  return {
+    url: `smtp://127.0.0.1:${port}`,
+    close: () => new Promise((resolve) => server.close(() => resolve())),
+  };
+}
+
+export function parseSignInMail({ text }: Mail): { link: string; token: string; code: string } {
+  const link = /^https?:\/\/\S+$/m.exec(text)?.[0];
+  const token = link && new URL(link).searchParams.get('token');
+  const code = /^\d{6}$/m.exec(text)?.[0];
+  if (!token || !code) throw new Error('mail.text must contain a link with a token and a 6-digit code');
+  return { link, token, code };
+}
+
+export function printSignInMail(mail: Mail): void {
+  const { link, code } = parseSignInMail(mail);
+  console.log(`\nMail to ${mail.to}\n  Code: ${code}\n  Link: ${link}\n`);
+}
