@@ -4,6 +4,7 @@ export * from './auth/index.ts';
 export * from './glucose/index.ts';
 export * from './billing/index.ts';
 export * from './flags/index.ts';
+export * from './human-coaching/index.ts';
 export * from './journal/index.ts';
 export * from './recognition/index.ts';
 export * from './time/index.ts';
