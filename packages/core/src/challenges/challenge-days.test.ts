@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+import { computeChallengeDays } from './challenge-days.ts';
+import type { Challenge, ChallengeMark } from './challenge.ts';
+
+const homeCooking: Challenge = {
+  id: 'home-cooking',
+  template: 'home_cooking',
+  title: 'Home cooking',
+  waterGoalMl: null,
+  startedOn: '2027-01-10',
+  endedOn: null,
+};
+
+function createMark(localDate: string, mark: ChallengeMark, challengeId = homeCooking.id) {
+  return { localDate, mark, challengeId };
+}
+
+test('makes a day off track when any of its meals is off track', () => {
+  const marks = (['on', 'off', 'on'] as const).map((mark) => createMark('2027-01-10', mark));
+
+  expect(computeChallengeDays(homeCooking, { marks, waterTotals: [] })).toEqual({ '2027-01-10': 'off' });
+});
+
+test('ignores the marks of another challenge', () => {
+  const marks = [createMark('2027-01-10', 'off', 'more-veg')];
+
+  expect(computeChallengeDays(homeCooking, { marks, waterTotals: [] })).toEqual({});
+});
+
+test('ignores marks before the start and after the end', () => {
+  const challenge = { ...homeCooking, endedOn: '2027-01-10' };
+  const marks = ['2027-01-09', '2027-01-10', '2027-01-11'].map((localDate) => createMark(localDate, 'on'));
+
+  expect(computeChallengeDays(challenge, { marks, waterTotals: [] })).toEqual({ '2027-01-10': 'on' });
+});
+
+test('makes a day on track for a water goal when its total reaches the amount', () => {
+  const waterGoal: Challenge = { ...homeCooking, template: 'water_goal', waterGoalMl: 2000 };
+  const waterTotals = [
+    { localDate: '2027-01-10', waterMl: 2000 },
+    { localDate: '2027-01-11', waterMl: 1999 },
+  ];
+
+  expect(computeChallengeDays(waterGoal, { marks: [], waterTotals })).toEqual({ '2027-01-10': 'on' });
+});
