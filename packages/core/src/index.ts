@@ -1,4 +1,5 @@
 export * from './account/index.ts';
+export * from './ai-coach/index.ts';
 export * from './api/index.ts';
 export * from './auth/index.ts';
 export * from './billing/index.ts';

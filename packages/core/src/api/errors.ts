@@ -8,12 +8,14 @@ export const ERROR_STATUS_CODES = {
   smart_features_off: 403,
   coach_only: 403,
   coach_cannot_join: 403,
+  allowance_exhausted: 403,
   not_found: 404,
   invite_not_found: 404,
   email_taken: 409,
   already_linked: 409,
   no_seat_available: 409,
   link_ended: 409,
+  reply_pending: 409,
   entry_deleted: 410,
   payload_too_large: 413,
   unsupported_media_type: 415,
@@ -21,6 +23,7 @@ export const ERROR_STATUS_CODES = {
   invite_limit_reached: 422,
   rate_limited: 429,
   internal_error: 500,
+  coach_busy: 503,
   storage_unavailable: 503,
 } as const;
 

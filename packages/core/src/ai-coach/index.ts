@@ -1,0 +1,5 @@
+export * from './allowance.ts';
+export * from './hidden-nutrition.ts';
+export * from './message.ts';
+export * from './safety/crisis.ts';
+export * from './safety/medical.ts';
