@@ -1,0 +1,120 @@
+import {
+  convertVolumeFromMl,
+  getDaysBetween,
+  getWallClockTime,
+  MINUTE_MS,
+  type DateRange,
+  type LocalDate,
+  type VolumeUnit,
+} from '@food-journal/core';
+import type { DeviceLocale } from '../dependencies/device-locale.ts';
+
+const ML_PER_LITRE = 1000;
+
+export const VOLUME_UNIT_LABELS: Record<VolumeUnit, string> = { ml: 'ml', fl_oz: 'fl oz' };
+
+/** Each example is for en-GB. */
+const DATE_STYLES = {
+  /** Thursday 14 January */
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Thu 14 Jan */
+  shortWeekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** 14 January */
+  dayMonth: { day: 'numeric', month: 'long' },
+  /** 14 Jan */
+  shortDayMonth: { day: 'numeric', month: 'short' },
+  /** 14 January 2027 */
+  dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  /** January 2027 */
+  monthYear: { month: 'long', year: 'numeric' },
+  /** Thursday */
+  weekday: { weekday: 'long' },
+  /** T */
+  weekdayInitial: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+export type Formatter = ReturnType<typeof createFormatter>;
+
+// Constructing an Intl format is slow on Hermes, and a timeline formats dozens of values per render.
+const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** Formats the UTC fields of `time`, so the device's time zone has no effect. */
+function formatUtcFields(time: Date, languageTag: string, options: Intl.DateTimeFormatOptions): string {
+  const cacheKey = JSON.stringify([languageTag, options]);
+  const format =
+    dateTimeFormats.get(cacheKey) ?? new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
+  dateTimeFormats.set(cacheKey, format);
+  return format.format(time);
+}
+
+export function createFormatter({
+  languageTag,
+  uses24HourClock,
+}: Pick<DeviceLocale, 'languageTag' | 'uses24HourClock'>) {
+  function formatDate(localDate: LocalDate, style: DateStyle): string {
+    return formatUtcFields(new Date(localDate), languageTag, DATE_STYLES[style]);
+  }
+
+  /** Returns "Today", "Yesterday", or the date in `style`. */
+  function formatRelativeDate(
+    localDate: LocalDate,
+    currentDate: LocalDate,
+    style: DateStyle = 'shortWeekdayDayMonth',
+  ): string {
+    const ageDays = getDaysBetween(localDate, currentDate);
+    if (ageDays === 0) return 'Today';
+    return ageDays === 1 ? 'Yesterday' : formatDate(localDate, style);
+  }
+
+  /** Hermes has no `Intl.DateTimeFormat.prototype.formatRange`. */
+  function formatDateRange({ from, to }: DateRange): string {
+    return `${formatDate(from, 'shortDayMonth')} – ${formatDate(to, 'shortDayMonth')}`;
+  }
+
+  function formatWallClockTime(wallClockTime: Date): string {
+    const hourCycle = uses24HourClock ? 'h23' : 'h12';
+    return formatUtcFields(wallClockTime, languageTag, { hour: 'numeric', minute: '2-digit', hourCycle });
+  }
+
+  /** Formats the time that a clock showed where `instant` happened; by default, in the device's zone. */
+  function formatTime(instant: string, utcOffsetMinutes = -new Date(instant).getTimezoneOffset()): string {
+    return formatWallClockTime(getWallClockTime(instant, utcOffsetMinutes));
+  }
+
+  function formatMinuteOfDay(minuteOfDay: number): string {
+    return formatWallClockTime(new Date(minuteOfDay * MINUTE_MS));
+  }
+
+  function formatNumber(value: number, maximumFractionDigits = 0, minimumFractionDigits = 0): string {
+    return value.toLocaleString(languageTag, { maximumFractionDigits, minimumFractionDigits });
+  }
+
+  /** Formats without digit grouping, as the initial text of a number field. */
+  function formatNumberInput(value: number): string {
+    return value.toLocaleString(languageTag, { maximumFractionDigits: 2, useGrouping: false });
+  }
+
+  /** Returns "250 ml" or "8.5 fl oz". */
+  function formatVolume(volumeMl: number, unit: VolumeUnit): string {
+    return `${formatNumberInput(convertVolumeFromMl(volumeMl, unit))} ${VOLUME_UNIT_LABELS[unit]}`;
+  }
+
+  /** Like `formatVolume`, but in litres from 1000 ml: "1.25 L". */
+  function formatVolumeTotal(volumeMl: number, unit: VolumeUnit): string {
+    if (unit === 'fl_oz' || volumeMl < ML_PER_LITRE) return formatVolume(volumeMl, unit);
+    return `${formatNumber(volumeMl / ML_PER_LITRE, 2)} L`;
+  }
+
+  return {
+    formatDate,
+    formatRelativeDate,
+    formatDateRange,
+    formatTime,
+    formatMinuteOfDay,
+    formatNumber,
+    formatNumberInput,
+    formatVolume,
+    formatVolumeTotal,
+  };
+}

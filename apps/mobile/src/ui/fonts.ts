@@ -1,0 +1,7 @@
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+
+export const fonts = { Figtree_400Regular, Figtree_600SemiBold, Fraunces_600SemiBold };
+
+export type FontName = keyof typeof fonts;

@@ -1,0 +1,108 @@
+import { useState, type ReactNode } from 'react';
+import {
+  RefreshControl,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, useColors } from './theme.ts';
+
+interface ScreenProps extends Pick<ScrollViewProps, 'onScroll'> {
+  /** Fixed above the content. */
+  header?: ReactNode;
+  /** Fixed below the content, and above the keyboard while it is open. */
+  footer?: ReactNode;
+  /** Set on a tab, where the tab bar already covers the bottom inset. */
+  hasTabBar?: boolean;
+  /** `false` lets the content start under the status bar. */
+  hasTopInset?: boolean;
+  /** `false` for content that scrolls itself, such as a list; it then gets no padding. */
+  isScrollable?: boolean;
+  /** Enables pull to refresh; the indicator shows until the promise settles. */
+  onRefresh?: () => Promise<unknown>;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  hasTabBar = false,
+  hasTopInset = true,
+  isScrollable = true,
+  onRefresh,
+  onScroll,
+  contentStyle,
+  children,
+}: ScreenProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+
+  function handleRefresh() {
+    setIsRefreshing(true);
+    void onRefresh?.().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <View
+      style={[styles.fill, { backgroundColor: colors.background, paddingTop: hasTopInset ? insets.top : 0 }]}
+    >
+      {header}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={(footer ? footerHeight : 0) + spacing.xxxl}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          onScroll={onScroll}
+          scrollEventThrottle={16}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={isRefreshing}
+                onRefresh={handleRefresh}
+                tintColor={colors.accent}
+                colors={[colors.accent]}
+                progressBackgroundColor={colors.surface}
+              />
+            )
+          }
+          style={styles.fill}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: spacing.xxl + (footer ? 0 : bottomInset) },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.fill, contentStyle]}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
+          style={[
+            styles.footer,
+            { backgroundColor: colors.background, paddingBottom: bottomInset + spacing.md },
+          ]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.screenMargin },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.screenMargin },
+});

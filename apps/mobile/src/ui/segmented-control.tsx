@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import type { Option } from './chip-group.tsx';
+import { Text } from './text.tsx';
+import { radius, shadows, sizes, spacing, useColors } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+const TRACK_INSET = 3;
+
+interface SegmentedControlProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null;
+  /** Also called for the segment that is already selected. */
+  onChange: (value: Value) => void;
+  /** `tablist` switches between views; `radiogroup` sets a value. */
+  role?: 'tablist' | 'radiogroup';
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  role = 'radiogroup',
+}: SegmentedControlProps<Value>) {
+  const colors = useColors();
+  return (
+    <View role={role} aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const accessibilityProps =
+          role === 'tablist'
+            ? ({ role: 'tab', 'aria-selected': isSelected } as const)
+            : ({ role: 'radio', 'aria-checked': isSelected } as const);
+        return (
+          <Touchable
+            key={option.value}
+            {...accessibilityProps}
+            hasSelectionHaptic
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            <View
+              style={[
+                styles.segment,
+                isSelected && { backgroundColor: colors.surface, boxShadow: shadows.raised },
+              ]}
+            >
+              <Text variant="labelStrong" color={isSelected ? 'text' : 'textSecondary'} align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: sizes.touchTarget / 2 },
+  touchTarget: { flexGrow: 1, minWidth: sizes.touchTarget, maxWidth: '100%', padding: TRACK_INSET },
+  segment: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget - 2 * TRACK_INSET,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.full,
+  },
+});

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './text.tsx';
+import { radius, sizes, spacing, useColors } from './theme.ts';
+
+interface SheetProps {
+  title: string;
+  /** A control beside the title. */
+  accessory?: ReactNode;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * The content of a route that is presented as a `fitToContents` form sheet. The system moves the sheet
+ * above the keyboard; this limits its height to the remaining space.
+ */
+export function Sheet({ title, accessory, footer, children }: SheetProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const maxHeight = windowHeight - insets.top - keyboardHeight - spacing.xxl;
+  const paddingBottom = spacing.md + (keyboardHeight > 0 ? 0 : insets.bottom);
+
+  return (
+    <View style={[styles.sheet, { backgroundColor: colors.background, maxHeight, paddingBottom }]}>
+      <View style={[styles.grabber, { backgroundColor: colors.border }]} />
+      <ScrollView
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.header}>
+          <Text variant="title" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          {accessory}
+        </View>
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginVertical: spacing.sm,
+    borderRadius: radius.full,
+  },
+  scrollView: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    marginBottom: -spacing.xs,
+  },
+  title: { flexShrink: 1 },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.screenMargin },
+});
