@@ -8,6 +8,7 @@ import type { Haptics } from './haptics.ts';
 import type { KeyValueStorage } from './key-value-storage.ts';
 import type { PhotoFiles } from './photo-files.ts';
 import type { PhotoPicker } from './photo-picker.ts';
+import type { SheetPresentation } from './sheet-presentation.ts';
 import type { TokenStore } from './token-store.ts';
 
 /** Everything that differs between the phone, the preview and tests. An entry point supplies it. */
@@ -23,6 +24,7 @@ export interface AppDependencies {
   openSystemSettings: () => Promise<void>;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
+  sheetPresentation: SheetPresentation;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
 }

@@ -1,0 +1,59 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'com.example.foodjournal';
+const BRAND_COLOR = '#5C2D57';
+const LIGHT_BACKGROUND_COLOR = '#FAF7F2';
+const DARK_BACKGROUND_COLOR = '#161316';
+
+/** Builds the config for an Expo project from which `assetDirectory` leads to this app's assets. */
+export function createAppConfig(assetDirectory: string): ExpoConfig {
+  return {
+    name: 'Food Journal',
+    slug: 'food-journal',
+    version: '1.0.0',
+    scheme: 'foodjournal',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    primaryColor: BRAND_COLOR,
+    icon: `${assetDirectory}/icon.png`,
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSCameraUsageDescription: 'Food Journal uses the camera to photograph your meals.',
+        NSPhotoLibraryUsageDescription: 'Food Journal adds the meal photos you choose to your journal.',
+      },
+    },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: { foregroundImage: `${assetDirectory}/adaptive-icon.png`, backgroundColor: BRAND_COLOR },
+      // A backup would copy the cached journal and the outbox to the user's cloud storage.
+      allowBackup: false,
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: `${assetDirectory}/splash-icon.png`,
+          imageWidth: 120,
+          backgroundColor: LIGHT_BACKGROUND_COLOR,
+          dark: { backgroundColor: DARK_BACKGROUND_COLOR },
+        },
+      ],
+      ['react-native-permissions', { iosPermissions: ['Camera'] }],
+      'expo-localization',
+    ],
+    experiments: { reactCompiler: true },
+  };
+}
+
+export default createAppConfig('./assets');

@@ -1,0 +1,23 @@
+import { Alert } from 'react-native';
+import type { Dialogs } from '../dependencies/dialogs.ts';
+
+export const dialogs: Dialogs = {
+  requestConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive }) {
+    return new Promise((resolve) => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+          {
+            text: confirmLabel,
+            style: isDestructive ? 'destructive' : 'default',
+            onPress: () => resolve(true),
+          },
+        ],
+        // On Android the back button and a tap outside dismiss the dialog without pressing a button.
+        { cancelable: true, onDismiss: () => resolve(false) },
+      );
+    });
+  },
+};

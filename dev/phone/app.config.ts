@@ -1,0 +1,3 @@
+import { createAppConfig } from '@food-journal/mobile/app.config.ts';
+
+export default createAppConfig('../../apps/mobile/assets');

@@ -1,0 +1,14 @@
+import { createDeviceDependencies } from '@food-journal/mobile/adapters/create-device-dependencies.ts';
+import type { AppDependencies } from '@food-journal/mobile/dependencies/app-dependencies.ts';
+import { App } from '@food-journal/mobile/root/app.tsx';
+import { routeContext } from '@food-journal/mobile/route-context.ts';
+import { registerRootComponent } from 'expo';
+import { getDevApiUrl } from './get-dev-api-url.ts';
+
+const deviceDependencies = createDeviceDependencies(getDevApiUrl());
+
+const dependencies: AppDependencies = {
+  ...deviceDependencies,
+};
+
+registerRootComponent(() => <App dependencies={dependencies} routeContext={routeContext} />);

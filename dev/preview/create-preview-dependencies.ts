@@ -1,0 +1,31 @@
+import { systemClock } from '@food-journal/core';
+import { connectivity } from '@food-journal/mobile/adapters/connectivity.ts';
+import { getDeviceLocale } from '@food-journal/mobile/adapters/device-locale.ts';
+import type { AppDependencies } from '@food-journal/mobile/dependencies/app-dependencies.ts';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { BrowserDateTimePicker } from './adapters/date-time-picker.tsx';
+import { dialogs } from './adapters/dialogs.ts';
+import { loadPhotoFiles } from './adapters/photo-files.ts';
+import { photoPicker } from './adapters/photo-picker.ts';
+import { sheetPresentation } from './adapters/sheet-presentation.tsx';
+import { openSystemSettings } from './adapters/system-settings.ts';
+import { tokenStore } from './adapters/token-store.ts';
+
+export async function createPreviewDependencies(apiUrl: string): Promise<AppDependencies> {
+  return {
+    apiUrl,
+    clock: systemClock,
+    connectivity,
+    DateTimePicker: BrowserDateTimePicker,
+    dialogs,
+    generateId: () => crypto.randomUUID(),
+    getDeviceLocale,
+    haptics: { playSelection() {}, playSuccess() {} },
+    openSystemSettings,
+    photoFiles: await loadPhotoFiles(),
+    photoPicker,
+    sheetPresentation,
+    storage: AsyncStorage,
+    tokenStore,
+  };
+}

@@ -1,0 +1,5 @@
+/** The `localStorage` keys that stand in for system state. End-to-end tests set them to arrange it. */
+export const PREVIEW_STORAGE_KEYS = {
+  session: 'preview.session',
+  cameraPermission: 'preview.cameraPermission',
+} as const;

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+import { systemClock } from '@food-journal/core';
+import { sheetPresentation } from '@food-journal/mobile/adapters/sheet-presentation.ts';
+import type { AppDependencies } from '@food-journal/mobile/dependencies/app-dependencies.ts';
+import { jest } from '@jest/globals';
+import { createFakeConnectivity } from './fake-connectivity.ts';
+import { FakeDateTimePicker } from './fake-date-time-picker.tsx';
+import { createFakeDialogs } from './fake-dialogs.ts';
+import { createFakePhotoPicker } from './fake-photo-picker.ts';
+import { createMemoryPhotoFiles } from './memory-photo-files.ts';
+import { createMemoryStorage } from './memory-storage.ts';
+import { createMemoryTokenStore } from './memory-token-store.ts';
+
+const MEAL_PHOTO_PATH = path.join(__dirname, '../meal-photo.jpg');
+
+export type TestDependencies = ReturnType<typeof createTestDependencies>;
+
+/** Returns the dependencies of one simulated phone. Rendering with them again simulates a restart. */
+export function createTestDependencies() {
+  return {
+    apiUrl: String(process.env.TEST_API_URL),
+    clock: systemClock,
+    connectivity: createFakeConnectivity(),
+    DateTimePicker: FakeDateTimePicker,
+    dialogs: createFakeDialogs(),
+    generateId: (): string => randomUUID(),
+    getDeviceLocale: () => ({
+      languageTag: 'en-GB',
+      regionCode: 'GB',
+      uses24HourClock: true,
+      timeZone: 'UTC',
+    }),
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    openSystemSettings: jest.fn(async () => {}),
+    photoFiles: createMemoryPhotoFiles(),
+    photoPicker: createFakePhotoPicker(MEAL_PHOTO_PATH),
+    sheetPresentation,
+    storage: createMemoryStorage(),
+    tokenStore: createMemoryTokenStore(),
+  } satisfies AppDependencies;
+}
