@@ -10,5 +10,6 @@ export * from './human-coaching/index.ts';
 export * from './insights/index.ts';
 export * from './journal/index.ts';
 export * from './recognition/index.ts';
+export * from './strap/index.ts';
 export * from './time/index.ts';
 export * from './units/index.ts';

@@ -1,3 +1,4 @@
+export * from './endpoints.ts';
 export * from './line-segments.ts';
 export * from './meal-response.ts';
 export * from './units.ts';

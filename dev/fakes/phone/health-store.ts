@@ -1,0 +1,87 @@
+import { DAY_MS, MAX_READINGS_PER_REQUEST, MINUTE_MS, type GlucoseSample } from '@food-journal/core';
+import type { Dialogs } from '@food-journal/mobile/dependencies/dialogs.ts';
+import type { HealthStore, HealthStoreProvider } from '@food-journal/mobile/dependencies/health-store.ts';
+import type { KeyValueStorage } from '@food-journal/mobile/dependencies/key-value-storage.ts';
+import { listReadingTimes, simulateGlucoseMgDl } from '../glucose-curve.ts';
+
+const PERMISSION_KEY = 'fake-health-store-permission';
+const SAMPLE_DAY_COUNT = 14;
+const SAMPLE_MEALS = [
+  { minuteOfDay: 8 * 60, riseMgDl: 38 },
+  { minuteOfDay: 13 * 60, riseMgDl: 27 },
+  { minuteOfDay: 19 * 60, riseMgDl: 44 },
+];
+
+interface FakeHealthStoreOptions {
+  dialogs: Dialogs;
+  storage: KeyValueStorage;
+  provider?: HealthStoreProvider;
+  /** Returns the store's content in the order of writing. */
+  listSamples?: () => GlucoseSample[];
+}
+
+/** Asks for permission once. As Apple Health, the default, it reports a denial only as an empty result. */
+export function createFakeHealthStore({
+  dialogs,
+  storage,
+  provider = 'apple_health',
+  listSamples = listSimulatedSamples,
+}: FakeHealthStoreOptions): HealthStore {
+  async function requestPermission(title: string): Promise<void> {
+    const isAllowed = await dialogs.requestConfirmation({
+      title,
+      message: 'Allow Food Journal to read Blood Glucose? This simulated health store holds sample readings.',
+      confirmLabel: 'Allow',
+      cancelLabel: 'Don’t Allow',
+    });
+    await storage.setItem(PERMISSION_KEY, isAllowed ? 'granted' : 'denied');
+  }
+
+  async function hasPermission(): Promise<boolean> {
+    return (await storage.getItem(PERMISSION_KEY)) === 'granted';
+  }
+
+  async function listReadableSamples(): Promise<GlucoseSample[]> {
+    return (await hasPermission()) ? listSamples() : [];
+  }
+
+  return {
+    provider,
+    async requestAccess() {
+      if ((await storage.getItem(PERMISSION_KEY)) === null) await requestPermission('Health Access');
+    },
+    async getAccess() {
+      if (provider === 'health_connect') return (await hasPermission()) ? 'granted' : 'denied';
+      return (await listReadableSamples()).length > 0 ? 'granted' : 'no_readings';
+    },
+    async readChanges({ cursor, since }) {
+      const samples = (await listReadableSamples()).filter((sample) => new Date(sample.measuredAt) >= since);
+      const startIndex = samples.findIndex((sample) => sample.externalId === cursor) + 1;
+      const pageSamples = samples.slice(startIndex, startIndex + MAX_READINGS_PER_REQUEST);
+      return {
+        samples: pageSamples,
+        deletedExternalIds: [],
+        nextCursor: pageSamples.at(-1)?.externalId ?? cursor ?? '',
+        hasMore: pageSamples.length > 0,
+      };
+    },
+    openSettings: () => requestPermission('Health Settings'),
+  };
+}
+
+function listSimulatedSamples(): GlucoseSample[] {
+  return listReadingTimes(Date.now() - SAMPLE_DAY_COUNT * DAY_MS, Date.now()).map((timeMs) => {
+    const time = new Date(timeMs);
+    const midnightMs = new Date(timeMs).setHours(0, 0, 0, 0);
+    const meals = SAMPLE_MEALS.map(({ minuteOfDay, riseMgDl }) => ({
+      timeMs: midnightMs + minuteOfDay * MINUTE_MS,
+      riseMgDl,
+    }));
+    return {
+      externalId: `sample-${timeMs}`,
+      measuredAt: time.toISOString(),
+      utcOffsetMinutes: -time.getTimezoneOffset(),
+      glucoseMgDl: simulateGlucoseMgDl(timeMs, meals),
+    };
+  });
+}
