@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, useColors } from '../theme.ts';
+
+interface ChatScreenProps {
+  header: ReactNode;
+  /** The composer, or the content that replaces it. */
+  footer?: ReactNode;
+  /** Set on a tab, where the tab bar already covers the bottom inset. */
+  hasTabBar?: boolean;
+  /** Content that scrolls itself, such as a `MessageList`. It gets no padding. */
+  children: ReactNode;
+}
+
+/** Shrinks above the keyboard, so the newest message stays visible. It must be the root of its route. */
+export function ChatScreen({ header, footer, hasTabBar = false, children }: ChatScreenProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The open keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+        {header}
+        <View style={styles.fill}>{children}</View>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { gap: spacing.sm, paddingVertical: spacing.sm, paddingHorizontal: spacing.screenMargin },
+});

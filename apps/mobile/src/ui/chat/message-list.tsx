@@ -1,0 +1,97 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '../button.tsx';
+import { Text } from '../text.tsx';
+import { spacing, useColors } from '../theme.ts';
+
+/** The part of an infinite query's result that loads older messages. */
+interface Paging {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => Promise<unknown>;
+}
+
+interface MessageListProps<Message> {
+  /** Newest first. */
+  messages: Message[];
+  paging: Paging;
+  renderMessage: (message: Message) => ReactNode;
+  /** The label appears above the first message of each date. */
+  getDateLabel: (message: Message) => string;
+}
+
+/** An inverted list: it opens on the newest message, scrolls to a new one, and loads older pages upwards. */
+export function MessageList<Message extends { id: string }>({
+  messages,
+  paging,
+  renderMessage,
+  getDateLabel,
+}: MessageListProps<Message>) {
+  const listRef = useRef<FlatList<Message>>(null);
+  const newestMessageId = messages[0]?.id;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }, [newestMessageId]);
+
+  function handleEndReached() {
+    if (paging.hasNextPage && !paging.isFetching && !paging.isFetchNextPageError) void paging.fetchNextPage();
+  }
+
+  function renderRow(message: Message, olderMessage: Message | undefined) {
+    const dateLabel = getDateLabel(message);
+    const isFirstOfDate = olderMessage === undefined || getDateLabel(olderMessage) !== dateLabel;
+    return (
+      <View style={styles.row}>
+        {isFirstOfDate && (
+          <Text variant="captionStrong" color="textSecondary" align="center" style={styles.dateLabel}>
+            {dateLabel}
+          </Text>
+        )}
+        {renderMessage(message)}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      inverted
+      data={messages}
+      keyExtractor={(message) => message.id}
+      renderItem={({ item, index }) => renderRow(item, messages[index + 1])}
+      onEndReached={handleEndReached}
+      ListFooterComponent={<PagingStatus paging={paging} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function PagingStatus({ paging }: { paging: Paging }) {
+  const colors = useColors();
+  if (paging.isFetchingNextPage) {
+    return (
+      <ActivityIndicator aria-label="Loading earlier messages" color={colors.accent} style={styles.row} />
+    );
+  }
+  if (!paging.hasNextPage) return null;
+  return (
+    <Button
+      label="Load earlier messages"
+      variant="plain"
+      size="small"
+      onPress={() => void paging.fetchNextPage()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The list is inverted, so flex-end puts a short conversation at the top.
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: spacing.xs },
+  row: { paddingHorizontal: spacing.screenMargin, paddingVertical: spacing.xs },
+  dateLabel: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+});
