@@ -30,6 +30,10 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       adaptiveIcon: { foregroundImage: `${assetDirectory}/adaptive-icon.png`, backgroundColor: BRAND_COLOR },
       // A backup would copy the cached journal and the outbox to the user's cloud storage.
       allowBackup: false,
+      permissions: [
+        'android.permission.health.READ_BLOOD_GLUCOSE',
+        'android.permission.health.READ_HEALTH_DATA_HISTORY',
+      ],
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -51,6 +55,17 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ],
       ['react-native-permissions', { iosPermissions: ['Camera'] }],
       'expo-localization',
+      [
+        '@kingstinct/react-native-healthkit',
+        {
+          NSHealthShareUsageDescription:
+            'Food Journal reads your blood glucose to show it beside your meals.',
+          // App Store Connect requires this string of every binary that links HealthKit's write API.
+          NSHealthUpdateUsageDescription: 'Food Journal only reads from Apple Health. It never writes to it.',
+          background: false,
+        },
+      ],
+      'react-native-health-connect',
     ],
     experiments: { reactCompiler: true },
   };

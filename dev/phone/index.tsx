@@ -1,3 +1,5 @@
+import { createFakeAuthorizationBrowser } from '@food-journal/fakes/phone/authorization-browser.ts';
+import { createFakeHealthStore } from '@food-journal/fakes/phone/health-store.ts';
 import { createDeviceDependencies } from '@food-journal/mobile/adapters/create-device-dependencies.ts';
 import type { AppDependencies } from '@food-journal/mobile/dependencies/app-dependencies.ts';
 import { App } from '@food-journal/mobile/root/app.tsx';
@@ -9,6 +11,8 @@ const deviceDependencies = createDeviceDependencies(getDevApiUrl());
 
 const dependencies: AppDependencies = {
   ...deviceDependencies,
+  authorizationBrowser: createFakeAuthorizationBrowser(deviceDependencies.dialogs),
+  healthStore: createFakeHealthStore(deviceDependencies),
 };
 
 registerRootComponent(() => <App dependencies={dependencies} routeContext={routeContext} />);

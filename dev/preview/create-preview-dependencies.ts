@@ -1,4 +1,6 @@
 import { systemClock } from '@food-journal/core';
+import { createFakeAuthorizationBrowser } from '@food-journal/fakes/phone/authorization-browser.ts';
+import { createFakeHealthStore } from '@food-journal/fakes/phone/health-store.ts';
 import { connectivity } from '@food-journal/mobile/adapters/connectivity.ts';
 import { getDeviceLocale } from '@food-journal/mobile/adapters/device-locale.ts';
 import type { AppDependencies } from '@food-journal/mobile/dependencies/app-dependencies.ts';
@@ -14,6 +16,7 @@ import { tokenStore } from './adapters/token-store.ts';
 export async function createPreviewDependencies(apiUrl: string): Promise<AppDependencies> {
   return {
     apiUrl,
+    authorizationBrowser: createFakeAuthorizationBrowser(dialogs),
     clock: systemClock,
     connectivity,
     DateTimePicker: BrowserDateTimePicker,
@@ -21,6 +24,7 @@ export async function createPreviewDependencies(apiUrl: string): Promise<AppDepe
     generateId: () => crypto.randomUUID(),
     getDeviceLocale,
     haptics: { playSelection() {}, playSuccess() {} },
+    healthStore: createFakeHealthStore({ dialogs, storage: AsyncStorage }),
     openSystemSettings,
     photoFiles: await loadPhotoFiles(),
     photoPicker,

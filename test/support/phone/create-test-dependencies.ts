@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { systemClock } from '@food-journal/core';
+import { createFakeAuthorizationBrowser } from '@food-journal/fakes/phone/authorization-browser.ts';
+import { createFakeHealthStore } from '@food-journal/fakes/phone/health-store.ts';
 import { sheetPresentation } from '@food-journal/mobile/adapters/sheet-presentation.ts';
 import type { AppDependencies } from '@food-journal/mobile/dependencies/app-dependencies.ts';
 import { jest } from '@jest/globals';
@@ -18,12 +20,14 @@ export type TestDependencies = ReturnType<typeof createTestDependencies>;
 
 /** Returns the dependencies of one simulated phone. Rendering with them again simulates a restart. */
 export function createTestDependencies() {
+  const dialogs = createFakeDialogs();
   return {
     apiUrl: String(process.env.TEST_API_URL),
+    authorizationBrowser: createFakeAuthorizationBrowser(dialogs),
     clock: systemClock,
     connectivity: createFakeConnectivity(),
     DateTimePicker: FakeDateTimePicker,
-    dialogs: createFakeDialogs(),
+    dialogs,
     generateId: (): string => randomUUID(),
     getDeviceLocale: () => ({
       languageTag: 'en-GB',
@@ -32,6 +36,7 @@ export function createTestDependencies() {
       timeZone: 'UTC',
     }),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    healthStore: createFakeHealthStore({ dialogs, storage: createMemoryStorage() }),
     openSystemSettings: jest.fn(async () => {}),
     photoFiles: createMemoryPhotoFiles(),
     photoPicker: createFakePhotoPicker(MEAL_PHOTO_PATH),

@@ -1,13 +1,16 @@
 import { systemClock } from '@food-journal/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { AppDependencies } from '../dependencies/app-dependencies.ts';
 import { AndroidDateTimePicker } from './android-date-time-picker.tsx';
+import { authorizationBrowser } from './authorization-browser.ts';
 import { connectivity } from './connectivity.ts';
 import { getDeviceLocale } from './device-locale.ts';
 import { dialogs } from './dialogs.ts';
 import { haptics } from './haptics.ts';
+import { healthConnectStore } from './health-store/health-connect-store.ts';
+import { healthKitStore } from './health-store/health-kit-store.ts';
 import { createPhotoFiles } from './photo-files.ts';
 import { photoPicker } from './photo-picker.ts';
 import { sheetPresentation } from './sheet-presentation.ts';
@@ -16,6 +19,7 @@ import { tokenStore } from './token-store.ts';
 export function createDeviceDependencies(apiUrl: string): AppDependencies {
   return {
     apiUrl,
+    authorizationBrowser,
     clock: systemClock,
     connectivity,
     DateTimePicker: AndroidDateTimePicker,
@@ -23,6 +27,7 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     generateId: randomUUID,
     getDeviceLocale,
     haptics,
+    healthStore: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
     openSystemSettings: () => Linking.openSettings(),
     photoFiles: createPhotoFiles(),
     photoPicker,

@@ -1,10 +1,12 @@
 import type { Clock } from '@food-journal/core';
 import { createContext, use } from 'react';
+import type { AuthorizationBrowser } from './authorization-browser.ts';
 import type { Connectivity } from './connectivity.ts';
 import type { DateTimePicker } from './date-time-picker.ts';
 import type { DeviceLocale } from './device-locale.ts';
 import type { Dialogs } from './dialogs.ts';
 import type { Haptics } from './haptics.ts';
+import type { HealthStore } from './health-store.ts';
 import type { KeyValueStorage } from './key-value-storage.ts';
 import type { PhotoFiles } from './photo-files.ts';
 import type { PhotoPicker } from './photo-picker.ts';
@@ -14,6 +16,7 @@ import type { TokenStore } from './token-store.ts';
 /** Everything that differs between the phone, the preview and tests. An entry point supplies it. */
 export interface AppDependencies {
   apiUrl: string;
+  authorizationBrowser: AuthorizationBrowser;
   clock: Clock;
   connectivity: Connectivity;
   DateTimePicker: DateTimePicker;
@@ -21,6 +24,7 @@ export interface AppDependencies {
   generateId: () => string;
   getDeviceLocale: () => DeviceLocale;
   haptics: Haptics;
+  healthStore: HealthStore;
   openSystemSettings: () => Promise<void>;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
