@@ -28,6 +28,28 @@ body {
   outline: none;
 }
 
+/* react-native-web ignores `thumbColor` while a switch is on, and draws an Android 5 shape. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :first-child {
+    height: 100% !important;
+    border-radius: 16px !important;
+  }
+
+  > :nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 2px !important;
+    background: #fff !important;
+  }
+
+  &:has(> input:checked) > :nth-child(2) {
+    margin-left: -29px !important;
+  }
+}
+
 /* In a wide window the body is a phone-sized frame. The transform confines fixed-position modals to it. */
 @media (min-width: 600px) {
   html {
@@ -129,19 +151,4 @@ dialog button.destructive {
   display: flex;
   flex-direction: column;
   max-height: calc(100% - env(safe-area-inset-top) - 12px);
-  overflow: hidden auto;
-  border-radius: 28px 28px 0 0;
-  background: light-dark(#faf7f2, #161316);
-}
-
-.sheet::before {
-  content: '';
-  position: absolute;
-  top: 6px;
-  left: calc(50% - 18px);
-  z-index: 1;
-  width: 36px;
-  height: 5px;
-  border-radius: 3px;
-  background: rgb(128 128 128 / 40%);
 }

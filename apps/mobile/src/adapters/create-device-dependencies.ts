@@ -9,6 +9,7 @@ import { connectivity } from './connectivity.ts';
 import { getDeviceLocale } from './device-locale.ts';
 import { dialogs } from './dialogs.ts';
 import { haptics } from './haptics.ts';
+import { IosDateTimePicker } from './ios-date-time-picker.tsx';
 import { healthConnectStore } from './health-store/health-connect-store.ts';
 import { healthKitStore } from './health-store/health-kit-store.ts';
 import { createPhotoFiles } from './photo-files.ts';
@@ -22,7 +23,7 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     authorizationBrowser,
     clock: systemClock,
     connectivity,
-    DateTimePicker: AndroidDateTimePicker,
+    DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
     dialogs,
     generateId: randomUUID,
     getDeviceLocale,

@@ -1,12 +1,12 @@
 import { Fragment } from 'react';
 import type { SheetPresentation } from '../dependencies/sheet-presentation.ts';
+import { radius } from '../ui/theme.ts';
 
 export const sheetPresentation: SheetPresentation = {
   screenOptions: {
     presentation: 'formSheet',
     sheetAllowedDetents: 'fitToContents',
-    sheetGrabberVisible: true,
-    sheetCornerRadius: 28,
+    sheetCornerRadius: radius.sheet,
   },
   Container: Fragment,
 };

@@ -1,0 +1,10 @@
+import { Stack } from 'expo-router';
+import { AppStack } from './app-stack.tsx';
+
+export function MainLayout() {
+  return (
+    <AppStack>
+      <Stack.Screen name="(tabs)" />
+    </AppStack>
+  );
+}

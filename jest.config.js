@@ -1,0 +1,51 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
+/** Prefixes of the packages that are published as untranspiled source or as ES modules only. */
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@kingstinct',
+  '@react-native',
+  '@shopify/flash-list',
+  'd3-',
+  'expo',
+  'internmap',
+  'lucide-react-native',
+  'react-native',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const caller = { name: 'metro', bundler: 'jest', platform };
+  const babelTransform = [
+    '<rootDir>/test/support/phone/transformer.cjs',
+    { presets: ['expo/internal/babel-preset'], caller },
+  ];
+
+  return {
+    ...preset,
+    // Watch plugins are a global option, which a project must not have.
+    watchPlugins: undefined,
+    displayName: platform,
+    // The cache directory is named after the id, which by default depends on the checkout's path.
+    id: `food-journal-${platform}`,
+    roots: ['<rootDir>/apps/mobile'],
+    testMatch: ['**/*.test.tsx', '**/src/adapters/*.test.ts'],
+    testEnvironment: '<rootDir>/test/support/phone/environment.cjs',
+    transform: { ...preset.transform, '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      // These are parts of the transformer itself.
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/phone/set-up-test-file.ts'],
+  };
+}
+
+export default {
+  projects: [createProject('ios'), createProject('android')],
+  // The first render of a file loads, and on a cold cache transpiles, the whole app.
+  testTimeout: 180_000,
+};

@@ -1,0 +1,16 @@
+import 'react-native-gesture-handler/jestSetup';
+import { jest } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
+
+declare const nodeNetworking: Partial<typeof globalThis>;
+
+// Each of these is the library's own double of its native module.
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+Object.assign(globalThis, nodeNetworking);
+
+// Screens wait for the real API, whose latency depends on the machine's load.
+configure({ asyncUtilTimeout: 15_000 });
