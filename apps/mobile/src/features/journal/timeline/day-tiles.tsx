@@ -1,0 +1,119 @@
+import { computeDayTotals, type Entry, type VolumeUnit } from '@food-journal/core';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatDuration } from '../../../format/text.ts';
+import { useFormatter } from '../../../format/use-formatter.ts';
+import type { Action } from '../../../ui/button.tsx';
+import { Card, TouchableCard } from '../../../ui/card.tsx';
+import { Icon } from '../../../ui/icon.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { sizes, spacing } from '../../../ui/theme.ts';
+import { Touchable } from '../../../ui/touchable.tsx';
+import { ENTRY_APPEARANCES } from '../labels.ts';
+
+const MIN_TILE_WIDTH = 102;
+
+export type TileType = 'sleep' | 'water' | 'movement';
+
+interface DayTilesProps {
+  /** The entries of one day. */
+  entries: readonly Entry[];
+  volumeUnit: VolumeUnit;
+  /** Without it the tiles are read-only. */
+  onPressTile?: (type: TileType) => void;
+  addWaterAction?: Action;
+}
+
+export function DayTiles({ entries, volumeUnit, onPressTile, addWaterAction }: DayTilesProps) {
+  const { formatVolumeTotal } = useFormatter();
+  const { sleepMinutes, waterMl, movementMinutes } = computeDayTotals(entries);
+  return (
+    <View style={styles.tiles}>
+      <Tile
+        type="sleep"
+        total={sleepMinutes === null ? null : formatDuration(sleepMinutes)}
+        onPress={onPressTile}
+      />
+      <Tile
+        type="water"
+        total={waterMl === null ? null : formatVolumeTotal(waterMl, volumeUnit)}
+        onPress={onPressTile}
+      >
+        {addWaterAction && (
+          <Touchable
+            aria-label={addWaterAction.label}
+            onPress={addWaterAction.onPress}
+            style={styles.addButton}
+          >
+            <Icon icon={CirclePlus} color="water" />
+          </Touchable>
+        )}
+      </Tile>
+      <Tile
+        type="movement"
+        total={movementMinutes === null ? null : formatDuration(movementMinutes)}
+        onPress={onPressTile}
+      />
+    </View>
+  );
+}
+
+interface TileProps {
+  type: TileType;
+  total: string | null;
+  onPress?: (type: TileType) => void;
+  children?: ReactNode;
+}
+
+function Tile({ type, total, onPress, children }: TileProps) {
+  const { fontScale } = useWindowDimensions();
+  const { label, icon } = ENTRY_APPEARANCES[type];
+  const cardProps = {
+    tone: type,
+    'aria-label': `${label}: ${total ?? 'nothing logged'}`,
+    style: styles.card,
+  };
+  const content = (
+    <>
+      <View style={styles.heading}>
+        <Icon icon={icon} size="sm" color={type} />
+        <Text variant="captionStrong" color={type}>
+          {label}
+        </Text>
+      </View>
+      <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
+        {total ?? '–'}
+      </Text>
+    </>
+  );
+  return (
+    <View style={{ flexGrow: 1, flexBasis: MIN_TILE_WIDTH * fontScale }}>
+      {onPress ? (
+        <TouchableCard {...cardProps} onPress={() => onPress(type)}>
+          {content}
+        </TouchableCard>
+      ) : (
+        <Card {...cardProps} accessible role="group">
+          {content}
+        </Card>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  card: { gap: 2, paddingVertical: 10, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  addButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'flex-end',
+    width: sizes.touchTarget,
+    padding: spacing.sm,
+  },
+});
