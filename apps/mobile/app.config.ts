@@ -55,6 +55,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ],
       ['react-native-permissions', { iosPermissions: ['Camera'] }],
       'expo-localization',
+      'expo-iap',
       [
         '@kingstinct/react-native-healthkit',
         {

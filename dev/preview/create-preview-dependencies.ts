@@ -1,5 +1,9 @@
 import { systemClock } from '@food-journal/core';
 import { createFakeAuthorizationBrowser } from '@food-journal/fakes/phone/authorization-browser.ts';
+import {
+  createFakeBillingProvider,
+  parseFakeStoreScenario,
+} from '@food-journal/fakes/phone/billing-provider.ts';
 import { createFakeHealthStore } from '@food-journal/fakes/phone/health-store.ts';
 import { connectivity } from '@food-journal/mobile/adapters/connectivity.ts';
 import { getDeviceLocale } from '@food-journal/mobile/adapters/device-locale.ts';
@@ -17,6 +21,12 @@ export async function createPreviewDependencies(apiUrl: string): Promise<AppDepe
   return {
     apiUrl,
     authorizationBrowser: createFakeAuthorizationBrowser(dialogs),
+    billingProvider: createFakeBillingProvider({
+      clock: systemClock,
+      dialogs,
+      storage: AsyncStorage,
+      scenario: parseFakeStoreScenario(new URLSearchParams(location.search).get('store')),
+    }),
     clock: systemClock,
     connectivity,
     DateTimePicker: BrowserDateTimePicker,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { systemClock } from '@food-journal/core';
 import { createFakeAuthorizationBrowser } from '@food-journal/fakes/phone/authorization-browser.ts';
+import { createFakeBillingProvider } from '@food-journal/fakes/phone/billing-provider.ts';
 import { createFakeHealthStore } from '@food-journal/fakes/phone/health-store.ts';
 import { sheetPresentation } from '@food-journal/mobile/adapters/sheet-presentation.ts';
 import type { AppDependencies } from '@food-journal/mobile/dependencies/app-dependencies.ts';
@@ -24,6 +25,11 @@ export function createTestDependencies() {
   return {
     apiUrl: String(process.env.TEST_API_URL),
     authorizationBrowser: createFakeAuthorizationBrowser(dialogs),
+    billingProvider: createFakeBillingProvider({
+      clock: systemClock,
+      dialogs,
+      storage: createMemoryStorage(),
+    }),
     clock: systemClock,
     connectivity: createFakeConnectivity(),
     DateTimePicker: FakeDateTimePicker,

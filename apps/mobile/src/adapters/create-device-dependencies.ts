@@ -1,10 +1,12 @@
 import { systemClock } from '@food-journal/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Linking, Platform } from 'react-native';
 import type { AppDependencies } from '../dependencies/app-dependencies.ts';
 import { AndroidDateTimePicker } from './android-date-time-picker.tsx';
 import { authorizationBrowser } from './authorization-browser.ts';
+import { createBillingProvider } from './billing/billing-provider.ts';
 import { connectivity } from './connectivity.ts';
 import { getDeviceLocale } from './device-locale.ts';
 import { dialogs } from './dialogs.ts';
@@ -21,6 +23,7 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
   return {
     apiUrl,
     authorizationBrowser,
+    billingProvider: createBillingProvider(Constants.expoConfig?.android?.package),
     clock: systemClock,
     connectivity,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,

@@ -1,6 +1,7 @@
 import type { Clock } from '@food-journal/core';
 import { createContext, use } from 'react';
 import type { AuthorizationBrowser } from './authorization-browser.ts';
+import type { BillingProvider } from './billing-provider.ts';
 import type { Connectivity } from './connectivity.ts';
 import type { DateTimePicker } from './date-time-picker.ts';
 import type { DeviceLocale } from './device-locale.ts';
@@ -17,6 +18,7 @@ import type { TokenStore } from './token-store.ts';
 export interface AppDependencies {
   apiUrl: string;
   authorizationBrowser: AuthorizationBrowser;
+  billingProvider: BillingProvider;
   clock: Clock;
   connectivity: Connectivity;
   DateTimePicker: DateTimePicker;
