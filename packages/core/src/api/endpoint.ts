@@ -5,7 +5,7 @@ export interface InputSchema<Input> {
   /** yup's type-level marker of the validated value, as read by `InferType`. */
   readonly __outputType: Input;
   validateSync(input: unknown, options: { strict: boolean }): unknown;
-  cast(input: unknown, options: { stripUnknown: boolean; assert: false }): Input;
+  cast(input: unknown, options: { stripUnknown: boolean }): NoInfer<Input>;
 }
 
 export interface Endpoint {

@@ -6,7 +6,7 @@ export function parseInput<Input>(schema: InputSchema<Input>, input: unknown): I
   // Two steps, because strict mode rejects "5" for 5 but also disables stripUnknown and transforms.
   schema.validateSync(input, { strict: true });
   try {
-    return schema.cast(input, { stripUnknown: true, assert: false });
+    return schema.cast(input, { stripUnknown: true });
   } catch (error) {
     // yup resolves each input key on a plain object, so an inherited name yields a function, not a schema.
     if (error instanceof TypeError) {

@@ -1,0 +1,140 @@
+CREATE TYPE "public"."glucose_unit" AS ENUM('mg_dl', 'mmol_l');--> statement-breakpoint
+CREATE TYPE "public"."onboarding_step" AS ENUM('preferences', 'goals', 'connections', 'complete');--> statement-breakpoint
+CREATE TYPE "public"."volume_unit" AS ENUM('ml', 'fl_oz');--> statement-breakpoint
+CREATE TYPE "public"."entry_source" AS ENUM('manual', 'strap', 'health');--> statement-breakpoint
+CREATE TYPE "public"."entry_type" AS ENUM('meal', 'mood', 'water', 'movement', 'sleep');--> statement-breakpoint
+CREATE TYPE "public"."meal_location" AS ENUM('home', 'restaurant', 'work', 'car', 'other');--> statement-breakpoint
+CREATE TYPE "public"."meal_reason" AS ENUM('hungry', 'bored', 'social', 'stress', 'habit', 'other');--> statement-breakpoint
+CREATE TYPE "public"."recognition_status" AS ENUM('none', 'pending', 'done', 'failed');--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"is_coach" boolean NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"goals" text[] DEFAULT '{}' NOT NULL,
+	"show_macros" boolean DEFAULT false NOT NULL,
+	"smart_features_enabled" boolean DEFAULT true NOT NULL,
+	"ai_consented_at" timestamp with time zone,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"volume_unit" "volume_unit" DEFAULT 'ml' NOT NULL,
+	"glucose_unit" "glucose_unit",
+	"onboarding_step" "onboarding_step" DEFAULT 'preferences' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" "entry_type" NOT NULL,
+	"occurred_at" timestamp with time zone NOT NULL,
+	"utc_offset_minutes" smallint NOT NULL,
+	"local_date" date NOT NULL,
+	"is_private" boolean NOT NULL,
+	"source" "entry_source" NOT NULL,
+	"external_id" text,
+	"revision" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"search_vector" "tsvector"
+);
+--> statement-breakpoint
+CREATE TABLE "entry_tombstones" (
+	"user_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"source" "entry_source" NOT NULL,
+	"external_id" text,
+	CONSTRAINT "entry_tombstones_user_id_entry_id_pk" PRIMARY KEY("user_id","entry_id")
+);
+--> statement-breakpoint
+CREATE TABLE "meal_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"items" jsonb NOT NULL,
+	"kcal" integer,
+	"protein_grams" double precision,
+	"carbs_grams" double precision,
+	"fat_grams" double precision,
+	"reason" "meal_reason",
+	"taste_rating" smallint,
+	"location" "meal_location",
+	"feeling_after" text,
+	"note" text,
+	"photo_id" text,
+	"recognition_status" "recognition_status" NOT NULL,
+	"recognition_deadline_at" timestamp with time zone,
+	"has_edited_items" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "meal_kcal_range" CHECK ("meal_entries"."kcal" between 0 and 20000),
+	CONSTRAINT "meal_taste_rating_range" CHECK ("meal_entries"."taste_rating" between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "mood_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"mood_rating" smallint NOT NULL,
+	"energy_rating" smallint NOT NULL,
+	"tags" jsonb NOT NULL,
+	"note" text,
+	CONSTRAINT "mood_rating_range" CHECK ("mood_entries"."mood_rating" between 1 and 5),
+	CONSTRAINT "mood_energy_rating_range" CHECK ("mood_entries"."energy_rating" between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "movement_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"duration_minutes" integer NOT NULL,
+	"kind" text NOT NULL,
+	CONSTRAINT "movement_duration_range" CHECK ("movement_entries"."duration_minutes" between 1 and 600)
+);
+--> statement-breakpoint
+CREATE TABLE "sleep_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ended_at" timestamp with time zone NOT NULL,
+	"end_utc_offset_minutes" smallint,
+	"quality_rating" smallint,
+	CONSTRAINT "sleep_quality_rating_range" CHECK ("sleep_entries"."quality_rating" between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "water_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"volume_ml" integer NOT NULL,
+	CONSTRAINT "water_volume_range" CHECK ("water_entries"."volume_ml" between 1 and 5000)
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limit_windows" (
+	"subject_hash" text PRIMARY KEY NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_tombstones" ADD CONSTRAINT "entry_tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meal_entries" ADD CONSTRAINT "meal_entries_id_entries_id_fk" FOREIGN KEY ("id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mood_entries" ADD CONSTRAINT "mood_entries_id_entries_id_fk" FOREIGN KEY ("id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "movement_entries" ADD CONSTRAINT "movement_entries_id_entries_id_fk" FOREIGN KEY ("id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sleep_entries" ADD CONSTRAINT "sleep_entries_id_entries_id_fk" FOREIGN KEY ("id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "water_entries" ADD CONSTRAINT "water_entries_id_entries_id_fk" FOREIGN KEY ("id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "entries_timeline_index" ON "entries" USING btree ("user_id","local_date","occurred_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "entries_user_id_source_external_id_index" ON "entries" USING btree ("user_id","source","external_id") WHERE "entries"."external_id" is not null;--> statement-breakpoint
+CREATE INDEX "entries_search_vector_index" ON "entries" USING gin ("search_vector") WITH (fastupdate=false) WHERE "entries"."search_vector" is not null;--> statement-breakpoint
+CREATE INDEX "entry_tombstones_user_id_source_external_id_index" ON "entry_tombstones" USING btree ("user_id","source","external_id") WHERE "entry_tombstones"."external_id" is not null;--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");

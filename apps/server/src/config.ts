@@ -1,0 +1,41 @@
+import { number, object, string, ValidationError, type InferType } from 'yup';
+
+const MIN_SECRET_KEY_LENGTH = 32;
+
+const httpUrlSchema = string()
+  .test('url', '${path} must be an http or https URL', (text) => !text || /^https?:\/\/\S+$/.test(text))
+  .transform((text: string) => text.replace(/\/+$/, ''));
+
+const settingsSchema = object({
+  DATABASE_URL: string().required(),
+  HOST: string().default('127.0.0.1'),
+  PORT: number().integer().min(1).max(65_535).default(3000),
+  PUBLIC_URL: httpUrlSchema.required(),
+  TRUSTED_PROXIES: string(),
+  SECRET_KEY: string().min(MIN_SECRET_KEY_LENGTH).required(),
+  PHOTO_DIRECTORY: string().required(),
+  LLM_API_KEY: string().required(),
+  LLM_BASE_URL: httpUrlSchema.default('https://api.anthropic.com'),
+  LLM_RECOGNITION_MODEL: string().default('claude-sonnet-5-6'),
+  LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error']).default('info'),
+});
+
+export type Settings = InferType<typeof settingsSchema>;
+
+export class SettingsError extends Error {}
+
+/** Reads the production settings, or throws a `SettingsError` that names each missing or invalid one. */
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const presentVariables = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== ''),
+  );
+  try {
+    return settingsSchema.validateSync(presentVariables, { abortEarly: false, stripUnknown: true });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    const lines = error.errors.map((message) => `  ${message}`);
+    throw new SettingsError(
+      ['Missing or invalid settings (see docs/configuration.md):', ...lines].join('\n'),
+    );
+  }
+}

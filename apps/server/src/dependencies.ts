@@ -1,0 +1,24 @@
+import type { Clock } from '@food-journal/core';
+import type { Logger } from 'pino';
+import type { Database } from './database/database.ts';
+import type { PhotoStorage } from './features/journal/photos/photo-storage.ts';
+import type { MealRecognizer } from './features/recognition/meal-recognizer.ts';
+
+export interface ServerConfig {
+  /** The origin under which phones reach the server, without a trailing slash. */
+  publicUrl: string;
+  /** The input of every signature and encryption key. */
+  secretKey: string;
+  /** Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
+  trustedProxies?: string;
+}
+
+/** Everything that differs between production, development and tests. An entry point supplies it. */
+export interface ServerDependencies {
+  clock: Clock;
+  config: ServerConfig;
+  database: Database;
+  logger: Logger;
+  mealRecognizer: MealRecognizer;
+  photoStorage: PhotoStorage;
+}

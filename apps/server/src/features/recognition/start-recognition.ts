@@ -1,0 +1,38 @@
+import { allowsAiProcessing, DAY_MS, MINUTE_MS, type MealEntry } from '@food-journal/core';
+import { eq } from 'drizzle-orm';
+import { ApiError } from '../../http/api-error.ts';
+import { recordAttempt, type RateLimit } from '../../http/rate-limit.ts';
+import type { RequestContext } from '../../http/request-context.ts';
+import { enqueueJob } from '../../worker/job.ts';
+import { readProfile } from '../account/queries.ts';
+import { mealEntries } from '../journal/tables.ts';
+import { saveEntry } from '../journal/write-entries.ts';
+import { recognizeMealJob } from './jobs.ts';
+
+const MAX_PENDING_DURATION_MS = 5 * MINUTE_MS;
+const RECOGNITION_LIMIT: RateLimit = { name: 'recognition', maxAttemptCount: 100, windowMs: DAY_MS };
+
+/** Returns why the user's photo may not be recognised, or counts one recognition and returns `null`. */
+export async function findRecognitionRefusal(context: RequestContext): Promise<ApiError | null> {
+  if (!allowsAiProcessing(await readProfile(context, context.userId))) {
+    return new ApiError('smart_features_off', 'Recognition requires smartFeaturesEnabled and hasAiConsent');
+  }
+  if (!(await recordAttempt(context, RECOGNITION_LIMIT, context.userId))) {
+    return new ApiError(
+      'recognition_limit_reached',
+      `Recognition is limited to ${RECOGNITION_LIMIT.maxAttemptCount} photos a day`,
+    );
+  }
+  return null;
+}
+
+/** Marks a locked meal as pending and enqueues its job. */
+export async function startRecognition(context: RequestContext, meal: MealEntry): Promise<MealEntry> {
+  const { database, clock, userId } = context;
+  const recognitionDeadlineAt = new Date(
+    clock.getCurrentTime().getTime() + MAX_PENDING_DURATION_MS,
+  ).toISOString();
+  await database.update(mealEntries).set({ recognitionDeadlineAt }).where(eq(mealEntries.id, meal.id));
+  await enqueueJob(database, recognizeMealJob, { userId, mealId: meal.id, photoId: meal.photoId });
+  return saveEntry<MealEntry>(context, userId, { ...meal, recognitionStatus: 'pending' });
+}

@@ -1,0 +1,14 @@
+import type { Endpoints } from '@food-journal/core';
+import * as accountHandlers from './features/account/handlers.ts';
+import * as authHandlers from './features/auth/handlers.ts';
+import * as journalHandlers from './features/journal/handlers.ts';
+import * as recognitionHandlers from './features/recognition/handlers.ts';
+import type { Handlers } from './http/request-context.ts';
+
+/** One function per row of the endpoint table, exported under the row's name. */
+export const handlers: Handlers<Endpoints> = {
+  ...accountHandlers,
+  ...authHandlers,
+  ...journalHandlers,
+  ...recognitionHandlers,
+};

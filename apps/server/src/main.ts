@@ -1,0 +1,56 @@
+import { once } from 'node:events';
+import { systemClock } from '@food-journal/core';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import { createAnthropicMealRecognizer } from './adapters/anthropic/meal-recognizer.ts';
+import { createDirectoryPhotoStorage } from './adapters/photo-storage.ts';
+import { readSettings, SettingsError, type Settings } from './config.ts';
+import { createServer } from './create-server.ts';
+import { createDatabase, createPool } from './database/database.ts';
+import { migrateDatabase } from './database/migrate.ts';
+import type { ServerDependencies } from './dependencies.ts';
+import { createLogger } from './logger.ts';
+import { startWorker } from './worker/worker.ts';
+
+function createDependencies(settings: Settings, pool: pg.Pool, logger: Logger): ServerDependencies {
+  return {
+    clock: systemClock,
+    config: {
+      publicUrl: settings.PUBLIC_URL,
+      secretKey: settings.SECRET_KEY,
+      trustedProxies: settings.TRUSTED_PROXIES,
+    },
+    database: createDatabase(pool),
+    logger,
+    mealRecognizer: createAnthropicMealRecognizer({
+      apiKey: settings.LLM_API_KEY,
+      baseUrl: settings.LLM_BASE_URL,
+      model: settings.LLM_RECOGNITION_MODEL,
+    }),
+    photoStorage: createDirectoryPhotoStorage(settings.PHOTO_DIRECTORY),
+  };
+}
+
+async function runServer(settings: Settings): Promise<void> {
+  const logger = createLogger(settings.LOG_LEVEL);
+  const pool = createPool(settings.DATABASE_URL, logger);
+  await migrateDatabase(pool);
+
+  const dependencies = createDependencies(settings, pool, logger);
+  const worker = await startWorker(dependencies, pool);
+  const server = createServer(dependencies);
+  await server.listen({ host: settings.HOST, port: settings.PORT });
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  logger.info('Draining requests and jobs');
+  await Promise.all([server.close(), worker.stop()]);
+  await pool.end();
+}
+
+try {
+  await runServer(readSettings(process.env));
+} catch (error) {
+  if (!(error instanceof SettingsError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

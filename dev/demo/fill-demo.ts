@@ -1,0 +1,32 @@
+import type { ServerDependencies } from '@food-journal/server/dependencies.ts';
+import { ensureDemoAccount } from './accounts.ts';
+import { generateJournal, storeJournal } from './journal.ts';
+import { DEFAULT_DEMO_PHOTO_DIRECTORY, loadDemoPhotos } from './photos.ts';
+
+export const DEMO_EMAILS = {
+  journaler: 'journaler@example.com',
+  base: 'base@example.com',
+};
+
+/** Fills the demo accounts up to the current time, and keeps what a user added, edited or deleted. */
+export async function fillDemo(
+  dependencies: ServerDependencies,
+  photoDirectory = DEFAULT_DEMO_PHOTO_DIRECTORY,
+): Promise<void> {
+  const photos = await loadDemoPhotos(photoDirectory);
+
+  const journalerId = await ensureDemoAccount(dependencies, {
+    email: DEMO_EMAILS.journaler,
+    displayName: 'Alex K.',
+    goals: ['energy', 'mindful_eating', 'home_cooking'],
+  });
+  const journalerEntries = generateJournal(dependencies.clock, journalerId, 180);
+  await storeJournal(dependencies, journalerId, journalerEntries, photos);
+
+  const baseId = await ensureDemoAccount(dependencies, {
+    email: DEMO_EMAILS.base,
+    displayName: 'Robin T.',
+    goals: ['sleep'],
+  });
+  await storeJournal(dependencies, baseId, generateJournal(dependencies.clock, baseId, 12), photos);
+}

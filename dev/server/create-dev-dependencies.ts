@@ -1,0 +1,28 @@
+import { systemClock } from '@food-journal/core';
+import { createFakeMealRecognizer } from '@food-journal/fakes/server/meal-recognizer.ts';
+import { createDirectoryPhotoStorage } from '@food-journal/server/adapters/photo-storage.ts';
+import { createDatabase } from '@food-journal/server/database/database.ts';
+import type { ServerDependencies } from '@food-journal/server/dependencies.ts';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+
+export interface DevDependencyOptions {
+  pool: pg.Pool;
+  logger: Logger;
+  publicUrl: string;
+  photoDirectory: string;
+  /** How long the fake models take to answer. */
+  modelDelayMs: number;
+}
+
+/** The server's dependencies with a fake for each external service. Development and tests both start from these. */
+export function createDevDependencies(options: DevDependencyOptions): ServerDependencies {
+  return {
+    clock: systemClock,
+    config: { publicUrl: options.publicUrl, secretKey: 'development-only-secret-key-000000' },
+    database: createDatabase(options.pool),
+    logger: options.logger,
+    mealRecognizer: createFakeMealRecognizer(options.modelDelayMs),
+    photoStorage: createDirectoryPhotoStorage(options.photoDirectory),
+  };
+}

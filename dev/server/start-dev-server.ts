@@ -1,0 +1,68 @@
+import cors from '@fastify/cors';
+import { createServer } from '@food-journal/server/create-server.ts';
+import { createPool } from '@food-journal/server/database/database.ts';
+import { migrateDatabase } from '@food-journal/server/database/migrate.ts';
+import type { ServerDependencies } from '@food-journal/server/dependencies.ts';
+import { startWorker } from '@food-journal/server/worker/worker.ts';
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import { createDevDependencies } from './create-dev-dependencies.ts';
+import { createDatabaseIfMissing, getDatabaseUrl } from './local-database.ts';
+
+export interface DevServerOptions {
+  databaseName: string;
+  /** The address to listen on, which is also the host of photo URLs and mailed links. */
+  host: string;
+  port: number;
+  logger: Logger;
+  photoDirectory: string;
+  modelDelayMs: number;
+  /** Dependencies that replace the default fakes. */
+  overrides?: Partial<ServerDependencies>;
+}
+
+export interface DevServer {
+  url: string;
+  dependencies: ServerDependencies;
+  stop(): Promise<void>;
+}
+
+/** Creates and migrates the database, then starts the worker and the API. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { databaseName, host, port, logger } = options;
+  await createDatabaseIfMissing(databaseName);
+  const pool = createPool(getDatabaseUrl(databaseName), logger);
+  await migrateDatabase(pool);
+
+  const url = `http://${host}:${port}`;
+  const dependencies = {
+    ...createDevDependencies({ ...options, pool, publicUrl: url }),
+    ...options.overrides,
+  };
+  const worker = await startWorker(dependencies, pool);
+  const server = createServer(dependencies);
+  allowPreviewOrigin(server);
+  await server.listen({ host, port });
+
+  return {
+    url,
+    dependencies,
+    async stop() {
+      await Promise.all([server.close(), worker.stop()]);
+      await pool.end();
+    },
+  };
+}
+
+/** The preview runs on another loopback port, which is another origin to the browser. */
+function allowPreviewOrigin(server: FastifyInstance): void {
+  server.register(cors, {
+    origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: 3600,
+  });
+  server.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header('cross-origin-resource-policy', 'cross-origin');
+    done();
+  });
+}

@@ -1,0 +1,20 @@
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getDatabaseUrl,
+} from '@food-journal/dev-server/local-database.ts';
+import { createPool } from '@food-journal/server/database/database.ts';
+import { migrateDatabase } from '@food-journal/server/database/migrate.ts';
+import { createLogger } from '@food-journal/server/logger.ts';
+
+/** Migrates the template from which each test file clones its database. */
+export default async function createTemplateDatabase(project) {
+  const templateName = `food_journal_template_${process.pid}`;
+  await createDatabaseIfMissing(templateName);
+  const pool = createPool(getDatabaseUrl(templateName), createLogger('silent'));
+  await migrateDatabase(pool);
+  await pool.end();
+
+  project.provide('templateDatabaseName', templateName);
+  return () => dropDatabase(templateName);
+}
