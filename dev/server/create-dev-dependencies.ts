@@ -1,5 +1,6 @@
 import { systemClock } from '@food-journal/core';
 import { createFakeMealRecognizer } from '@food-journal/fakes/server/meal-recognizer.ts';
+import { createFakePushSender } from '@food-journal/fakes/server/push-sender.ts';
 import { createDirectoryPhotoStorage } from '@food-journal/server/adapters/photo-storage.ts';
 import { createDatabase } from '@food-journal/server/database/database.ts';
 import type { ServerDependencies } from '@food-journal/server/dependencies.ts';
@@ -24,5 +25,6 @@ export function createDevDependencies(options: DevDependencyOptions): ServerDepe
     logger: options.logger,
     mealRecognizer: createFakeMealRecognizer(options.modelDelayMs),
     photoStorage: createDirectoryPhotoStorage(options.photoDirectory),
+    pushSender: createFakePushSender(({ path }) => options.logger.info({ path }, 'Push notification')),
   };
 }

@@ -1,6 +1,7 @@
 CREATE TYPE "public"."glucose_unit" AS ENUM('mg_dl', 'mmol_l');--> statement-breakpoint
 CREATE TYPE "public"."onboarding_step" AS ENUM('preferences', 'goals', 'connections', 'complete');--> statement-breakpoint
 CREATE TYPE "public"."volume_unit" AS ENUM('ml', 'fl_oz');--> statement-breakpoint
+CREATE TYPE "public"."coach_link_status" AS ENUM('active', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."entry_source" AS ENUM('manual', 'strap', 'health');--> statement-breakpoint
 CREATE TYPE "public"."entry_type" AS ENUM('meal', 'mood', 'water', 'movement', 'sleep');--> statement-breakpoint
 CREATE TYPE "public"."meal_location" AS ENUM('home', 'restaurant', 'work', 'car', 'other');--> statement-breakpoint
@@ -34,6 +35,52 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "coach_invites" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"coach_id" uuid NOT NULL,
+	"code" char(6) NOT NULL,
+	"label" text NOT NULL,
+	"covers_billing" boolean NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "coach_invites_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "coach_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"coach_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"status" "coach_link_status" NOT NULL,
+	"invite_code" char(6) NOT NULL,
+	"invite_label" text NOT NULL,
+	"covers_billing" boolean NOT NULL,
+	"shared_from" date,
+	"reviewed_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "coach_link_distinct_users" CHECK ("coach_links"."coach_id" <> "coach_links"."client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "coach_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "coach_messages_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"link_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"entry_id" uuid,
+	"body" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"read_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "coach_reactions" (
+	"entry_id" uuid NOT NULL,
+	"link_id" uuid NOT NULL,
+	CONSTRAINT "coach_reactions_entry_id_link_id_pk" PRIMARY KEY("entry_id","link_id")
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"session_token_hash" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "entries" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -47,6 +94,7 @@ CREATE TABLE "entries" (
 	"revision" integer NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
+	"shared_at" timestamp with time zone,
 	"search_vector" "tsvector"
 );
 --> statement-breakpoint
@@ -124,6 +172,15 @@ CREATE TABLE "rate_limit_windows" (
 --> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_invites" ADD CONSTRAINT "coach_invites_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_links" ADD CONSTRAINT "coach_links_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_links" ADD CONSTRAINT "coach_links_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_messages" ADD CONSTRAINT "coach_messages_link_id_coach_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."coach_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_messages" ADD CONSTRAINT "coach_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_messages" ADD CONSTRAINT "coach_messages_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_reactions" ADD CONSTRAINT "coach_reactions_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_reactions" ADD CONSTRAINT "coach_reactions_link_id_coach_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."coach_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_token_hash_sessions_token_hash_fk" FOREIGN KEY ("session_token_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entry_tombstones" ADD CONSTRAINT "entry_tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_entries" ADD CONSTRAINT "meal_entries_id_entries_id_fk" FOREIGN KEY ("id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -133,7 +190,18 @@ ALTER TABLE "sleep_entries" ADD CONSTRAINT "sleep_entries_id_entries_id_fk" FORE
 ALTER TABLE "water_entries" ADD CONSTRAINT "water_entries_id_entries_id_fk" FOREIGN KEY ("id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "coach_invites_coach_id_expires_at_index" ON "coach_invites" USING btree ("coach_id","expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "coach_links_active_client_index" ON "coach_links" USING btree ("client_id") WHERE "coach_links"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "coach_links_client_id_created_at_index" ON "coach_links" USING btree ("client_id","created_at");--> statement-breakpoint
+CREATE INDEX "coach_links_coach_id_status_created_at_index" ON "coach_links" USING btree ("coach_id","status","created_at");--> statement-breakpoint
+CREATE INDEX "coach_messages_link_id_sequence_index" ON "coach_messages" USING btree ("link_id","sequence");--> statement-breakpoint
+CREATE INDEX "coach_messages_unread_index" ON "coach_messages" USING btree ("link_id") WHERE "coach_messages"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "coach_messages_entry_id_index" ON "coach_messages" USING btree ("entry_id") WHERE "coach_messages"."entry_id" is not null;--> statement-breakpoint
+CREATE INDEX "coach_messages_sender_id_index" ON "coach_messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "coach_reactions_link_id_index" ON "coach_reactions" USING btree ("link_id");--> statement-breakpoint
+CREATE INDEX "push_tokens_session_token_hash_index" ON "push_tokens" USING btree ("session_token_hash");--> statement-breakpoint
 CREATE INDEX "entries_timeline_index" ON "entries" USING btree ("user_id","local_date","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "entries_user_id_shared_at_index" ON "entries" USING btree ("user_id","shared_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "entries_user_id_source_external_id_index" ON "entries" USING btree ("user_id","source","external_id") WHERE "entries"."external_id" is not null;--> statement-breakpoint
 CREATE INDEX "entries_search_vector_index" ON "entries" USING gin ("search_vector") WITH (fastupdate=false) WHERE "entries"."search_vector" is not null;--> statement-breakpoint
 CREATE INDEX "entry_tombstones_user_id_source_external_id_index" ON "entry_tombstones" USING btree ("user_id","source","external_id") WHERE "entry_tombstones"."external_id" is not null;--> statement-breakpoint

@@ -17,6 +17,7 @@ const settingsSchema = object({
   LLM_API_KEY: string().required(),
   LLM_BASE_URL: httpUrlSchema.default('https://api.anthropic.com'),
   LLM_RECOGNITION_MODEL: string().default('claude-sonnet-5-6'),
+  EXPO_ACCESS_TOKEN: string(),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error']).default('info'),
 });
 

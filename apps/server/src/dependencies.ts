@@ -1,6 +1,7 @@
 import type { Clock } from '@food-journal/core';
 import type { Logger } from 'pino';
 import type { Database } from './database/database.ts';
+import type { PushSender } from './features/human-coaching/push/push-sender.ts';
 import type { PhotoStorage } from './features/journal/photos/photo-storage.ts';
 import type { MealRecognizer } from './features/recognition/meal-recognizer.ts';
 
@@ -21,4 +22,5 @@ export interface ServerDependencies {
   logger: Logger;
   mealRecognizer: MealRecognizer;
   photoStorage: PhotoStorage;
+  pushSender: PushSender;
 }

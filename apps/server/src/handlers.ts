@@ -1,6 +1,7 @@
 import type { Endpoints } from '@food-journal/core';
 import * as accountHandlers from './features/account/handlers.ts';
 import * as authHandlers from './features/auth/handlers.ts';
+import * as humanCoachingHandlers from './features/human-coaching/handlers.ts';
 import * as journalHandlers from './features/journal/handlers.ts';
 import * as recognitionHandlers from './features/recognition/handlers.ts';
 import type { Handlers } from './http/request-context.ts';
@@ -9,6 +10,7 @@ import type { Handlers } from './http/request-context.ts';
 export const handlers: Handlers<Endpoints> = {
   ...accountHandlers,
   ...authHandlers,
+  ...humanCoachingHandlers,
   ...journalHandlers,
   ...recognitionHandlers,
 };

@@ -1,8 +1,14 @@
+import { deleteExpiredInvitesJob } from './features/human-coaching/invites/jobs.ts';
+import { checkPushReceiptJob, sendPushJob } from './features/human-coaching/push/jobs.ts';
 import { deleteMealPhotoJob, deleteUnreferencedPhotosJob } from './features/journal/photos/jobs.ts';
 import { recognizeMealJob } from './features/recognition/jobs.ts';
 import { deleteExpiredRequestRecordsJob } from './http/jobs.ts';
 import type { Job, ScheduledJob } from './worker/job.ts';
 
-export const jobs: Job<unknown>[] = [deleteMealPhotoJob, recognizeMealJob];
+export const jobs: Job<unknown>[] = [checkPushReceiptJob, deleteMealPhotoJob, recognizeMealJob, sendPushJob];
 
-export const scheduledJobs: ScheduledJob[] = [deleteExpiredRequestRecordsJob, deleteUnreferencedPhotosJob];
+export const scheduledJobs: ScheduledJob[] = [
+  deleteExpiredInvitesJob,
+  deleteExpiredRequestRecordsJob,
+  deleteUnreferencedPhotosJob,
+];

@@ -3,6 +3,7 @@ import { systemClock } from '@food-journal/core';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { createAnthropicMealRecognizer } from './adapters/anthropic/meal-recognizer.ts';
+import { createExpoPushSender } from './adapters/expo-push.ts';
 import { createDirectoryPhotoStorage } from './adapters/photo-storage.ts';
 import { readSettings, SettingsError, type Settings } from './config.ts';
 import { createServer } from './create-server.ts';
@@ -28,6 +29,7 @@ function createDependencies(settings: Settings, pool: pg.Pool, logger: Logger): 
       model: settings.LLM_RECOGNITION_MODEL,
     }),
     photoStorage: createDirectoryPhotoStorage(settings.PHOTO_DIRECTORY),
+    pushSender: createExpoPushSender({ accessToken: settings.EXPO_ACCESS_TOKEN }),
   };
 }
 

@@ -1,5 +1,6 @@
 import { accountEndpoints } from '../account/endpoints.ts';
 import { authEndpoints } from '../auth/endpoints.ts';
+import { humanCoachingEndpoints } from '../human-coaching/endpoints.ts';
 import { journalEndpoints } from '../journal/endpoints.ts';
 import { recognitionEndpoints } from '../recognition/endpoints.ts';
 import type { InputOf, OutputOf } from './endpoint.ts';
@@ -8,6 +9,7 @@ import type { InputOf, OutputOf } from './endpoint.ts';
 export const endpoints = {
   ...accountEndpoints,
   ...authEndpoints,
+  ...humanCoachingEndpoints,
   ...journalEndpoints,
   ...recognitionEndpoints,
 };

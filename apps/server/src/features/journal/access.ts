@@ -1,7 +1,8 @@
 import type { LocalDate } from '@food-journal/core';
-import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
+import { coachLinks } from '../human-coaching/tables.ts';
 import { entries } from './tables.ts';
 
 /** Precedes every date that the API accepts, at any UTC offset. */
@@ -19,24 +20,36 @@ export function getOwnerAccess(ownerId: string): JournalAccess {
   return { ownerId, includesPrivate: true, sharedFrom: EARLIEST_DATE };
 }
 
-/** Decides who may read a journal, and throws `not_found` for everyone else. */
+/** Permits the owner and a coach with an active link, and throws `not_found` for everyone else. */
 export async function requireJournalAccess(
-  _dependencies: ServerDependencies,
+  { database }: ServerDependencies,
   { viewerId, ownerId }: { viewerId: string; ownerId: string },
 ): Promise<JournalAccess> {
   if (viewerId === ownerId) return getOwnerAccess(ownerId);
-  throw createNotFoundError('Journal');
+
+  const [link] = await database
+    .select({ sharedFrom: coachLinks.sharedFrom })
+    .from(coachLinks)
+    .where(
+      and(
+        eq(coachLinks.clientId, ownerId),
+        eq(coachLinks.coachId, viewerId),
+        eq(coachLinks.status, 'active'),
+      ),
+    );
+  if (link === undefined) throw createNotFoundError('Journal');
+  return { ownerId, includesPrivate: false, sharedFrom: link.sharedFrom ?? EARLIEST_DATE };
 }
 
-/** The condition on `entries` that selects the rows which `access` permits; its values can be placeholders. */
+/** The condition on `entries` that selects the rows which `access` permits; its values can be SQL expressions. */
 export function buildAccessCondition({
   ownerId,
   includesPrivate,
   sharedFrom,
-}: WithPlaceholders<JournalAccess>): SQL {
+}: WithExpressions<JournalAccess>): SQL {
   return sql`(${entries.userId} = ${ownerId}
     and ${entries.localDate} >= ${sharedFrom}
     and (${includesPrivate} or not ${entries.isPrivate}))`;
 }
 
-type WithPlaceholders<Values> = { [Name in keyof Values]: Values[Name] | Placeholder };
+type WithExpressions<Values> = { [Name in keyof Values]: Values[Name] | SQLWrapper };

@@ -54,10 +54,13 @@ export const entries = pgTable(
     revision: integer().notNull(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
+    /** When the entry was created or last stopped being private; `null` while it is private. */
+    sharedAt: instant(),
     searchVector: tsvector(),
   },
   (table) => [
     index('entries_timeline_index').on(table.userId, table.localDate, table.occurredAt, table.id),
+    index().on(table.userId, table.sharedAt),
     uniqueIndex()
       .on(table.userId, table.source, table.externalId)
       .where(sql`${table.externalId} is not null`),

@@ -1,5 +1,5 @@
 import { filterEntriesByType, type Entry, type MealEntry } from '@food-journal/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
@@ -43,6 +43,7 @@ export async function insertEntries(
     revision: FIRST_REVISION,
     createdAt,
     updatedAt: createdAt,
+    sharedAt: entry.isPrivate ? null : createdAt,
     searchVector: buildSearchVector(userId, entry),
   }));
   const insertedRows = await database
@@ -92,6 +93,7 @@ export async function saveEntry<Item extends Entry>(
 ): Promise<Item> {
   const { id, occurredAt, utcOffsetMinutes, localDate, isPrivate } = entry;
   const revision = entry.revision + 1;
+  const updatedAt = clock.getCurrentTime().toISOString();
   await database
     .update(entries)
     .set({
@@ -100,7 +102,8 @@ export async function saveEntry<Item extends Entry>(
       localDate,
       isPrivate,
       revision,
-      updatedAt: clock.getCurrentTime().toISOString(),
+      updatedAt,
+      sharedAt: isPrivate ? null : sql`coalesce(${entries.sharedAt}, ${updatedAt})`,
       searchVector: buildSearchVector(userId, entry),
     })
     .where(eq(entries.id, id));
