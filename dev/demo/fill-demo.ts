@@ -1,7 +1,9 @@
 import type { ServerDependencies } from '@food-journal/server/dependencies.ts';
 import { ensureDemoAccount } from './accounts.ts';
+import { storeDemoGlucose } from './glucose.ts';
 import { generateJournal, storeJournal } from './journal.ts';
 import { DEFAULT_DEMO_PHOTO_DIRECTORY, loadDemoPhotos } from './photos.ts';
+import { connectDemoStrap, generateStrapWearerJournal } from './strap.ts';
 
 export const DEMO_EMAILS = {
   journaler: 'journaler@example.com',
@@ -20,8 +22,10 @@ export async function fillDemo(
     displayName: 'Alex K.',
     goals: ['energy', 'mindful_eating', 'home_cooking'],
   });
-  const journalerEntries = generateJournal(dependencies.clock, journalerId, 180);
+  const journalerEntries = generateStrapWearerJournal(dependencies.clock);
   await storeJournal(dependencies, journalerId, journalerEntries, photos);
+  await storeDemoGlucose(dependencies, journalerId, journalerEntries);
+  await connectDemoStrap(dependencies, journalerId);
 
   const baseId = await ensureDemoAccount(dependencies, {
     email: DEMO_EMAILS.base,

@@ -1,6 +1,8 @@
 import { systemClock } from '@food-journal/core';
+import { generateStrapRecords } from '@food-journal/demo/strap.ts';
 import { createFakeMealRecognizer } from '@food-journal/fakes/server/meal-recognizer.ts';
 import { createFakePushSender } from '@food-journal/fakes/server/push-sender.ts';
+import { createFakeStrapSource } from '@food-journal/fakes/server/strap-source.ts';
 import { createDirectoryPhotoStorage } from '@food-journal/server/adapters/photo-storage.ts';
 import { createDatabase } from '@food-journal/server/database/database.ts';
 import type { ServerDependencies } from '@food-journal/server/dependencies.ts';
@@ -26,5 +28,6 @@ export function createDevDependencies(options: DevDependencyOptions): ServerDepe
     mealRecognizer: createFakeMealRecognizer(options.modelDelayMs),
     photoStorage: createDirectoryPhotoStorage(options.photoDirectory),
     pushSender: createFakePushSender(({ path }) => options.logger.info({ path }, 'Push notification')),
+    strapSource: createFakeStrapSource(() => generateStrapRecords(systemClock)),
   };
 }

@@ -35,6 +35,17 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "glucose_readings" (
+	"user_id" uuid NOT NULL,
+	"measured_at" timestamp with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	"utc_offset_minutes" smallint NOT NULL,
+	"glucose_mg_dl" smallint NOT NULL,
+	"external_id" text NOT NULL,
+	CONSTRAINT "glucose_readings_user_id_measured_at_pk" PRIMARY KEY("user_id","measured_at"),
+	CONSTRAINT "glucose_range" CHECK ("glucose_readings"."glucose_mg_dl" between 20 and 600)
+);
+--> statement-breakpoint
 CREATE TABLE "coach_invites" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"coach_id" uuid NOT NULL,
@@ -157,6 +168,31 @@ CREATE TABLE "water_entries" (
 	CONSTRAINT "water_volume_range" CHECK ("water_entries"."volume_ml" between 1 and 5000)
 );
 --> statement-breakpoint
+CREATE TABLE "strap_authorizations" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"state" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "strap_connections" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"encrypted_tokens" text,
+	"is_disconnected" boolean NOT NULL,
+	"sync_requested_at" timestamp with time zone NOT NULL,
+	"last_sync_at" timestamp with time zone,
+	"is_sync_pending" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "strap_imports" (
+	"entry_id" uuid PRIMARY KEY NOT NULL,
+	"imported_revision" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "strap_rate_limits" (
+	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	"resets_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -172,6 +208,7 @@ CREATE TABLE "rate_limit_windows" (
 --> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "glucose_readings" ADD CONSTRAINT "glucose_readings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_invites" ADD CONSTRAINT "coach_invites_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_links" ADD CONSTRAINT "coach_links_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_links" ADD CONSTRAINT "coach_links_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -188,8 +225,12 @@ ALTER TABLE "mood_entries" ADD CONSTRAINT "mood_entries_id_entries_id_fk" FOREIG
 ALTER TABLE "movement_entries" ADD CONSTRAINT "movement_entries_id_entries_id_fk" FOREIGN KEY ("id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sleep_entries" ADD CONSTRAINT "sleep_entries_id_entries_id_fk" FOREIGN KEY ("id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "water_entries" ADD CONSTRAINT "water_entries_id_entries_id_fk" FOREIGN KEY ("id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strap_authorizations" ADD CONSTRAINT "strap_authorizations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strap_connections" ADD CONSTRAINT "strap_connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strap_imports" ADD CONSTRAINT "strap_imports_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "glucose_readings_user_id_external_id_index" ON "glucose_readings" USING btree ("user_id","external_id");--> statement-breakpoint
 CREATE INDEX "coach_invites_coach_id_expires_at_index" ON "coach_invites" USING btree ("coach_id","expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "coach_links_active_client_index" ON "coach_links" USING btree ("client_id") WHERE "coach_links"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "coach_links_client_id_created_at_index" ON "coach_links" USING btree ("client_id","created_at");--> statement-breakpoint

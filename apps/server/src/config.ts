@@ -18,6 +18,11 @@ const settingsSchema = object({
   LLM_BASE_URL: httpUrlSchema.default('https://api.anthropic.com'),
   LLM_RECOGNITION_MODEL: string().default('claude-sonnet-5-6'),
   EXPO_ACCESS_TOKEN: string(),
+  WHOOP_CLIENT_ID: string(),
+  WHOOP_CLIENT_SECRET: string().when('WHOOP_CLIENT_ID', ([clientId], schema) =>
+    clientId ? schema.required() : schema,
+  ),
+  WHOOP_BASE_URL: httpUrlSchema.default('https://api.prod.whoop.com'),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error']).default('info'),
 });
 

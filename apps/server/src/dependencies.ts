@@ -4,6 +4,7 @@ import type { Database } from './database/database.ts';
 import type { PushSender } from './features/human-coaching/push/push-sender.ts';
 import type { PhotoStorage } from './features/journal/photos/photo-storage.ts';
 import type { MealRecognizer } from './features/recognition/meal-recognizer.ts';
+import type { StrapSource } from './features/strap/strap-source.ts';
 
 export interface ServerConfig {
   /** The origin under which phones reach the server, without a trailing slash. */
@@ -23,4 +24,6 @@ export interface ServerDependencies {
   mealRecognizer: MealRecognizer;
   photoStorage: PhotoStorage;
   pushSender: PushSender;
+  /** `null` in a deployment without strap credentials. */
+  strapSource: StrapSource | null;
 }

@@ -1,9 +1,11 @@
 import type { Endpoints } from '@food-journal/core';
 import * as accountHandlers from './features/account/handlers.ts';
 import * as authHandlers from './features/auth/handlers.ts';
+import * as glucoseHandlers from './features/glucose/handlers.ts';
 import * as humanCoachingHandlers from './features/human-coaching/handlers.ts';
 import * as journalHandlers from './features/journal/handlers.ts';
 import * as recognitionHandlers from './features/recognition/handlers.ts';
+import * as strapHandlers from './features/strap/handlers.ts';
 import type { Handlers } from './http/request-context.ts';
 
 /** One function per row of the endpoint table, exported under the row's name. */
@@ -11,6 +13,8 @@ export const handlers: Handlers<Endpoints> = {
   ...accountHandlers,
   ...authHandlers,
   ...humanCoachingHandlers,
+  ...glucoseHandlers,
   ...journalHandlers,
   ...recognitionHandlers,
+  ...strapHandlers,
 };

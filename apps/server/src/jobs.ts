@@ -2,10 +2,18 @@ import { deleteExpiredInvitesJob } from './features/human-coaching/invites/jobs.
 import { checkPushReceiptJob, sendPushJob } from './features/human-coaching/push/jobs.ts';
 import { deleteMealPhotoJob, deleteUnreferencedPhotosJob } from './features/journal/photos/jobs.ts';
 import { recognizeMealJob } from './features/recognition/jobs.ts';
+import { revokeStrapAccessJob, syncStrapJob } from './features/strap/jobs.ts';
 import { deleteExpiredRequestRecordsJob } from './http/jobs.ts';
 import type { Job, ScheduledJob } from './worker/job.ts';
 
-export const jobs: Job<unknown>[] = [checkPushReceiptJob, deleteMealPhotoJob, recognizeMealJob, sendPushJob];
+export const jobs: Job<unknown>[] = [
+  checkPushReceiptJob,
+  deleteMealPhotoJob,
+  recognizeMealJob,
+  sendPushJob,
+  revokeStrapAccessJob,
+  syncStrapJob,
+];
 
 export const scheduledJobs: ScheduledJob[] = [
   deleteExpiredInvitesJob,

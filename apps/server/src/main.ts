@@ -5,13 +5,20 @@ import type { Logger } from 'pino';
 import { createAnthropicMealRecognizer } from './adapters/anthropic/meal-recognizer.ts';
 import { createExpoPushSender } from './adapters/expo-push.ts';
 import { createDirectoryPhotoStorage } from './adapters/photo-storage.ts';
+import { createWhoopStrapSource } from './adapters/whoop/whoop-strap-source.ts';
 import { readSettings, SettingsError, type Settings } from './config.ts';
 import { createServer } from './create-server.ts';
 import { createDatabase, createPool } from './database/database.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import type { ServerDependencies } from './dependencies.ts';
+import type { StrapSource } from './features/strap/strap-source.ts';
 import { createLogger } from './logger.ts';
 import { startWorker } from './worker/worker.ts';
+
+function createStrapSource(settings: Settings): StrapSource | null {
+  const { WHOOP_BASE_URL: baseUrl, WHOOP_CLIENT_ID: clientId, WHOOP_CLIENT_SECRET: clientSecret } = settings;
+  return clientId && clientSecret ? createWhoopStrapSource({ baseUrl, clientId, clientSecret }) : null;
+}
 
 function createDependencies(settings: Settings, pool: pg.Pool, logger: Logger): ServerDependencies {
   return {
@@ -30,6 +37,7 @@ function createDependencies(settings: Settings, pool: pg.Pool, logger: Logger): 
     }),
     photoStorage: createDirectoryPhotoStorage(settings.PHOTO_DIRECTORY),
     pushSender: createExpoPushSender({ accessToken: settings.EXPO_ACCESS_TOKEN }),
+    strapSource: createStrapSource(settings),
   };
 }
 

@@ -1,8 +1,10 @@
 import { accountEndpoints } from '../account/endpoints.ts';
 import { authEndpoints } from '../auth/endpoints.ts';
+import { glucoseEndpoints } from '../glucose/endpoints.ts';
 import { humanCoachingEndpoints } from '../human-coaching/endpoints.ts';
 import { journalEndpoints } from '../journal/endpoints.ts';
 import { recognitionEndpoints } from '../recognition/endpoints.ts';
+import { strapEndpoints } from '../strap/endpoints.ts';
 import type { InputOf, OutputOf } from './endpoint.ts';
 
 /** Every JSON endpoint. This table types the server's handlers and the phone's client. */
@@ -10,8 +12,10 @@ export const endpoints = {
   ...accountEndpoints,
   ...authEndpoints,
   ...humanCoachingEndpoints,
+  ...glucoseEndpoints,
   ...journalEndpoints,
   ...recognitionEndpoints,
+  ...strapEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

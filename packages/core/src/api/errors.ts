@@ -3,6 +3,7 @@ export const ERROR_STATUS_CODES = {
   invalid_input: 400,
   entry_in_future: 400,
   invalid_photo: 400,
+  strap_authorization_failed: 400,
   unauthenticated: 401,
   invalid_credentials: 401,
   smart_features_off: 403,
@@ -25,6 +26,7 @@ export const ERROR_STATUS_CODES = {
   internal_error: 500,
   coach_busy: 503,
   storage_unavailable: 503,
+  strap_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS_CODES;

@@ -1,8 +1,15 @@
-import { compareEntries, type DateRange, type Entry, type Journal } from '@food-journal/core';
+import {
+  compareEntries,
+  filterEntriesByType,
+  type DateRange,
+  type Entry,
+  type Journal,
+} from '@food-journal/core';
 import { and, between, eq, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery } from '../../database/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
+import { selectGlucoseReadings } from '../glucose/queries.ts';
 import { buildAccessCondition, getOwnerAccess, type JournalAccess } from './access.ts';
 import { convertRowToEntry, selectEntryRows } from './entry-rows.ts';
 import { entries } from './tables.ts';
@@ -27,7 +34,10 @@ export async function readJournal(
   access: JournalAccess,
   range: DateRange,
 ): Promise<Journal> {
-  return { entries: await readEntries(dependencies, access, range), glucoseReadings: [] };
+  const journalEntries = await readEntries(dependencies, access, range);
+  const meals = filterEntriesByType(journalEntries, 'meal');
+  const glucoseReadings = await selectGlucoseReadings(dependencies.database, access, range, meals);
+  return { entries: journalEntries, glucoseReadings };
 }
 
 /** Returns the entries of `range` that `access` permits, newest first. */

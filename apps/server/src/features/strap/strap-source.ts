@@ -39,9 +39,3 @@ export interface StrapSource {
   listRecords(accessToken: string, since: Date): Promise<StrapRecord[]>;
   revokeAccess(accessToken: string): Promise<void>;
 }
-
-export interface Strap {
-  source: StrapSource;
-  /** The 32-byte AES key of the stored tokens. */
-  tokenKey: Buffer;
-}

@@ -1,0 +1,127 @@
+import { isDeepStrictEqual } from 'node:util';
+import { addDays, getLocalDate, type Entry } from '@food-journal/core';
+import { and, eq, gte, inArray, notInArray, type SQL } from 'drizzle-orm';
+import type { Database } from '../../database/database.ts';
+import type { ServerDependencies } from '../../dependencies.ts';
+import { getOwnerAccess } from '../journal/access.ts';
+import { readEntriesWhere } from '../journal/read-journal.ts';
+import { entries, entryTombstones } from '../journal/tables.ts';
+import { insertEntries, saveEntry } from '../journal/write-entries.ts';
+import type { StrapEntry } from './convert-records.ts';
+import { strapImports } from './tables.ts';
+
+/**
+ * Makes the user's strap entries since `since` equal `strapEntries`, except for those that the user edited
+ * or deleted. `dependencies.database` must be a transaction.
+ */
+export async function importStrapEntries(
+  dependencies: ServerDependencies,
+  userId: string,
+  strapEntries: StrapEntry[],
+  since: Date,
+): Promise<void> {
+  const externalIds = strapEntries.map((entry) => entry.externalId);
+  await deleteMissingEntries(dependencies.database, userId, externalIds, since);
+  await updateChangedEntries(dependencies, userId, strapEntries);
+  await insertNewEntries(dependencies, userId, strapEntries);
+}
+
+/** Leaves no tombstones, so a later connection imports the records again. */
+export async function deleteStrapEntries(database: Database, userId: string): Promise<void> {
+  await database.delete(entries).where(buildStrapCondition(userId));
+}
+
+/** Exempts the user's strap entries from later syncs, which can come from another strap account. */
+export async function detachStrapEntries(database: Database, userId: string): Promise<void> {
+  const entryIds = database.select({ id: entries.id }).from(entries).where(buildStrapCondition(userId));
+  await database.delete(strapImports).where(inArray(strapImports.entryId, entryIds));
+}
+
+function buildStrapCondition(userId: string): SQL | undefined {
+  return and(eq(entries.userId, userId), eq(entries.source, 'strap'));
+}
+
+/** The lock makes a concurrent edit either exclude its entry here or wait for this transaction. */
+function lockUneditedEntries(database: Database, userId: string, condition: SQL | undefined) {
+  return database
+    .select({ id: entries.id, externalId: entries.externalId })
+    .from(entries)
+    .innerJoin(strapImports, eq(strapImports.entryId, entries.id))
+    .where(and(buildStrapCondition(userId), eq(entries.revision, strapImports.importedRevision), condition))
+    .for('no key update', { of: entries });
+}
+
+async function deleteMissingEntries(database: Database, userId: string, externalIds: string[], since: Date) {
+  const missingRows = await lockUneditedEntries(
+    database,
+    userId,
+    and(
+      // The date bound lets the query use the timeline index.
+      gte(entries.localDate, addDays(getLocalDate(since.toISOString(), 0), -1)),
+      gte(entries.occurredAt, since.toISOString()),
+      notInArray(entries.externalId, externalIds),
+    ),
+  );
+  const missingIds = missingRows.map((row) => row.id);
+  await database.delete(entries).where(inArray(entries.id, missingIds));
+}
+
+async function updateChangedEntries(
+  dependencies: ServerDependencies,
+  userId: string,
+  strapEntries: StrapEntry[],
+) {
+  const { database } = dependencies;
+  const externalIds = strapEntries.map((entry) => entry.externalId);
+  const rows = await lockUneditedEntries(database, userId, inArray(entries.externalId, externalIds));
+  const idsByExternalId = new Map(rows.map((row) => [row.externalId, row.id]));
+  const idCondition = inArray(entries.id, [...idsByExternalId.values()]);
+  const storedEntries = await readEntriesWhere(dependencies, getOwnerAccess(userId), idCondition);
+
+  for (const { externalId, ...strapEntry } of strapEntries) {
+    const storedEntry = storedEntries.find((entry) => entry.id === idsByExternalId.get(externalId));
+    if (storedEntry?.type !== strapEntry.type) continue;
+    const changedEntry: Entry = {
+      ...storedEntry,
+      ...strapEntry,
+      id: storedEntry.id,
+      revision: storedEntry.revision,
+    };
+    if (isDeepStrictEqual(changedEntry, storedEntry)) continue;
+
+    const { id, revision } = await saveEntry(dependencies, userId, changedEntry);
+    await database
+      .update(strapImports)
+      .set({ importedRevision: revision })
+      .where(eq(strapImports.entryId, id));
+  }
+}
+
+async function insertNewEntries(
+  dependencies: ServerDependencies,
+  userId: string,
+  strapEntries: StrapEntry[],
+) {
+  const { database } = dependencies;
+  const tombstones = await database
+    .select({ externalId: entryTombstones.externalId })
+    .from(entryTombstones)
+    .where(
+      and(
+        eq(entryTombstones.userId, userId),
+        eq(entryTombstones.source, 'strap'),
+        inArray(
+          entryTombstones.externalId,
+          strapEntries.map((entry) => entry.externalId),
+        ),
+      ),
+    );
+  const deletedExternalIds = new Set(tombstones.map((tombstone) => tombstone.externalId));
+  const candidates = strapEntries.filter((entry) => !deletedExternalIds.has(entry.externalId));
+
+  const insertedEntries = await insertEntries(dependencies, userId, candidates);
+  if (insertedEntries.length === 0) return;
+  await database
+    .insert(strapImports)
+    .values(insertedEntries.map(({ id, revision }) => ({ entryId: id, importedRevision: revision })));
+}
