@@ -7,6 +7,9 @@ import {
   type ZonedInstant,
 } from '@food-journal/core';
 
+const DEFAULT_BED_MINUTE_OF_DAY = 23 * 60;
+const DEFAULT_WAKE_MINUTE_OF_DAY = 7 * 60;
+
 /** What a calendar and a clock showed, without a time zone. */
 export interface WallClock {
   localDate: LocalDate;
@@ -64,4 +67,27 @@ export function alignBedtime({ bedtime, wakeTime }: SleepPeriod): SleepPeriod {
   const isPreviousEvening = getWallClock(bedtime).minuteOfDay > wakeClock.minuteOfDay;
   const localDate = addDays(wakeClock.localDate, isPreviousEvening ? -1 : 0);
   return { bedtime: changeWallClock(bedtime, { localDate }), wakeTime };
+}
+
+/** Returns 23:00 to 07:00, or to `currentTime` when 07:00 is still in the future. */
+export function getDefaultSleepPeriod(currentTime: Date, pastDate: LocalDate | undefined): SleepPeriod {
+  const entryTime = getNewEntryTime(currentTime, pastDate);
+  const morningTime = changeWallClock(entryTime, { minuteOfDay: DEFAULT_WAKE_MINUTE_OF_DAY });
+  return alignBedtime({
+    bedtime: changeWallClock(entryTime, { minuteOfDay: DEFAULT_BED_MINUTE_OF_DAY }),
+    wakeTime: Date.parse(morningTime.occurredAt) > currentTime.getTime() ? entryTime : morningTime,
+  });
+}
+
+/** Returns the time of a new photo meal: the capture time if it is known, on `pastDate` if there is one. */
+export function getPhotoMealTime(
+  captureTime: ZonedInstant | null,
+  currentTime: Date,
+  pastDate: LocalDate | undefined,
+): ZonedInstant {
+  // A camera with a wrong clock can record a time in the future.
+  if (captureTime === null || Date.parse(captureTime.occurredAt) > currentTime.getTime()) {
+    return getNewEntryTime(currentTime, pastDate);
+  }
+  return pastDate === undefined ? captureTime : changeWallClock(captureTime, { localDate: pastDate });
 }

@@ -1,0 +1,61 @@
+import { Image } from 'expo-image';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useDependencies } from '../../dependencies/app-dependencies.ts';
+import { Icon } from '../../ui/icon.tsx';
+import { TRANSITION_MS, useColors } from '../../ui/theme.ts';
+
+export interface MealPhotoSource {
+  photoId: string | null;
+  photoUrl?: string | null;
+  thumbnailUrl: string | null;
+  /** The file of a photo that awaits upload; it takes precedence over the URLs. */
+  localPhotoFileName?: string | null;
+}
+
+export function hasPhoto(meal: MealPhotoSource): boolean {
+  return meal.photoId !== null || Boolean(meal.localPhotoFileName);
+}
+
+interface MealPhotoProps {
+  meal: MealPhotoSource;
+  size: 'thumbnail' | 'full';
+  /** Without it the photo is decorative. */
+  label?: string;
+  /** Must give the photo its dimensions. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** Shows a placeholder while the photo loads, when it cannot load, and for a meal without one. */
+export function MealPhoto({ meal, size, label, style }: MealPhotoProps) {
+  const colors = useColors();
+  const { photoFiles } = useDependencies();
+  const remoteUri = size === 'full' ? meal.photoUrl : meal.thumbnailUrl;
+  // The cache key excludes the URL, whose signature changes with each read.
+  const remoteSource = remoteUri ? { uri: remoteUri, cacheKey: `${meal.photoId}-${size}` } : null;
+  const source = meal.localPhotoFileName
+    ? { uri: photoFiles.getPhotoUri(meal.localPhotoFileName) }
+    : remoteSource;
+
+  return (
+    <View
+      aria-hidden={label === undefined}
+      style={[styles.frame, { backgroundColor: colors.surfaceMuted }, style]}
+    >
+      <Icon icon={Utensils} size={size === 'full' ? 'xl' : 'sm'} color="textSecondary" />
+      {source && (
+        <Image
+          source={source}
+          accessibilityLabel={label}
+          contentFit="cover"
+          transition={TRANSITION_MS}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,72 @@
+import type { Entry, MealEntry, VolumeUnit } from '@food-journal/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../format/use-formatter.ts';
+import { Card } from '../../../ui/card.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { spacing } from '../../../ui/theme.ts';
+import { Touchable } from '../../../ui/touchable.tsx';
+import { describeEntry } from '../describe-entry.ts';
+import { EntryIcon } from '../entry-icon.tsx';
+import { MealCardContent } from './meal-card-content.tsx';
+import { SummaryRow } from './summary-row.tsx';
+import { SyncBadge } from './sync-badge.tsx';
+import type { TimelineEntry } from './timeline-entry.ts';
+
+export interface EntryCardOptions {
+  volumeUnit: VolumeUnit;
+  showMacros: boolean;
+  /** Without it the cards are read-only. */
+  onOpenEntry?: (entry: Entry) => void;
+  /** Renders `Badge`s before a meal's own. */
+  renderMealBadges?: (meal: MealEntry) => ReactNode;
+  /** Renders content at the bottom of a card, outside its touch target and without padding. */
+  renderFooter?: (entry: Entry) => ReactNode;
+}
+
+export function EntryCard({ entry, ...options }: EntryCardOptions & { entry: TimelineEntry }) {
+  const { volumeUnit, showMacros, onOpenEntry, renderMealBadges, renderFooter } = options;
+  const content =
+    entry.type === 'meal' ? (
+      <MealCardContent
+        meal={entry}
+        showMacros={showMacros}
+        isReadOnly={onOpenEntry === undefined}
+        badges={renderMealBadges?.(entry)}
+      />
+    ) : (
+      <EntrySummary entry={entry} volumeUnit={volumeUnit} isReadOnly={onOpenEntry === undefined} />
+    );
+  return (
+    <Card hasPadding={false}>
+      {onOpenEntry ? <Touchable onPress={() => onOpenEntry(entry)}>{content}</Touchable> : content}
+      {renderFooter?.(entry)}
+    </Card>
+  );
+}
+
+interface EntrySummaryProps {
+  entry: TimelineEntry;
+  volumeUnit: VolumeUnit;
+  isReadOnly: boolean;
+}
+
+function EntrySummary({ entry, volumeUnit, isReadOnly }: EntrySummaryProps) {
+  const formatter = useFormatter();
+  return (
+    <View style={styles.summary}>
+      <SummaryRow icon={<EntryIcon entry={entry} />} {...describeEntry(entry, formatter, volumeUnit)}>
+        <SyncBadge entries={[entry]} />
+      </SummaryRow>
+      {entry.type === 'mood' && entry.note ? (
+        <Text variant="label" numberOfLines={isReadOnly ? undefined : 3}>
+          {entry.note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm, padding: spacing.md },
+});

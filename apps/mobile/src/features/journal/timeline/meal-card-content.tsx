@@ -1,0 +1,122 @@
+import { hasNutrition } from '@food-journal/core';
+import Lock from 'lucide-react-native/icons/lock';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../format/use-formatter.ts';
+import { Badge } from '../../../ui/badge.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { radius, spacing } from '../../../ui/theme.ts';
+import { describeNutrition, getMealTitle } from '../describe-entry.ts';
+import { EntryIcon } from '../entry-icon.tsx';
+import { LOCATION_LABELS, REASON_LABELS } from '../labels.ts';
+import { hasPhoto, MealPhoto } from '../meal-photo.tsx';
+import {
+  ItemSkeletons,
+  RECOGNITION_FAILED_MESSAGE,
+  RecognitionBadge,
+  useRecognitionState,
+} from '../recognition-state.tsx';
+import { SummaryRow } from './summary-row.tsx';
+import { SyncBadge } from './sync-badge.tsx';
+import type { TimelineMeal } from './timeline-entry.ts';
+
+interface MealCardContentProps {
+  meal: TimelineMeal;
+  showMacros: boolean;
+  isReadOnly: boolean;
+  badges: ReactNode;
+}
+
+export function MealCardContent({ meal, showMacros, isReadOnly, badges }: MealCardContentProps) {
+  const formatter = useFormatter();
+  const recognitionState = useRecognitionState(meal);
+  const isUnnamed = meal.items.length === 0;
+
+  function renderTitle() {
+    if (!hasPhoto(meal))
+      return <SummaryRow icon={<EntryIcon entry={meal} />} title={getMealTitle(meal)} subtitle="" />;
+    if (isUnnamed && recognitionState === 'recognizing') return <ItemSkeletons height={22} />;
+    if (isUnnamed && recognitionState === 'failed' && !isReadOnly) {
+      return (
+        <Text variant="label" color="textSecondary">
+          {RECOGNITION_FAILED_MESSAGE}
+        </Text>
+      );
+    }
+    return (
+      <Text variant="bodyStrong" numberOfLines={isReadOnly ? undefined : 3}>
+        {getMealTitle(meal)}
+      </Text>
+    );
+  }
+
+  return (
+    <>
+      {hasPhoto(meal) && (
+        <View>
+          <MealPhoto meal={meal} size="full" label="Meal photo" style={styles.photo} />
+          <View style={styles.photoBadges}>
+            <RecognitionBadge state={recognitionState} />
+          </View>
+        </View>
+      )}
+      <View style={styles.details}>
+        {renderTitle()}
+        {showMacros && hasNutrition(meal) && (
+          <Text variant="caption" color="textSecondary" style={styles.line}>
+            {describeNutrition(meal, formatter)}
+          </Text>
+        )}
+        {meal.note ? (
+          <Text variant="label" numberOfLines={isReadOnly ? undefined : 3} style={styles.line}>
+            {meal.note}
+          </Text>
+        ) : null}
+        <View style={styles.badges}>
+          <SyncBadge entries={[meal]} />
+          {badges}
+          <ReflectionBadges meal={meal} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+function ReflectionBadges({
+  meal: { reason, location, feelingAfter, tasteRating, isPrivate },
+}: {
+  meal: TimelineMeal;
+}) {
+  // "Other" says nothing without its question.
+  return (
+    <>
+      {reason !== null && reason !== 'other' && <Badge label={REASON_LABELS[reason]} />}
+      {location !== null && location !== 'other' && <Badge label={LOCATION_LABELS[location]} />}
+      {feelingAfter ? <Badge label={feelingAfter} /> : null}
+      {tasteRating !== null && (
+        <Badge icon={Star} label={String(tasteRating)} aria-label={`Taste ${tasteRating} of 5`} />
+      )}
+      {isPrivate && <Badge icon={Lock} label="Private" />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { aspectRatio: 9 / 5, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  photoBadges: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+  },
+  details: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  line: { marginTop: -spacing.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});
