@@ -10,6 +10,7 @@ export const EARLIEST_DATE: LocalDate = '1900-01-01';
 
 /** What a viewer may read of one journal. Every read of entries takes one. */
 export interface JournalAccess {
+  viewerId: string;
   ownerId: string;
   includesPrivate: boolean;
   /** The first readable date. */
@@ -17,7 +18,7 @@ export interface JournalAccess {
 }
 
 export function getOwnerAccess(ownerId: string): JournalAccess {
-  return { ownerId, includesPrivate: true, sharedFrom: EARLIEST_DATE };
+  return { viewerId: ownerId, ownerId, includesPrivate: true, sharedFrom: EARLIEST_DATE };
 }
 
 /** Permits the owner and a coach with an active link, and throws `not_found` for everyone else. */
@@ -38,7 +39,7 @@ export async function requireJournalAccess(
       ),
     );
   if (link === undefined) throw createNotFoundError('Journal');
-  return { ownerId, includesPrivate: false, sharedFrom: link.sharedFrom ?? EARLIEST_DATE };
+  return { viewerId, ownerId, includesPrivate: false, sharedFrom: link.sharedFrom ?? EARLIEST_DATE };
 }
 
 /** The condition on `entries` that selects the rows which `access` permits; its values can be SQL expressions. */
@@ -46,7 +47,7 @@ export function buildAccessCondition({
   ownerId,
   includesPrivate,
   sharedFrom,
-}: WithExpressions<JournalAccess>): SQL {
+}: WithExpressions<Omit<JournalAccess, 'viewerId'>>): SQL {
   return sql`(${entries.userId} = ${ownerId}
     and ${entries.localDate} >= ${sharedFrom}
     and (${includesPrivate} or not ${entries.isPrivate}))`;

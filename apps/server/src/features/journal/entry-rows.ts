@@ -27,9 +27,9 @@ export function selectEntryRows(database: Database) {
 
 type EntryRow = Awaited<ReturnType<typeof selectEntryRows>>[number];
 
-export function convertRowToEntry(dependencies: ServerDependencies, row: EntryRow): Entry {
+export function convertRowToEntry(dependencies: ServerDependencies, viewerId: string, row: EntryRow): Entry {
   const { base, meal, mood, water, movement, sleep } = row;
-  if (meal) return convertRowToMeal(dependencies, base, meal);
+  if (meal) return convertRowToMeal(dependencies, viewerId, base, meal);
   if (mood) return { type: 'mood', ...base, ...mood };
   if (water) return { type: 'water', ...base, ...water };
   if (movement) return { type: 'movement', ...base, ...movement };
@@ -39,6 +39,7 @@ export function convertRowToEntry(dependencies: ServerDependencies, row: EntryRo
 
 function convertRowToMeal(
   dependencies: ServerDependencies,
+  viewerId: string,
   base: EntryRow['base'],
   { recognitionDeadlineAt, hasEditedItems: _hasEditedItems, ...meal }: NonNullable<EntryRow['meal']>,
 ): MealEntry {
@@ -50,7 +51,7 @@ function convertRowToMeal(
     type: 'meal',
     ...base,
     ...meal,
-    ...signMealPhoto(dependencies, meal),
+    ...signMealPhoto(dependencies, viewerId, meal),
     recognitionStatus: isOverdue ? 'failed' : meal.recognitionStatus,
   };
 }

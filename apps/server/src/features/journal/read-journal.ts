@@ -47,7 +47,7 @@ export async function readEntries(
   range: DateRange,
 ): Promise<Entry[]> {
   const rows = await getEntriesInRangeQuery(dependencies.database).execute({ ...access, ...range });
-  return rows.map((row) => convertRowToEntry(dependencies, row)).sort(compareEntries);
+  return rows.map((row) => convertRowToEntry(dependencies, access.viewerId, row)).sort(compareEntries);
 }
 
 /** Returns the entries that `access` permits and that satisfy `condition`, newest first. */
@@ -59,7 +59,7 @@ export async function readEntriesWhere(
   const rows = await selectEntryRows(dependencies.database).where(
     and(buildAccessCondition(access), condition),
   );
-  return rows.map((row) => convertRowToEntry(dependencies, row)).sort(compareEntries);
+  return rows.map((row) => convertRowToEntry(dependencies, access.viewerId, row)).sort(compareEntries);
 }
 
 export async function findOwnEntry(

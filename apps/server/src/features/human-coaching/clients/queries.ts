@@ -102,7 +102,7 @@ export async function readClientSummaries(
     ...client,
     recentPhotos: photoRows
       .filter((photo) => photo.linkId === client.linkId)
-      .map((photo) => signMealPhoto(dependencies, photo)),
+      .map((photo) => signMealPhoto(dependencies, coachId, photo)),
   }));
 }
 

@@ -62,6 +62,6 @@ async function attachPhoto(
   } catch (cause) {
     throw new ApiError('storage_unavailable', 'The photo volume is not writable; retry later', { cause });
   }
-  const photo = signMealPhoto(context, { id: meal.id, photoId });
+  const photo = signMealPhoto(context, context.userId, { id: meal.id, photoId });
   return saveEntry<MealEntry>(context, context.userId, { ...meal, ...photo, recognitionStatus: 'none' });
 }

@@ -6,13 +6,14 @@ import { ApiError, createNotFoundError } from '../../../http/api-error.ts';
 import { authenticateRequest } from '../../../http/authentication.ts';
 import { uploadMealPhoto } from './meal-photos.ts';
 import { PHOTO_VARIANTS } from './photo-storage.ts';
-import { findEntryOwnerId } from './queries.ts';
+import { findReadableEntryOwnerId } from './queries.ts';
 import { isPhotoUrlValid } from './signed-urls.ts';
 
 const uploadSchema = entryIdSchema.shape({ recognize: string().oneOf(['true', 'false']) });
 
 const downloadSchema = entryIdSchema.shape({
   variant: string().oneOf(PHOTO_VARIANTS).required(),
+  viewerId: string().default(''),
   expires: string().default(''),
   signature: string().default(''),
 });
@@ -42,7 +43,7 @@ export function registerPhotoRoutes(server: FastifyInstance, dependencies: Serve
     if (!isPhotoUrlValid(dependencies, input)) throw createNotFoundError('Photo');
 
     // The row decides, not the file: a job deletes the file some time after the meal.
-    const userId = await findEntryOwnerId(dependencies.database, input.id);
+    const userId = await findReadableEntryOwnerId(dependencies, input.viewerId, input.id);
     const jpeg =
       userId && (await dependencies.photoStorage.readPhoto({ userId, mealId: input.id }, input.variant));
     if (!jpeg) throw createNotFoundError('Photo');

@@ -4,27 +4,36 @@ import { areSignaturesEqual, createSignature } from '../../../signatures.ts';
 
 const URL_LIFETIME_MS = 15 * MINUTE_MS;
 
+interface PhotoGrant {
+  id: string;
+  viewerId: string;
+  expires: string;
+}
+
+/** The URLs name `viewerId`, so that a download can check that the viewer still has access. */
 export function signMealPhoto(
   { clock, config }: ServerDependencies,
+  viewerId: string,
   { id, photoId }: { id: string; photoId: string | null },
 ): MealPhoto {
   if (photoId === null) return EMPTY_MEAL_PHOTO;
   const expires = String(clock.getCurrentTime().getTime() + URL_LIFETIME_MS);
   const baseUrl = `${config.publicUrl}/v1/photos/${id}`;
-  const query = `expires=${expires}&signature=${createPhotoSignature(config.secretKey, id, expires)}`;
+  const signature = createPhotoSignature(config.secretKey, { id, viewerId, expires });
+  const query = `viewerId=${viewerId}&expires=${expires}&signature=${signature}`;
   return { photoId, photoUrl: `${baseUrl}/full?${query}`, thumbnailUrl: `${baseUrl}/thumbnail?${query}` };
 }
 
 export function isPhotoUrlValid(
   { clock, config }: ServerDependencies,
-  { id, expires, signature }: { id: string; expires: string; signature: string },
+  { signature, ...grant }: PhotoGrant & { signature: string },
 ): boolean {
   return (
-    areSignaturesEqual(signature, createPhotoSignature(config.secretKey, id, expires)) &&
-    Number(expires) > clock.getCurrentTime().getTime()
+    areSignaturesEqual(signature, createPhotoSignature(config.secretKey, grant)) &&
+    Number(grant.expires) > clock.getCurrentTime().getTime()
   );
 }
 
-function createPhotoSignature(secretKey: string, mealId: string, expires: string): string {
-  return createSignature(secretKey, 'photo-url', `${mealId}\n${expires}`);
+function createPhotoSignature(secretKey: string, { id, viewerId, expires }: PhotoGrant): string {
+  return createSignature(secretKey, 'photo-url', `${id}\n${viewerId}\n${expires}`);
 }
