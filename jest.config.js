@@ -32,7 +32,7 @@ function createProject(platform) {
     // The cache directory is named after the id, which by default depends on the checkout's path.
     id: `food-journal-${platform}`,
     roots: ['<rootDir>/apps/mobile'],
-    testMatch: ['**/*.test.tsx', '**/src/adapters/*.test.ts'],
+    testMatch: ['**/*.test.tsx', '**/src/adapters/**/*.test.ts'],
     testEnvironment: '<rootDir>/test/support/phone/environment.cjs',
     transform: { ...preset.transform, '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [

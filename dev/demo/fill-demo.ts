@@ -1,5 +1,6 @@
 import type { ServerDependencies } from '@food-journal/server/dependencies.ts';
 import { ensureDemoAccount } from './accounts.ts';
+import { ensureDemoSubscription } from './billing.ts';
 import { storeDemoGlucose } from './glucose.ts';
 import { generateJournal, storeJournal } from './journal.ts';
 import { DEFAULT_DEMO_PHOTO_DIRECTORY, loadDemoPhotos } from './photos.ts';
@@ -22,6 +23,7 @@ export async function fillDemo(
     displayName: 'Alex K.',
     goals: ['energy', 'mindful_eating', 'home_cooking'],
   });
+  await ensureDemoSubscription(dependencies, journalerId, 'coach');
   const journalerEntries = generateStrapWearerJournal(dependencies.clock);
   await storeJournal(dependencies, journalerId, journalerEntries, photos);
   await storeDemoGlucose(dependencies, journalerId, journalerEntries);
@@ -32,5 +34,6 @@ export async function fillDemo(
     displayName: 'Robin T.',
     goals: ['sleep'],
   });
+  await ensureDemoSubscription(dependencies, baseId, 'base');
   await storeJournal(dependencies, baseId, generateJournal(dependencies.clock, baseId, 12), photos);
 }

@@ -1,7 +1,8 @@
-import { systemClock } from '@food-journal/core';
+import { DEFAULT_FLAGS, systemClock, type Clock } from '@food-journal/core';
 import { generateStrapRecords } from '@food-journal/demo/strap.ts';
 import { createFakeMealRecognizer } from '@food-journal/fakes/server/meal-recognizer.ts';
 import { createFakePushSender } from '@food-journal/fakes/server/push-sender.ts';
+import { createFakeReceiptVerifier } from '@food-journal/fakes/server/receipt-verifier.ts';
 import { createFakeStrapSource } from '@food-journal/fakes/server/strap-source.ts';
 import { createDirectoryPhotoStorage } from '@food-journal/server/adapters/photo-storage.ts';
 import { createDatabase } from '@food-journal/server/database/database.ts';
@@ -10,6 +11,7 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 
 export interface DevDependencyOptions {
+  clock?: Clock;
   pool: pg.Pool;
   logger: Logger;
   publicUrl: string;
@@ -20,14 +22,17 @@ export interface DevDependencyOptions {
 
 /** The server's dependencies with a fake for each external service. Development and tests both start from these. */
 export function createDevDependencies(options: DevDependencyOptions): ServerDependencies {
+  const { clock = systemClock } = options;
   return {
-    clock: systemClock,
+    clock,
     config: { publicUrl: options.publicUrl, secretKey: 'development-only-secret-key-000000' },
     database: createDatabase(options.pool),
+    flags: DEFAULT_FLAGS,
     logger: options.logger,
     mealRecognizer: createFakeMealRecognizer(options.modelDelayMs),
     photoStorage: createDirectoryPhotoStorage(options.photoDirectory),
     pushSender: createFakePushSender(({ path }) => options.logger.info({ path }, 'Push notification')),
+    receiptVerifiers: { app_store: createFakeReceiptVerifier(clock) },
     strapSource: createFakeStrapSource(() => generateStrapRecords(systemClock)),
   };
 }

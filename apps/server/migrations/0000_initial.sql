@@ -1,6 +1,9 @@
 CREATE TYPE "public"."glucose_unit" AS ENUM('mg_dl', 'mmol_l');--> statement-breakpoint
 CREATE TYPE "public"."onboarding_step" AS ENUM('preferences', 'goals', 'connections', 'complete');--> statement-breakpoint
 CREATE TYPE "public"."volume_unit" AS ENUM('ml', 'fl_oz');--> statement-breakpoint
+CREATE TYPE "public"."product_id" AS ENUM('base', 'coach', 'coach_plus', 'seats_5', 'seats_20', 'seats_50');--> statement-breakpoint
+CREATE TYPE "public"."store" AS ENUM('app_store', 'google_play');--> statement-breakpoint
+CREATE TYPE "public"."subscription_status" AS ENUM('trial', 'active', 'grace_period', 'on_hold', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."coach_link_status" AS ENUM('active', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."entry_source" AS ENUM('manual', 'strap', 'health');--> statement-breakpoint
 CREATE TYPE "public"."entry_type" AS ENUM('meal', 'mood', 'water', 'movement', 'sleep');--> statement-breakpoint
@@ -33,6 +36,27 @@ CREATE TABLE "users" (
 	"password_hash" text,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "seat_trials" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"started_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"store" "store" NOT NULL,
+	"external_id" text NOT NULL,
+	"predecessor_external_id" text,
+	"is_sandbox" boolean NOT NULL,
+	"product_id" "product_id" NOT NULL,
+	"renewal_product_id" "product_id",
+	"status" "subscription_status" NOT NULL,
+	"period_anchor_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"fetched_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "subscriptions_external_id_unique" UNIQUE("store","external_id")
 );
 --> statement-breakpoint
 CREATE TABLE "glucose_readings" (
@@ -208,6 +232,8 @@ CREATE TABLE "rate_limit_windows" (
 --> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seat_trials" ADD CONSTRAINT "seat_trials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "glucose_readings" ADD CONSTRAINT "glucose_readings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_invites" ADD CONSTRAINT "coach_invites_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_links" ADD CONSTRAINT "coach_links_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -230,6 +256,8 @@ ALTER TABLE "strap_connections" ADD CONSTRAINT "strap_connections_user_id_users_
 ALTER TABLE "strap_imports" ADD CONSTRAINT "strap_imports_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_status_expires_at_index" ON "subscriptions" USING btree ("status","expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "glucose_readings_user_id_external_id_index" ON "glucose_readings" USING btree ("user_id","external_id");--> statement-breakpoint
 CREATE INDEX "coach_invites_coach_id_expires_at_index" ON "coach_invites" USING btree ("coach_id","expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "coach_links_active_client_index" ON "coach_links" USING btree ("client_id") WHERE "coach_links"."status" = 'active';--> statement-breakpoint

@@ -1,4 +1,5 @@
-import { number, object, string, ValidationError, type InferType } from 'yup';
+import { flagsSchema } from '@food-journal/core';
+import { number, object, string, ValidationError, type InferType, type Schema } from 'yup';
 
 const MIN_SECRET_KEY_LENGTH = 32;
 
@@ -17,6 +18,11 @@ const settingsSchema = object({
   LLM_API_KEY: string().required(),
   LLM_BASE_URL: httpUrlSchema.default('https://api.anthropic.com'),
   LLM_RECOGNITION_MODEL: string().default('claude-sonnet-5-6'),
+  LLM_CANDIDATE_RECOGNITION_MODEL: string().when('FEATURE_FLAGS.recognitionModelVersion', {
+    is: 'candidate',
+    then: (schema) => schema.required(),
+  }),
+  FEATURE_FLAGS: flagsSchema.json(),
   EXPO_ACCESS_TOKEN: string(),
   WHOOP_CLIENT_ID: string(),
   WHOOP_CLIENT_SECRET: string().when('WHOOP_CLIENT_ID', ([clientId], schema) =>
@@ -30,13 +36,17 @@ export type Settings = InferType<typeof settingsSchema>;
 
 export class SettingsError extends Error {}
 
-/** Reads the production settings, or throws a `SettingsError` that names each missing or invalid one. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  return parseSettings(settingsSchema, environment);
+}
+
+/** Throws a `SettingsError` that names each missing or invalid setting. */
+export function parseSettings<Result>(schema: Schema<Result>, environment: NodeJS.ProcessEnv): Result {
   const presentVariables = Object.fromEntries(
     Object.entries(environment).filter(([, value]) => value !== ''),
   );
   try {
-    return settingsSchema.validateSync(presentVariables, { abortEarly: false, stripUnknown: true });
+    return schema.validateSync(presentVariables, { abortEarly: false, stripUnknown: true });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const lines = error.errors.map((message) => `  ${message}`);

@@ -3,6 +3,7 @@ import helmet from '@fastify/helmet';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { ServerDependencies } from './dependencies.ts';
+import { registerStoreNotificationRoutes } from './features/billing/routes.ts';
 import { registerPhotoRoutes } from './features/journal/photos/routes.ts';
 import { handlers } from './handlers.ts';
 import { createNotFoundError } from './http/api-error.ts';
@@ -49,4 +50,5 @@ function registerRoutes(server: FastifyInstance, dependencies: ServerDependencie
   });
   registerEndpoints(server, dependencies, handlers);
   registerPhotoRoutes(server, dependencies);
+  registerStoreNotificationRoutes(server, dependencies);
 }

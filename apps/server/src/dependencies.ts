@@ -1,6 +1,7 @@
-import type { Clock } from '@food-journal/core';
+import type { Clock, Flags } from '@food-journal/core';
 import type { Logger } from 'pino';
 import type { Database } from './database/database.ts';
+import type { ReceiptVerifiers } from './features/billing/receipt-verifier.ts';
 import type { PushSender } from './features/human-coaching/push/push-sender.ts';
 import type { PhotoStorage } from './features/journal/photos/photo-storage.ts';
 import type { MealRecognizer } from './features/recognition/meal-recognizer.ts';
@@ -20,10 +21,12 @@ export interface ServerDependencies {
   clock: Clock;
   config: ServerConfig;
   database: Database;
+  flags: Flags;
   logger: Logger;
   mealRecognizer: MealRecognizer;
   photoStorage: PhotoStorage;
   pushSender: PushSender;
+  receiptVerifiers: ReceiptVerifiers;
   /** `null` in a deployment without strap credentials. */
   strapSource: StrapSource | null;
 }

@@ -1,6 +1,8 @@
 import type { Endpoints } from '@food-journal/core';
 import * as accountHandlers from './features/account/handlers.ts';
 import * as authHandlers from './features/auth/handlers.ts';
+import * as billingHandlers from './features/billing/handlers.ts';
+import * as flagHandlers from './features/flags/handlers.ts';
 import * as glucoseHandlers from './features/glucose/handlers.ts';
 import * as humanCoachingHandlers from './features/human-coaching/handlers.ts';
 import * as journalHandlers from './features/journal/handlers.ts';
@@ -12,6 +14,8 @@ import type { Handlers } from './http/request-context.ts';
 export const handlers: Handlers<Endpoints> = {
   ...accountHandlers,
   ...authHandlers,
+  ...billingHandlers,
+  ...flagHandlers,
   ...humanCoachingHandlers,
   ...glucoseHandlers,
   ...journalHandlers,

@@ -1,3 +1,5 @@
+import { acknowledgeSubscriptionJob } from './features/billing/acknowledgement-job.ts';
+import { refreshOverdueSubscriptionsJob, refreshSubscriptionJob } from './features/billing/refresh-jobs.ts';
 import { deleteExpiredInvitesJob } from './features/human-coaching/invites/jobs.ts';
 import { checkPushReceiptJob, sendPushJob } from './features/human-coaching/push/jobs.ts';
 import { deleteMealPhotoJob, deleteUnreferencedPhotosJob } from './features/journal/photos/jobs.ts';
@@ -7,9 +9,11 @@ import { deleteExpiredRequestRecordsJob } from './http/jobs.ts';
 import type { Job, ScheduledJob } from './worker/job.ts';
 
 export const jobs: Job<unknown>[] = [
+  acknowledgeSubscriptionJob,
   checkPushReceiptJob,
   deleteMealPhotoJob,
   recognizeMealJob,
+  refreshSubscriptionJob,
   sendPushJob,
   revokeStrapAccessJob,
   syncStrapJob,
@@ -19,4 +23,5 @@ export const scheduledJobs: ScheduledJob[] = [
   deleteExpiredInvitesJob,
   deleteExpiredRequestRecordsJob,
   deleteUnreferencedPhotosJob,
+  refreshOverdueSubscriptionsJob,
 ];

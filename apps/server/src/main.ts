@@ -13,11 +13,20 @@ import { migrateDatabase } from './database/migrate.ts';
 import type { ServerDependencies } from './dependencies.ts';
 import type { StrapSource } from './features/strap/strap-source.ts';
 import { createLogger } from './logger.ts';
+import { configureReceiptVerifiers } from './store-settings.ts';
 import { startWorker } from './worker/worker.ts';
 
 function createStrapSource(settings: Settings): StrapSource | null {
   const { WHOOP_BASE_URL: baseUrl, WHOOP_CLIENT_ID: clientId, WHOOP_CLIENT_SECRET: clientSecret } = settings;
   return clientId && clientSecret ? createWhoopStrapSource({ baseUrl, clientId, clientSecret }) : null;
+}
+
+function getRecognitionModel(settings: Settings): string {
+  const modelsByVersion = {
+    stable: settings.LLM_RECOGNITION_MODEL,
+    candidate: settings.LLM_CANDIDATE_RECOGNITION_MODEL,
+  };
+  return modelsByVersion[settings.FEATURE_FLAGS.recognitionModelVersion] ?? settings.LLM_RECOGNITION_MODEL;
 }
 
 function createDependencies(settings: Settings, pool: pg.Pool, logger: Logger): ServerDependencies {
@@ -29,14 +38,16 @@ function createDependencies(settings: Settings, pool: pg.Pool, logger: Logger): 
       trustedProxies: settings.TRUSTED_PROXIES,
     },
     database: createDatabase(pool),
+    flags: settings.FEATURE_FLAGS,
     logger,
     mealRecognizer: createAnthropicMealRecognizer({
       apiKey: settings.LLM_API_KEY,
       baseUrl: settings.LLM_BASE_URL,
-      model: settings.LLM_RECOGNITION_MODEL,
+      model: getRecognitionModel(settings),
     }),
     photoStorage: createDirectoryPhotoStorage(settings.PHOTO_DIRECTORY),
     pushSender: createExpoPushSender({ accessToken: settings.EXPO_ACCESS_TOKEN }),
+    receiptVerifiers: configureReceiptVerifiers(process.env, settings.PUBLIC_URL),
     strapSource: createStrapSource(settings),
   };
 }
@@ -44,9 +55,9 @@ function createDependencies(settings: Settings, pool: pg.Pool, logger: Logger): 
 async function runServer(settings: Settings): Promise<void> {
   const logger = createLogger(settings.LOG_LEVEL);
   const pool = createPool(settings.DATABASE_URL, logger);
+  const dependencies = createDependencies(settings, pool, logger);
   await migrateDatabase(pool);
 
-  const dependencies = createDependencies(settings, pool, logger);
   const worker = await startWorker(dependencies, pool);
   const server = createServer(dependencies);
   await server.listen({ host: settings.HOST, port: settings.PORT });

@@ -17,6 +17,7 @@ import { createLogger } from '@food-journal/server/logger.ts';
 import { runDueJobs } from '@food-journal/server/worker/worker.ts';
 import { afterAll, afterEach, beforeAll, beforeEach, inject } from 'vitest';
 import { createTestClock } from '../test-clock.ts';
+import { insertSubscription } from './subscriptions.ts';
 import { createTestClient } from './test-client.ts';
 
 /**
@@ -26,8 +27,17 @@ import { createTestClient } from './test-client.ts';
 export function setUpTestServer() {
   const databaseName = `food_journal_test_${randomUUID().slice(0, 8)}`;
   const server = {
-    /** Returns a signed-in client of a new user, who has completed onboarding and consented to AI processing. */
-    async createUser({ email = `${randomUUID()}@example.com`, isCoach = false, ...profile } = {}) {
+    /**
+     * Returns a signed-in client of a new user, who has completed onboarding and consented to AI processing.
+     * The user subscribes to `productId`, or to nothing when it is `null`; `subscription` overrides its fields.
+     */
+    async createUser({
+      email = `${randomUUID()}@example.com`,
+      isCoach = false,
+      productId = isCoach ? 'seats_50' : 'coach',
+      subscription = {},
+      ...profile
+    } = {}) {
       const { dependencies } = server;
       const userId = await insertUser(dependencies, { email, passwordHash: null, isCoach });
       await writeProfileChanges(dependencies, userId, {
@@ -35,6 +45,7 @@ export function setUpTestServer() {
         onboardingStep: 'complete',
         ...profile,
       });
+      if (productId !== null) await insertSubscription(dependencies, userId, productId, subscription);
       return { ...server.createClient(await startSession(dependencies, userId)), email };
     },
     /** Without `session`, the client is anonymous. */
@@ -52,16 +63,14 @@ export function setUpTestServer() {
     server.clock = createTestClock();
     server.logLines = [];
     server.photoDirectory = await mkdtemp(path.join(tmpdir(), 'food-journal-photos-'));
-    server.dependencies = {
-      ...createDevDependencies({
-        pool: server.pool,
-        logger: createLogger('info', { write: (line) => server.logLines.push(line) }),
-        publicUrl: 'https://api.example.com',
-        photoDirectory: server.photoDirectory,
-        modelDelayMs: 0,
-      }),
+    server.dependencies = createDevDependencies({
       clock: server.clock,
-    };
+      pool: server.pool,
+      logger: createLogger('info', { write: (line) => server.logLines.push(line) }),
+      publicUrl: 'https://api.example.com',
+      photoDirectory: server.photoDirectory,
+      modelDelayMs: 0,
+    });
     server.fastify = createServer(server.dependencies);
   });
 

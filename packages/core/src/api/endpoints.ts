@@ -1,5 +1,7 @@
 import { accountEndpoints } from '../account/endpoints.ts';
 import { authEndpoints } from '../auth/endpoints.ts';
+import { billingEndpoints } from '../billing/endpoints.ts';
+import { flagEndpoints } from '../flags/endpoints.ts';
 import { glucoseEndpoints } from '../glucose/endpoints.ts';
 import { humanCoachingEndpoints } from '../human-coaching/endpoints.ts';
 import { journalEndpoints } from '../journal/endpoints.ts';
@@ -11,6 +13,8 @@ import type { InputOf, OutputOf } from './endpoint.ts';
 export const endpoints = {
   ...accountEndpoints,
   ...authEndpoints,
+  ...billingEndpoints,
+  ...flagEndpoints,
   ...humanCoachingEndpoints,
   ...glucoseEndpoints,
   ...journalEndpoints,

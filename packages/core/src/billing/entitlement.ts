@@ -1,3 +1,4 @@
+import type { Role } from '../account/profile.ts';
 import {
   isSeatProductId,
   isStorePlan,
@@ -96,4 +97,10 @@ export function hasActivePlan({ plan, seats }: Entitlement): boolean {
 /** A health coach never sees the Paywall. */
 export function requiresPaywall({ plan, seats }: Entitlement): boolean {
   return seats === null && plan === 'none';
+}
+
+/** An account is a client only while a coach's seat covers it, so the role is derived, not stored. */
+export function getRole(isCoach: boolean, plan: Plan): Role {
+  if (isCoach) return 'coach';
+  return plan === 'client' ? 'client' : 'journaler';
 }

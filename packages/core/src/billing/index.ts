@@ -1,3 +1,4 @@
+export * from './endpoints.ts';
 export * from './entitlement.ts';
 export * from './products.ts';
 export * from './seats.ts';

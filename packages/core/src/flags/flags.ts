@@ -1,4 +1,5 @@
-import { array, object, string, type InferType } from 'yup';
+import { array, object, string, type ObjectSchema } from 'yup';
+import { DEFAULT_FLAGS } from './default-flags.ts';
 
 /** The server's configuration maps each version to a model id. */
 export const RECOGNITION_MODEL_VERSIONS = ['stable', 'candidate'] as const;
@@ -11,9 +12,10 @@ export interface Flags {
   challengeTemplates: string[];
 }
 
-export const flagOverridesSchema = object({
-  recognitionModelVersion: string().oneOf(RECOGNITION_MODEL_VERSIONS),
-  challengeTemplates: array(string().required()),
+/** Casts a partial set of overrides to complete flags. */
+export const flagsSchema: ObjectSchema<Flags> = object({
+  recognitionModelVersion: string()
+    .oneOf(RECOGNITION_MODEL_VERSIONS)
+    .default(DEFAULT_FLAGS.recognitionModelVersion),
+  challengeTemplates: array(string().required()).default(DEFAULT_FLAGS.challengeTemplates),
 });
-
-export type FlagOverrides = InferType<typeof flagOverridesSchema>;

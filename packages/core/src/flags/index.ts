@@ -1,2 +1,3 @@
 export * from './default-flags.ts';
+export * from './endpoints.ts';
 export * from './flags.ts';

@@ -1,11 +1,12 @@
-import type { Profile, ProfileChanges } from '@food-journal/core';
+import { getRole, type Profile, type ProfileChanges } from '@food-journal/core';
 import { eq } from 'drizzle-orm';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { users } from '../auth/tables.ts';
+import { getEntitlement } from '../billing/get-entitlement.ts';
 import { profiles } from './tables.ts';
 
-export async function readProfile({ database }: ServerDependencies, userId: string): Promise<Profile> {
+export async function readProfile({ database, clock }: ServerDependencies, userId: string): Promise<Profile> {
   const [row] = await database
     .select({ profile: profiles, email: users.email })
     .from(profiles)
@@ -14,10 +15,11 @@ export async function readProfile({ database }: ServerDependencies, userId: stri
   if (row === undefined) throw createNotFoundError('Profile');
 
   const { isCoach, aiConsentedAt, ...fields } = row.profile;
+  const entitlement = await getEntitlement(database, userId, clock.getCurrentTime());
   return {
     ...fields,
     email: row.email,
-    role: isCoach ? 'coach' : 'journaler',
+    role: getRole(isCoach, entitlement.plan),
     hasAiConsent: aiConsentedAt !== null,
   };
 }

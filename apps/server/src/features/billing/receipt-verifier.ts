@@ -1,4 +1,5 @@
 import type { Store, Subscription } from '@food-journal/core';
+import { ApiError } from '../../http/api-error.ts';
 
 /** Identifies a subscription in its store. */
 export interface SubscriptionKey {
@@ -43,10 +44,21 @@ export interface ReceiptVerifier {
 /** A deployment can have one store, both or neither. */
 export type ReceiptVerifiers = Partial<Record<Store, ReceiptVerifier>>;
 
-export class InvalidReceiptError extends Error {
-  override name = 'InvalidReceiptError';
+export class InvalidReceiptError extends ApiError {
+  constructor(message: string) {
+    super('invalid_receipt', message);
+  }
 }
 
-export class StoreUnavailableError extends Error {
-  override name = 'StoreUnavailableError';
+export class StoreUnavailableError extends ApiError {
+  constructor(message: string, options?: ErrorOptions) {
+    super('store_unavailable', message, options);
+  }
+}
+
+export function requireVerifier(verifiers: ReceiptVerifiers, store: Store): ReceiptVerifier {
+  const verifier = verifiers[store];
+  if (verifier === undefined)
+    throw new StoreUnavailableError(`store ${store} is not configured on this server`);
+  return verifier;
 }

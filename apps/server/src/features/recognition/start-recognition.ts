@@ -1,10 +1,11 @@
-import { allowsAiProcessing, DAY_MS, MINUTE_MS, type MealEntry } from '@food-journal/core';
+import { allowsAiProcessing, DAY_MS, hasActivePlan, MINUTE_MS, type MealEntry } from '@food-journal/core';
 import { eq } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error.ts';
 import { recordAttempt, type RateLimit } from '../../http/rate-limit.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { enqueueJob } from '../../worker/job.ts';
 import { readProfile } from '../account/queries.ts';
+import { getEntitlement } from '../billing/get-entitlement.ts';
 import { mealEntries } from '../journal/tables.ts';
 import { saveEntry } from '../journal/write-entries.ts';
 import { recognizeMealJob } from './jobs.ts';
@@ -16,6 +17,11 @@ const RECOGNITION_LIMIT: RateLimit = { name: 'recognition', maxAttemptCount: 100
 export async function findRecognitionRefusal(context: RequestContext): Promise<ApiError | null> {
   if (!allowsAiProcessing(await readProfile(context, context.userId))) {
     return new ApiError('smart_features_off', 'Recognition requires smartFeaturesEnabled and hasAiConsent');
+  }
+  if (
+    !hasActivePlan(await getEntitlement(context.database, context.userId, context.clock.getCurrentTime()))
+  ) {
+    return new ApiError('plan_required', 'Recognition requires an active plan or, for a coach, active seats');
   }
   if (!(await recordAttempt(context, RECOGNITION_LIMIT, context.userId))) {
     return new ApiError(
