@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import type { Mail } from '@food-journal/server/features/auth/mailer.ts';
+import type { Mail } from '@food-journal/server/features/auth/mail/mailer.ts';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 

@@ -1,4 +1,4 @@
-import type { Mail, Mailer } from '@food-journal/server/features/auth/mailer.ts';
+import type { Mail, Mailer } from '@food-journal/server/features/auth/mail/mailer.ts';
 
 export interface FakeMailer extends Mailer {
   sentMails: Mail[];

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@food-journal/core';
 import { createTransport } from 'nodemailer';
-import type { Mailer } from '../features/auth/mailer.ts';
+import type { Mailer } from '../features/auth/mail/mailer.ts';
 
 // nodemailer's defaults of 2 and 10 minutes would occupy a worker for most of a sign-in link's lifetime.
 const TIMEOUT_MS = 15 * SECOND_MS;

@@ -14,4 +14,15 @@ export const accountEndpoints = {
     input: profileChangesSchema,
     output: declareOutput<Profile>(),
   },
+  deleteAccount: {
+ method: 'DELETE',
+ path: '/v1/account',
+ input: emptyInputSchema,
+ output: declareOutput(),
+ },
 } satisfies Record<string, Endpoint>;
+
+/** The streamed downloads, which are not JSON endpoints. */
+export const EXPORT_PATHS = { json: '/v1/export', zip: '/v1/export.zip' } as const;
+
+export type ExportFormat = keyof typeof EXPORT_PATHS;

@@ -16,7 +16,10 @@ export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 
 export interface Profile {
   userId: string;
-  email: string;
+  /** `null` after a new account took over the address while it was unconfirmed. */
+  email: string | null;
+  isEmailConfirmed: boolean;
+  hasPassword: boolean;
   role: Role;
   displayName: string;
   goals: Goal[];

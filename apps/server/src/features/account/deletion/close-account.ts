@@ -1,0 +1,23 @@
+import { eq } from 'drizzle-orm';
+import { runInTransaction } from '../../../database/database.ts';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import { enqueueJob, type Job } from '../../../worker/job.ts';
+import { users } from '../../auth/tables.ts';
+import { deleteCredentials } from '../../auth/users.ts';
+
+export const eraseAccountJob: Job<{ userId: string }> = {
+  name: 'erase_account',
+  async run({ database, photoStorage }, { userId }) {
+    // Every table with user data cascades from users. Rows go first, so that no upload can commit a new file.
+    await database.delete(users).where(eq(users.id, userId));
+    await photoStorage.deleteUserPhotos(userId);
+  },
+};
+
+/** Ends all access to the account at once and enqueues the erasure of its data. */
+export function closeAccount(dependencies: ServerDependencies, userId: string): Promise<void> {
+  return runInTransaction(dependencies, async (transaction) => {
+    await deleteCredentials(transaction.database, userId);
+    await enqueueJob(transaction.database, eraseAccountJob, { userId });
+  });
+}

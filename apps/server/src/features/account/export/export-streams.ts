@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
+import { ZipArchive } from 'archiver';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import { selectPhotoMealIds } from '../../journal/photos/queries.ts';
+import { EXPORTED_TABLES } from './exported-tables.ts';
+import { readRowPages } from './table-export.ts';
+
+const FORMAT_VERSION = 1;
+
+/** Streams one JSON object with an array per table, holding one page of rows in memory at a time. */
+export function createJsonStream(dependencies: ServerDependencies, userId: string): Readable {
+  return Readable.from(generateJson(dependencies, userId), { objectMode: false });
+}
+
+/** Streams `journal.json` and `photos/<meal id>.jpg`, holding one photo in memory at a time. */
+export function createZipStream(dependencies: ServerDependencies, userId: string): Readable {
+  const archive = new ZipArchive();
+  writeArchive(dependencies, userId, archive).catch((error: Error) => archive.destroy(error));
+  return archive;
+}
+
+async function* generateJson({ database, clock }: ServerDependencies, userId: string): AsyncGenerator<string> {
+  yield `{\n"formatVersion": ${FORMAT_VERSION},\n"exportedAt": "${clock.getCurrentTime().toISOString()}"`;
+  for (const [key, tableExport] of Object.entries(EXPORTED_TABLES)) {
+    yield `,\n"${key}": [`;
+    let separator = '\n';
+    for await (const rows of readRowPages(database, tableExport, userId)) {
+      yield separator + rows.map((row) => JSON.stringify(row)).join(',\n');
+      separator = ',\n';
+    }
+    yield '\n]';
+  }
+  yield '\n}\n';
+}
+
+async function writeArchive(dependencies: ServerDependencies, userId: string, archive: ZipArchive): Promise<void> {
+  // archiver applies backpressure only to stream sources, and buffers every entry that it has not started.
+  async function appendEntry(source: Readable, entry: { name: string; store?: boolean }): Promise<void> {
+    source.once('error', (error) => archive.destroy(error));
+    archive.append(source, entry);
+    await once(archive, 'entry');
+  }
+
+  await appendEntry(createJsonStream(dependencies, userId), { name: 'journal.json' });
+  for (const mealId of await selectPhotoMealIds(dependencies.database, userId)) {
+    if (archive.destroyed) return;
+    const jpeg = await dependencies.photoStorage.readPhoto({ userId, mealId }, 'full');
+    // The meal can have been deleted since the query.
+    if (jpeg !== null) await appendEntry(Readable.from(jpeg), { name: `photos/${mealId}.jpg`, store: true });
+  }
+  await archive.finalize();
+}

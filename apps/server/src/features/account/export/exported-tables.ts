@@ -1,0 +1,26 @@
+import { eq } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import { idempotencyKeys, rateLimitWindows } from '../../../http/tables.ts';
+import { sessions, signInRequests, users } from '../../auth/tables.ts';
+import * as journalTables from '../../journal/tables.ts';
+import { profiles } from '../tables.ts';
+import { exportChildRows, exportUserRows, type TableExport } from './table-export.ts';
+
+const { entries, mealEntries } = journalTables;
+const entriesExport = exportUserRows(entries, [entries.searchVector]);
+
+/** The arrays of the export, by their JSON key. A table is either here or in `UNEXPORTED_TABLES`. */
+export const EXPORTED_TABLES: Record<string, TableExport> = {
+  users: { table: users, buildFilter: (userId) => eq(users.id, userId), omittedColumns: [users.passwordHash] },
+  profiles: exportUserRows(profiles),
+  entries: entriesExport,
+  mealEntries: exportChildRows(entriesExport, mealEntries.id),
+  moodEntries: exportChildRows(entriesExport, journalTables.moodEntries.id),
+  waterEntries: exportChildRows(entriesExport, journalTables.waterEntries.id),
+  movementEntries: exportChildRows(entriesExport, journalTables.movementEntries.id),
+  sleepEntries: exportChildRows(entriesExport, journalTables.sleepEntries.id),
+  entryTombstones: exportUserRows(journalTables.entryTombstones),
+};
+
+/** Tables that hold only credentials or request bookkeeping. */
+export const UNEXPORTED_TABLES: PgTable[] = [idempotencyKeys, rateLimitWindows, sessions, signInRequests];
