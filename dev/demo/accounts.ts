@@ -20,7 +20,12 @@ export async function ensureDemoAccount(
   const existingUser = await findUserByEmail(dependencies.database, email);
   if (existingUser) return existingUser.id;
 
-  const userId = await insertUser(dependencies, { email, passwordHash: await hash(DEMO_PASSWORD), isCoach });
+  const userId = await insertUser(dependencies, {
+    email,
+    passwordHash: await hash(DEMO_PASSWORD),
+    isCoach,
+    isEmailConfirmed: true,
+  });
   await writeProfileChanges(dependencies, userId, {
     hasAiConsent: true,
     onboardingStep: 'complete',

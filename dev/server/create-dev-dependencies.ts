@@ -1,5 +1,6 @@
-import { DEFAULT_FLAGS, systemClock, type Clock } from '@food-journal/core';
+import { APP_LINK_PREFIX, DEFAULT_FLAGS, systemClock, type Clock } from '@food-journal/core';
 import { generateStrapRecords } from '@food-journal/demo/strap.ts';
+import { createFakeMailer } from '@food-journal/fakes/server/mailer.ts';
 import { createFakeMealRecognizer } from '@food-journal/fakes/server/meal-recognizer.ts';
 import { createFakePushSender } from '@food-journal/fakes/server/push-sender.ts';
 import { createFakeReceiptVerifier } from '@food-journal/fakes/server/receipt-verifier.ts';
@@ -15,6 +16,8 @@ export interface DevDependencyOptions {
   pool: pg.Pool;
   logger: Logger;
   publicUrl: string;
+  /** The preview's origin, when a mailed link should open it instead of the phone app. */
+  previewUrl?: string;
   photoDirectory: string;
   /** How long the fake models take to answer. */
   modelDelayMs: number;
@@ -25,10 +28,19 @@ export function createDevDependencies(options: DevDependencyOptions): ServerDepe
   const { clock = systemClock } = options;
   return {
     clock,
-    config: { publicUrl: options.publicUrl, secretKey: 'development-only-secret-key-000000' },
+    config: {
+      appIdentity: {},
+      appLinkPrefix: options.previewUrl ? `${options.previewUrl}/` : APP_LINK_PREFIX,
+      // All test and demo accounts sign in from the loopback address.
+      maxAuthRequestsPerIp: 1000,
+      operator: { name: 'Example Ltd', supportEmail: 'support@example.com' },
+      publicUrl: options.publicUrl,
+      secretKey: 'development-only-secret-key-000000',
+    },
     database: createDatabase(options.pool),
     flags: DEFAULT_FLAGS,
     logger: options.logger,
+    mailer: createFakeMailer(),
     mealRecognizer: createFakeMealRecognizer(options.modelDelayMs),
     photoStorage: createDirectoryPhotoStorage(options.photoDirectory),
     pushSender: createFakePushSender(({ path }) => options.logger.info({ path }, 'Push notification')),

@@ -31,15 +31,13 @@ export async function startSmtpServer(onMail: (mail: Mail) => void): Promise<Loc
   };
 }
 
-export function parseSignInMail({ text }: Mail): { link: string; token: string; code: string } {
+/** Every mail has a code; an account deletion mail has no link. */
+export function parseMail({ text }: Mail): { code?: string; link?: string; token?: string } {
   const link = /^https?:\/\/\S+$/m.exec(text)?.[0];
-  const token = link && new URL(link).searchParams.get('token');
-  const code = /^\d{6}$/m.exec(text)?.[0];
-  if (!token || !code) throw new Error('mail.text must contain a link with a token and a 6-digit code');
-  return { link, token, code };
+  return { code: /^\d+$/m.exec(text)?.[0], link, token: link?.split('token=')[1] };
 }
 
-export function printSignInMail(mail: Mail): void {
-  const { link, code } = parseSignInMail(mail);
-  console.log(`\nMail to ${mail.to}\n  Code: ${code}\n  Link: ${link}\n`);
+export function printMail(mail: Mail): void {
+  const { code, link = 'none' } = parseMail(mail);
+  console.log(`\nMail to ${mail.to}: ${mail.subject}\n  Code: ${code}\n  Link: ${link}\n`);
 }

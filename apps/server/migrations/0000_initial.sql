@@ -1,6 +1,7 @@
 CREATE TYPE "public"."glucose_unit" AS ENUM('mg_dl', 'mmol_l');--> statement-breakpoint
 CREATE TYPE "public"."onboarding_step" AS ENUM('preferences', 'goals', 'connections', 'complete');--> statement-breakpoint
 CREATE TYPE "public"."volume_unit" AS ENUM('ml', 'fl_oz');--> statement-breakpoint
+CREATE TYPE "public"."mail_purpose" AS ENUM('sign_in', 'confirm_email', 'delete_account');--> statement-breakpoint
 CREATE TYPE "public"."product_id" AS ENUM('base', 'coach', 'coach_plus', 'seats_5', 'seats_20', 'seats_50');--> statement-breakpoint
 CREATE TYPE "public"."store" AS ENUM('app_store', 'google_play');--> statement-breakpoint
 CREATE TYPE "public"."subscription_status" AS ENUM('trial', 'active', 'grace_period', 'on_hold', 'expired');--> statement-breakpoint
@@ -27,12 +28,27 @@ CREATE TABLE "profiles" (
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"expires_at" timestamp with time zone NOT NULL
+	"expires_at" timestamp with time zone NOT NULL,
+	"verified_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"purpose" "mail_purpose" NOT NULL,
+	"token_hash" text,
+	"code_hash" text,
+	"is_coach" boolean NOT NULL,
+	"invite_code" text,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sign_in_requests_email_unique" UNIQUE("email"),
+	CONSTRAINT "sign_in_requests_tokenHash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
-	"email" text NOT NULL,
+	"email" text,
+	"email_confirmed_at" timestamp with time zone,
 	"password_hash" text,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")

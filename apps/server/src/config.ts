@@ -15,6 +15,15 @@ const settingsSchema = object({
   TRUSTED_PROXIES: string(),
   SECRET_KEY: string().min(MIN_SECRET_KEY_LENGTH).required(),
   PHOTO_DIRECTORY: string().required(),
+  SMTP_URL: string()
+    .matches(/^smtps?:\/\/\S+$/, '${path} must be an smtp or smtps URL')
+    .required(),
+  SUPPORT_EMAIL: string().email().required(),
+  OPERATOR_NAME: string().required(),
+  MAX_AUTH_REQUESTS_PER_IP: number().integer().min(1).default(60),
+  APPLE_APP_IDENTIFIER: string(),
+  ANDROID_PACKAGE_NAME: string(),
+  ANDROID_CERTIFICATE_SHA256: string(),
   LLM_API_KEY: string().required(),
   LLM_BASE_URL: httpUrlSchema.default('https://api.anthropic.com'),
   LLM_RECOGNITION_MODEL: string().default('claude-sonnet-5-6'),

@@ -3,6 +3,8 @@ import helmet from '@fastify/helmet';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { ServerDependencies } from './dependencies.ts';
+import { registerAccountRoutes } from './features/account/routes.ts';
+import { registerSignInLinkRoutes } from './features/auth/mail/routes.ts';
 import { registerStoreNotificationRoutes } from './features/billing/routes.ts';
 import { registerPhotoRoutes } from './features/journal/photos/routes.ts';
 import { handlers } from './handlers.ts';
@@ -49,6 +51,8 @@ function registerRoutes(server: FastifyInstance, dependencies: ServerDependencie
     return { status: 'ok' };
   });
   registerEndpoints(server, dependencies, handlers);
+  registerAccountRoutes(server, dependencies);
   registerPhotoRoutes(server, dependencies);
+  registerSignInLinkRoutes(server, dependencies.config);
   registerStoreNotificationRoutes(server, dependencies);
 }

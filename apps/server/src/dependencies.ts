@@ -1,6 +1,9 @@
 import type { Clock, Flags } from '@food-journal/core';
 import type { Logger } from 'pino';
 import type { Database } from './database/database.ts';
+import type { Operator } from './features/account/legal/operator.ts';
+import type { Mailer } from './features/auth/mail/mailer.ts';
+import type { AppIdentity } from './features/auth/mail/routes.ts';
 import type { ReceiptVerifiers } from './features/billing/receipt-verifier.ts';
 import type { PushSender } from './features/human-coaching/push/push-sender.ts';
 import type { PhotoStorage } from './features/journal/photos/photo-storage.ts';
@@ -8,6 +11,12 @@ import type { MealRecognizer } from './features/recognition/meal-recognizer.ts';
 import type { StrapSource } from './features/strap/strap-source.ts';
 
 export interface ServerConfig {
+  appIdentity: AppIdentity;
+  /** What precedes a route in a link that opens the app, such as `foodjournal://`. */
+  appLinkPrefix: string;
+  /** Sign-up, sign-in and mail requests that one client IP can make in 15 minutes. */
+  maxAuthRequestsPerIp: number;
+  operator: Operator;
   /** The origin under which phones reach the server, without a trailing slash. */
   publicUrl: string;
   /** The input of every signature and encryption key. */
@@ -23,6 +32,7 @@ export interface ServerDependencies {
   database: Database;
   flags: Flags;
   logger: Logger;
+  mailer: Mailer;
   mealRecognizer: MealRecognizer;
   photoStorage: PhotoStorage;
   pushSender: PushSender;

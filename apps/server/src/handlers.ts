@@ -1,6 +1,7 @@
 import type { Endpoints } from '@food-journal/core';
 import * as accountHandlers from './features/account/handlers.ts';
 import * as authHandlers from './features/auth/handlers.ts';
+import * as mailHandlers from './features/auth/mail/handlers.ts';
 import * as billingHandlers from './features/billing/handlers.ts';
 import * as flagHandlers from './features/flags/handlers.ts';
 import * as glucoseHandlers from './features/glucose/handlers.ts';
@@ -14,6 +15,7 @@ import type { Handlers } from './http/request-context.ts';
 export const handlers: Handlers<Endpoints> = {
   ...accountHandlers,
   ...authHandlers,
+  ...mailHandlers,
   ...billingHandlers,
   ...flagHandlers,
   ...humanCoachingHandlers,

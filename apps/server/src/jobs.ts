@@ -1,3 +1,5 @@
+import { eraseAccountJob } from './features/account/deletion/close-account.ts';
+import { deleteExpiredCredentialsJob, sendSignInMailJob } from './features/auth/jobs.ts';
 import { acknowledgeSubscriptionJob } from './features/billing/acknowledgement-job.ts';
 import { refreshOverdueSubscriptionsJob, refreshSubscriptionJob } from './features/billing/refresh-jobs.ts';
 import { deleteExpiredInvitesJob } from './features/human-coaching/invites/jobs.ts';
@@ -12,14 +14,17 @@ export const jobs: Job<unknown>[] = [
   acknowledgeSubscriptionJob,
   checkPushReceiptJob,
   deleteMealPhotoJob,
+  eraseAccountJob,
   recognizeMealJob,
   refreshSubscriptionJob,
   sendPushJob,
+  sendSignInMailJob,
   revokeStrapAccessJob,
   syncStrapJob,
 ];
 
 export const scheduledJobs: ScheduledJob[] = [
+  deleteExpiredCredentialsJob,
   deleteExpiredInvitesJob,
   deleteExpiredRequestRecordsJob,
   deleteUnreferencedPhotosJob,

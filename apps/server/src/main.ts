@@ -1,10 +1,11 @@
 import { once } from 'node:events';
-import { systemClock } from '@food-journal/core';
+import { APP_LINK_PREFIX, systemClock } from '@food-journal/core';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { createAnthropicMealRecognizer } from './adapters/anthropic/meal-recognizer.ts';
 import { createExpoPushSender } from './adapters/expo-push.ts';
 import { createDirectoryPhotoStorage } from './adapters/photo-storage.ts';
+import { createSmtpMailer } from './adapters/smtp.ts';
 import { createWhoopStrapSource } from './adapters/whoop/whoop-strap-source.ts';
 import { readSettings, SettingsError, type Settings } from './config.ts';
 import { createServer } from './create-server.ts';
@@ -33,6 +34,14 @@ function createDependencies(settings: Settings, pool: pg.Pool, logger: Logger): 
   return {
     clock: systemClock,
     config: {
+      appIdentity: {
+        appleAppId: settings.APPLE_APP_IDENTIFIER,
+        androidPackageName: settings.ANDROID_PACKAGE_NAME,
+        androidCertificateSha256: settings.ANDROID_CERTIFICATE_SHA256,
+      },
+      appLinkPrefix: APP_LINK_PREFIX,
+      maxAuthRequestsPerIp: settings.MAX_AUTH_REQUESTS_PER_IP,
+      operator: { name: settings.OPERATOR_NAME, supportEmail: settings.SUPPORT_EMAIL },
       publicUrl: settings.PUBLIC_URL,
       secretKey: settings.SECRET_KEY,
       trustedProxies: settings.TRUSTED_PROXIES,
@@ -40,6 +49,7 @@ function createDependencies(settings: Settings, pool: pg.Pool, logger: Logger): 
     database: createDatabase(pool),
     flags: settings.FEATURE_FLAGS,
     logger,
+    mailer: createSmtpMailer({ url: settings.SMTP_URL, fromAddress: settings.SUPPORT_EMAIL }),
     mealRecognizer: createAnthropicMealRecognizer({
       apiKey: settings.LLM_API_KEY,
       baseUrl: settings.LLM_BASE_URL,

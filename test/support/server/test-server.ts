@@ -39,7 +39,12 @@ export function setUpTestServer() {
       ...profile
     } = {}) {
       const { dependencies } = server;
-      const userId = await insertUser(dependencies, { email, passwordHash: null, isCoach });
+      const userId = await insertUser(dependencies, {
+        email,
+        passwordHash: null,
+        isCoach,
+        isEmailConfirmed: true,
+      });
       await writeProfileChanges(dependencies, userId, {
         hasAiConsent: true,
         onboardingStep: 'complete',

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@food-journal/core';
-import { sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { ServerDependencies } from '../dependencies.ts';
 import { createSignature } from '../signatures.ts';
 import { ApiError } from './api-error.ts';
@@ -46,4 +46,17 @@ export async function enforceRateLimit(
     'rate_limited',
     `${limit.name} is limited to ${limit.maxAttemptCount} attempts in ${limit.windowMs / MINUTE_MS} minutes`,
   );
+}
+
+/** Takes back one recorded attempt, for a limit that counts only failures. */
+export async function refundAttempt(
+  { database, config }: ServerDependencies,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const subjectHash = createSignature(config.secretKey, limit.name, subject);
+  await database
+    .update(rateLimitWindows)
+    .set({ attemptCount: sql`${rateLimitWindows.attemptCount} - 1` })
+    .where(and(eq(rateLimitWindows.subjectHash, subjectHash), gt(rateLimitWindows.attemptCount, 0)));
 }

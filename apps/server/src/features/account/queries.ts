@@ -8,7 +8,7 @@ import { profiles } from './tables.ts';
 
 export async function readProfile({ database, clock }: ServerDependencies, userId: string): Promise<Profile> {
   const [row] = await database
-    .select({ profile: profiles, email: users.email })
+    .select({ profile: profiles, user: users })
     .from(profiles)
     .innerJoin(users, eq(users.id, profiles.userId))
     .where(eq(profiles.userId, userId));
@@ -18,7 +18,9 @@ export async function readProfile({ database, clock }: ServerDependencies, userI
   const entitlement = await getEntitlement(database, userId, clock.getCurrentTime());
   return {
     ...fields,
-    email: row.email,
+    email: row.user.email,
+    isEmailConfirmed: row.user.emailConfirmedAt !== null,
+    hasPassword: row.user.passwordHash !== null,
     role: getRole(isCoach, entitlement.plan),
     hasAiConsent: aiConsentedAt !== null,
   };

@@ -1,4 +1,4 @@
-import { verify } from '@node-rs/argon2';
+import { hash, verify } from '@node-rs/argon2';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enforceRateLimit, refundAttempt } from '../../http/rate-limit.ts';
@@ -19,7 +19,12 @@ export async function verifyPassword(
 ): Promise<boolean> {
   // Counting before the check keeps concurrent guesses within the limit.
   await enforceRateLimit(dependencies, PASSWORD_FAILURE_LIMIT, subject);
-  const isMatch = passwordHash !== null && (await verify(passwordHash, password));
+  if (passwordHash === null) {
+    // Hashing takes as long as verifying, so the response time does not reveal which addresses have an account.
+    await hash(password);
+    return false;
+  }
+  const isMatch = await verify(passwordHash, password);
   if (isMatch) await refundAttempt(dependencies, PASSWORD_FAILURE_LIMIT, subject);
   return isMatch;
 }

@@ -1,12 +1,13 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { DAY_MS, type Session } from '@food-journal/core';
-import { eq, sql } from 'drizzle-orm';
+import { DAY_MS, MINUTE_MS, type Session } from '@food-journal/core';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../database/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { sessions } from './tables.ts';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 const SESSION_RENEWAL_INTERVAL_MS = DAY_MS;
+const VERIFICATION_LIFETIME_MS = 15 * MINUTE_MS;
 
 const getSessionQuery = definePreparedQuery((database) =>
   database
@@ -50,6 +51,36 @@ export async function findSessionUserId(
 
 export async function endSession({ database }: ServerDependencies, token: string): Promise<void> {
   await database.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+}
+
+export async function endOtherSessions(
+  { database }: ServerDependencies,
+  userId: string,
+  keptToken: string,
+): Promise<void> {
+  await database
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, hashToken(keptToken))));
+}
+
+export async function markSessionVerified(
+  { database, clock }: ServerDependencies,
+  token: string,
+): Promise<void> {
+  const verifiedAt = clock.getCurrentTime().toISOString();
+  await database
+    .update(sessions)
+    .set({ verifiedAt })
+    .where(eq(sessions.tokenHash, hashToken(token)));
+}
+
+export async function isSessionRecentlyVerified(
+  { database, clock }: ServerDependencies,
+  token: string,
+): Promise<boolean> {
+  const oldestValidAt = new Date(clock.getCurrentTime().getTime() - VERIFICATION_LIFETIME_MS).toISOString();
+  const isMatch = and(eq(sessions.tokenHash, hashToken(token)), gt(sessions.verifiedAt, oldestValidAt));
+  return (await database.$count(sessions, isMatch)) === 1;
 }
 
 export function hashToken(token: string): string {

@@ -2,16 +2,25 @@ import { eq } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { idempotencyKeys, rateLimitWindows } from '../../../http/tables.ts';
 import { sessions, signInRequests, users } from '../../auth/tables.ts';
+import { glucoseReadings } from '../../glucose/tables.ts';
+import { humanCoachingExports } from '../../human-coaching/exported-tables.ts';
+import { pushTokens } from '../../human-coaching/tables.ts';
 import * as journalTables from '../../journal/tables.ts';
+import * as strapTables from '../../strap/tables.ts';
 import { profiles } from '../tables.ts';
 import { exportChildRows, exportUserRows, type TableExport } from './table-export.ts';
 
 const { entries, mealEntries } = journalTables;
+const { strapConnections } = strapTables;
 const entriesExport = exportUserRows(entries, [entries.searchVector]);
 
 /** The arrays of the export, by their JSON key. A table is either here or in `UNEXPORTED_TABLES`. */
 export const EXPORTED_TABLES: Record<string, TableExport> = {
-  users: { table: users, buildFilter: (userId) => eq(users.id, userId), omittedColumns: [users.passwordHash] },
+  users: {
+    table: users,
+    buildFilter: (userId) => eq(users.id, userId),
+    omittedColumns: [users.passwordHash],
+  },
   profiles: exportUserRows(profiles),
   entries: entriesExport,
   mealEntries: exportChildRows(entriesExport, mealEntries.id),
@@ -20,7 +29,19 @@ export const EXPORTED_TABLES: Record<string, TableExport> = {
   movementEntries: exportChildRows(entriesExport, journalTables.movementEntries.id),
   sleepEntries: exportChildRows(entriesExport, journalTables.sleepEntries.id),
   entryTombstones: exportUserRows(journalTables.entryTombstones),
+  glucoseReadings: exportUserRows(glucoseReadings),
+  strapConnections: exportUserRows(strapConnections, [strapConnections.encryptedTokens]),
+  strapImports: exportChildRows(entriesExport, strapTables.strapImports.entryId),
+  ...humanCoachingExports,
 };
 
 /** Tables that hold only credentials or request bookkeeping. */
-export const UNEXPORTED_TABLES: PgTable[] = [idempotencyKeys, rateLimitWindows, sessions, signInRequests];
+export const UNEXPORTED_TABLES: PgTable[] = [
+  idempotencyKeys,
+  pushTokens,
+  rateLimitWindows,
+  sessions,
+  signInRequests,
+  strapTables.strapAuthorizations,
+  strapTables.strapRateLimits,
+];

@@ -9,10 +9,14 @@ const SIGN_IN_PATH = '/sign-in';
 export interface AppIdentity {
   /** `<team id>.<bundle id>`. */
   appleAppId?: string;
-  android?: { packageName: string; certificateSha256: string };
+  androidPackageName?: string;
+  androidCertificateSha256?: string;
 }
 
-export function registerSignInLinkRoutes(server: FastifyInstance, { appLinkPrefix, appIdentity }: ServerConfig): void {
+export function registerSignInLinkRoutes(
+  server: FastifyInstance,
+  { appLinkPrefix, appIdentity }: ServerConfig,
+): void {
   // Mail scanners request links and press buttons, so this page neither reads nor consumes the token.
   server.get<{ Querystring: { token?: string } }>(SIGN_IN_PATH, (request, reply) => {
     const appLink = `${appLinkPrefix}sign-in?token=${encodeURIComponent(request.query.token ?? '')}`;
@@ -27,20 +31,20 @@ export function registerSignInLinkRoutes(server: FastifyInstance, { appLinkPrefi
     return sendPage(reply, { title: 'You’re nearly there', content });
   });
 
-  const { appleAppId, android } = appIdentity;
+  const { appleAppId, androidPackageName, androidCertificateSha256 } = appIdentity;
   if (appleAppId) {
     server.get('/.well-known/apple-app-site-association', () => ({
       applinks: { details: [{ appIDs: [appleAppId], components: [{ '/': SIGN_IN_PATH }] }] },
     }));
   }
-  if (android) {
+  if (androidPackageName && androidCertificateSha256) {
     server.get('/.well-known/assetlinks.json', () => [
       {
         relation: ['delegate_permission/common.handle_all_urls'],
         target: {
           namespace: 'android_app',
-          package_name: android.packageName,
-          sha256_cert_fingerprints: [android.certificateSha256],
+          package_name: androidPackageName,
+          sha256_cert_fingerprints: [androidCertificateSha256],
         },
       },
     ]);
