@@ -20,8 +20,6 @@ jest.mock('expo-iap', () => ({
 const iap = jest.mocked(ExpoIap);
 const provider = createBillingProvider('com.example.foodjournal');
 const REQUEST = { productId: 'coach', userId: 'user-1', replacedProductId: null } as const;
-const describeIos = Platform.OS === 'ios' ? describe : describe.skip;
-const describeAndroid = Platform.OS === 'android' ? describe : describe.skip;
 
 function buildOffer(
   offerTokenAndroid: string,
@@ -155,68 +153,70 @@ test('restores only paid purchases', async () => {
   expect(await provider.restorePurchases()).toMatchObject([{ receipt: 'token' }]);
 });
 
-describeIos('App Store', () => {
-  test('passes the user id as the app account token', async () => {
-    await provider.requestPurchase(REQUEST);
+if (Platform.OS === 'ios') {
+  describe('App Store', () => {
+    test('passes the user id as the app account token', async () => {
+      await provider.requestPurchase(REQUEST);
 
-    expect(iap.requestPurchase.mock.lastCall?.[0].request).toEqual({
-      apple: { sku: 'coach', appAccountToken: 'user-1' },
+      expect(iap.requestPurchase.mock.lastCall?.[0].request).toEqual({
+        apple: { sku: 'coach', appAccountToken: 'user-1' },
+      });
+    });
+
+    test('finishes an unfinished transaction as a non-consumable', async () => {
+      iap.getPendingTransactionsIOS.mockResolvedValue([buildPurchase() as ExpoIap.PurchaseIOS]);
+      const [purchase] = await provider.listUnfinishedPurchases();
+
+      await purchase?.finish();
+
+      expect(iap.finishTransaction).toHaveBeenCalledWith({ purchase: buildPurchase(), isConsumable: false });
     });
   });
+} else {
+  describe('Google Play', () => {
+    test('requests the trial offer with the user id', async () => {
+      await provider.requestPurchase(REQUEST);
 
-  test('finishes an unfinished transaction as a non-consumable', async () => {
-    iap.getPendingTransactionsIOS.mockResolvedValue([buildPurchase() as ExpoIap.PurchaseIOS]);
-    const [purchase] = await provider.listUnfinishedPurchases();
+      expect(iap.requestPurchase.mock.lastCall?.[0].request.google).toMatchObject({
+        obfuscatedAccountId: 'user-1',
+        subscriptionOffers: [{ sku: 'coach', offerToken: 'trial' }],
+      });
+    });
 
-    await purchase?.finish();
+    test.each([
+      ['base', 'charge-prorated-price'],
+      ['coach_plus', 'deferred'],
+    ] as const)('replaces %s in mode %s', async (replacedProductId, replacementMode) => {
+      iap.getAvailablePurchases.mockResolvedValue([
+        buildPurchase({ productId: replacedProductId, purchaseToken: 'old' }),
+      ]);
 
-    expect(iap.finishTransaction).toHaveBeenCalledWith({ purchase: buildPurchase(), isConsumable: false });
-  });
-});
+      await provider.requestPurchase({ ...REQUEST, replacedProductId });
 
-describeAndroid('Google Play', () => {
-  test('requests the trial offer with the user id', async () => {
-    await provider.requestPurchase(REQUEST);
+      expect(iap.requestPurchase.mock.lastCall?.[0].request.google).toMatchObject({
+        purchaseToken: 'old',
+        subscriptionOffers: [{ offerToken: 'base-plan' }],
+        subscriptionProductReplacementParams: { oldProductId: replacedProductId, replacementMode },
+      });
+    });
 
-    expect(iap.requestPurchase.mock.lastCall?.[0].request.google).toMatchObject({
-      obfuscatedAccountId: 'user-1',
-      subscriptionOffers: [{ sku: 'coach', offerToken: 'trial' }],
+    test('starts no second subscription when the store account lacks the replaced one', async () => {
+      iap.getAvailablePurchases.mockResolvedValue([]);
+
+      const result = await provider.requestPurchase({ ...REQUEST, replacedProductId: 'base' });
+
+      expect(result).toEqual({ status: 'wrong_store_account' });
+      expect(iap.requestPurchase).not.toHaveBeenCalled();
+    });
+
+    test('lists only unacknowledged purchases as unfinished', async () => {
+      const acknowledged = buildPurchase({ purchaseToken: 'old', isAcknowledgedAndroid: true });
+      iap.getAvailablePurchases.mockResolvedValue([
+        acknowledged,
+        buildPurchase({ isAcknowledgedAndroid: false }),
+      ]);
+
+      expect(await provider.listUnfinishedPurchases()).toMatchObject([{ receipt: 'token' }]);
     });
   });
-
-  test.each([
-    ['base', 'charge-prorated-price'],
-    ['coach_plus', 'deferred'],
-  ] as const)('replaces %s in mode %s', async (replacedProductId, replacementMode) => {
-    iap.getAvailablePurchases.mockResolvedValue([
-      buildPurchase({ productId: replacedProductId, purchaseToken: 'old' }),
-    ]);
-
-    await provider.requestPurchase({ ...REQUEST, replacedProductId });
-
-    expect(iap.requestPurchase.mock.lastCall?.[0].request.google).toMatchObject({
-      purchaseToken: 'old',
-      subscriptionOffers: [{ offerToken: 'base-plan' }],
-      subscriptionProductReplacementParams: { oldProductId: replacedProductId, replacementMode },
-    });
-  });
-
-  test('starts no second subscription when the store account lacks the replaced one', async () => {
-    iap.getAvailablePurchases.mockResolvedValue([]);
-
-    const result = await provider.requestPurchase({ ...REQUEST, replacedProductId: 'base' });
-
-    expect(result).toEqual({ status: 'wrong_store_account' });
-    expect(iap.requestPurchase).not.toHaveBeenCalled();
-  });
-
-  test('lists only unacknowledged purchases as unfinished', async () => {
-    const acknowledged = buildPurchase({ purchaseToken: 'old', isAcknowledgedAndroid: true });
-    iap.getAvailablePurchases.mockResolvedValue([
-      acknowledged,
-      buildPurchase({ isAcknowledgedAndroid: false }),
-    ]);
-
-    expect(await provider.listUnfinishedPurchases()).toMatchObject([{ receipt: 'token' }]);
-  });
-});
+}
