@@ -5,6 +5,8 @@ CREATE TYPE "public"."mail_purpose" AS ENUM('sign_in', 'confirm_email', 'delete_
 CREATE TYPE "public"."product_id" AS ENUM('base', 'coach', 'coach_plus', 'seats_5', 'seats_20', 'seats_50');--> statement-breakpoint
 CREATE TYPE "public"."store" AS ENUM('app_store', 'google_play');--> statement-breakpoint
 CREATE TYPE "public"."subscription_status" AS ENUM('trial', 'active', 'grace_period', 'on_hold', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."challenge_mark" AS ENUM('on', 'off');--> statement-breakpoint
+CREATE TYPE "public"."challenge_template" AS ENUM('home_cooking', 'more_veg', 'water_goal', 'custom');--> statement-breakpoint
 CREATE TYPE "public"."coach_link_status" AS ENUM('active', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."entry_source" AS ENUM('manual', 'strap', 'health');--> statement-breakpoint
 CREATE TYPE "public"."entry_type" AS ENUM('meal', 'mood', 'water', 'movement', 'sleep');--> statement-breakpoint
@@ -73,6 +75,26 @@ CREATE TABLE "subscriptions" (
 	"expires_at" timestamp with time zone NOT NULL,
 	"fetched_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "subscriptions_external_id_unique" UNIQUE("store","external_id")
+);
+--> statement-breakpoint
+CREATE TABLE "challenge_marks" (
+	"entry_id" uuid NOT NULL,
+	"challenge_id" uuid NOT NULL,
+	"mark" "challenge_mark" NOT NULL,
+	CONSTRAINT "challenge_marks_entry_id_challenge_id_pk" PRIMARY KEY("entry_id","challenge_id")
+);
+--> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"template" "challenge_template" NOT NULL,
+	"title" text NOT NULL,
+	"water_goal_ml" integer,
+	"started_on" date NOT NULL,
+	"ended_on" date,
+	CONSTRAINT "challenge_date_order" CHECK ("challenges"."ended_on" >= "challenges"."started_on"),
+	CONSTRAINT "challenge_water_goal_template" CHECK (("challenges"."template" = 'water_goal') = ("challenges"."water_goal_ml" is not null)),
+	CONSTRAINT "challenge_water_goal_range" CHECK ("challenges"."water_goal_ml" between 250 and 5000)
 );
 --> statement-breakpoint
 CREATE TABLE "glucose_readings" (
@@ -250,6 +272,9 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_trials" ADD CONSTRAINT "seat_trials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_marks" ADD CONSTRAINT "challenge_marks_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_marks" ADD CONSTRAINT "challenge_marks_challenge_id_challenges_id_fk" FOREIGN KEY ("challenge_id") REFERENCES "public"."challenges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "glucose_readings" ADD CONSTRAINT "glucose_readings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_invites" ADD CONSTRAINT "coach_invites_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_links" ADD CONSTRAINT "coach_links_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -274,6 +299,9 @@ ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_status_expires_at_index" ON "subscriptions" USING btree ("status","expires_at");--> statement-breakpoint
+CREATE INDEX "challenge_marks_challenge_id_index" ON "challenge_marks" USING btree ("challenge_id");--> statement-breakpoint
+CREATE INDEX "challenges_user_id_ended_on_index" ON "challenges" USING btree ("user_id","ended_on");--> statement-breakpoint
+CREATE UNIQUE INDEX "challenges_active_template_index" ON "challenges" USING btree ("user_id","template") WHERE "challenges"."ended_on" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "glucose_readings_user_id_external_id_index" ON "glucose_readings" USING btree ("user_id","external_id");--> statement-breakpoint
 CREATE INDEX "coach_invites_coach_id_expires_at_index" ON "coach_invites" USING btree ("coach_id","expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "coach_links_active_client_index" ON "coach_links" USING btree ("client_id") WHERE "coach_links"."status" = 'active';--> statement-breakpoint

@@ -4,8 +4,10 @@ import * as authHandlers from './features/auth/handlers.ts';
 import * as mailHandlers from './features/auth/mail/handlers.ts';
 import * as billingHandlers from './features/billing/handlers.ts';
 import * as flagHandlers from './features/flags/handlers.ts';
+import * as challengeHandlers from './features/challenges/handlers.ts';
 import * as glucoseHandlers from './features/glucose/handlers.ts';
 import * as humanCoachingHandlers from './features/human-coaching/handlers.ts';
+import * as insightsHandlers from './features/insights/handlers.ts';
 import * as journalHandlers from './features/journal/handlers.ts';
 import * as recognitionHandlers from './features/recognition/handlers.ts';
 import * as strapHandlers from './features/strap/handlers.ts';
@@ -20,6 +22,8 @@ export const handlers: Handlers<Endpoints> = {
   ...flagHandlers,
   ...humanCoachingHandlers,
   ...glucoseHandlers,
+  ...challengeHandlers,
+  ...insightsHandlers,
   ...journalHandlers,
   ...recognitionHandlers,
   ...strapHandlers,

@@ -2,8 +2,10 @@ import { accountEndpoints } from '../account/endpoints.ts';
 import { authEndpoints } from '../auth/endpoints.ts';
 import { billingEndpoints } from '../billing/endpoints.ts';
 import { flagEndpoints } from '../flags/endpoints.ts';
+import { challengeEndpoints } from '../challenges/endpoints.ts';
 import { glucoseEndpoints } from '../glucose/endpoints.ts';
 import { humanCoachingEndpoints } from '../human-coaching/endpoints.ts';
+import { insightsEndpoints } from '../insights/endpoints.ts';
 import { journalEndpoints } from '../journal/endpoints.ts';
 import { recognitionEndpoints } from '../recognition/endpoints.ts';
 import { strapEndpoints } from '../strap/endpoints.ts';
@@ -17,6 +19,8 @@ export const endpoints = {
   ...flagEndpoints,
   ...humanCoachingEndpoints,
   ...glucoseEndpoints,
+  ...challengeEndpoints,
+  ...insightsEndpoints,
   ...journalEndpoints,
   ...recognitionEndpoints,
   ...strapEndpoints,

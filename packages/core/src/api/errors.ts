@@ -18,6 +18,7 @@ export const ERROR_STATUS_CODES = {
   not_found: 404,
   invite_not_found: 404,
   account_unconfirmed: 409,
+  challenge_already_active: 409,
   email_taken: 409,
   purchase_taken: 409,
   already_linked: 409,

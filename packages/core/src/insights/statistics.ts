@@ -1,3 +1,5 @@
+export type NonEmptyList<Item> = [Item, ...Item[]];
+
 /** Returns `NaN` for an empty list. */
 export function computeMean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -11,13 +13,16 @@ export function computeMedian(values: readonly number[]): number {
 }
 
 /** Groups `items` by key. Keys and items keep the order of their first occurrence. */
-export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, NonEmptyList<Item>> {
+  const groups = new Map<Key, NonEmptyList<Item>>();
   for (const item of items) {
     const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
+    const group = groups.get(key);
+    if (group === undefined) groups.set(key, [item]);
+    else group.push(item);
   }
   return groups;
 }

@@ -59,6 +59,7 @@ export function buildEntry(newEntry: NewEntry): Entry {
         ...EMPTY_NUTRITION,
         ...EMPTY_MEAL_PHOTO,
         items: [],
+        challengeMarks: [],
         recognitionStatus: 'none',
         reason: null,
         tasteRating: null,

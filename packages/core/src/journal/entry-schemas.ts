@@ -8,6 +8,7 @@ import {
   MAX_TEXT_LENGTH,
   utcOffsetSchema,
 } from '../api/schemas.ts';
+import { challengeMarksSchema } from '../challenges/schemas.ts';
 import { getMinutesBetween } from '../time/duration.ts';
 import { ENTRY_TYPES, MEAL_LOCATIONS, MEAL_REASONS, type EntryType } from './entry.ts';
 
@@ -51,6 +52,7 @@ export const mealFieldsSchema = nutritionSchema.shape({
   location: string().oneOf(MEAL_LOCATIONS).nullable(),
   feelingAfter: createTextSchema(MAX_LABEL_LENGTH).nullable(),
   note: noteSchema,
+  challengeMarks: challengeMarksSchema,
 });
 
 export const moodFieldsSchema = object({

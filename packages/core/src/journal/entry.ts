@@ -1,3 +1,4 @@
+import type { MealChallengeMark } from '../challenges/challenge.ts';
 import type { LocalDate } from '../time/local-date.ts';
 
 export const ENTRY_TYPES = ['meal', 'mood', 'water', 'movement', 'sleep'] as const;
@@ -52,6 +53,7 @@ export interface MealEntry extends EntryBase, Nutrition, MealPhoto {
   location: MealLocation | null;
   feelingAfter: string | null;
   note: string | null;
+  challengeMarks: MealChallengeMark[];
 }
 
 export interface MoodEntry extends EntryBase {

@@ -24,44 +24,40 @@ const THRESHOLD_STEPS: Record<PatternFactor, number> = {
   stressOrBoredomMealCount: 1,
 };
 
+// When two thresholds split the days almost equally well, chance decides between them, so both are tested.
+const MIN_SECOND_SPLIT_SHARE = 0.3;
+
 /** Sleep belongs to the date of waking, so the night that follows `factorDate` is on the next date. */
 export function getOutcomeDate(factorDate: LocalDate, outcome: PatternOutcome): LocalDate {
   return outcome === 'sleepMinutes' ? addDays(factorDate, 1) : factorDate;
 }
 
-/** Splits the days that have both values into two groups, or returns `null` when either is too small. */
-export function buildComparison(
+/** Splits the days that have both values into two large enough groups, once for each threshold. */
+export function buildComparisons(
   daysByDate: DaysByDate,
   factor: PatternFactor,
   outcome: PatternOutcome,
-): Pattern | null {
+): Pattern[] {
   const days = [...daysByDate.values()].flatMap(({ localDate, [factor]: factorValue }) => {
     const outcomeValue = daysByDate.get(getOutcomeDate(localDate, outcome))?.[outcome];
     return factorValue === undefined || outcomeValue === undefined
       ? []
       : { localDate, factorValue, outcomeValue };
   });
-  const threshold = findThreshold(
-    days.map((day) => day.factorValue),
-    THRESHOLD_STEPS[factor],
-  );
-  if (threshold === null) return null;
-  return {
+  const factorValues = days.map((day) => day.factorValue);
+  return findThresholds(factorValues, THRESHOLD_STEPS[factor]).map((threshold) => ({
     factor,
     outcome,
     threshold,
     aboveThreshold: buildGroup(days.filter((day) => day.factorValue > threshold)),
     atOrBelowThreshold: buildGroup(days.filter((day) => day.factorValue <= threshold)),
-  };
+  }));
 }
 
-/**
- * Returns the multiple of `step` that splits `values` most evenly. It does not depend on the outcome:
- * choosing the threshold with the largest difference would be an uncorrected multiple comparison.
- */
-function findThreshold(values: number[], step: number): number | null {
+/** Returns the multiples of `step` that split `values` most evenly. They do not depend on the outcome. */
+function findThresholds(values: number[], step: number): number[] {
   const candidates = new Set(values.map((value) => Math.ceil(value / step) * step));
-  const [bestSplit] = [...candidates]
+  return [...candidates]
     .map((threshold) => {
       const aboveCount = values.filter((value) => value > threshold).length;
       return { threshold, smallerGroupSize: Math.min(aboveCount, values.length - aboveCount) };
@@ -70,8 +66,12 @@ function findThreshold(values: number[], step: number): number | null {
     .toSorted(
       (first, second) =>
         second.smallerGroupSize - first.smallerGroupSize || first.threshold - second.threshold,
-    );
-  return bestSplit?.threshold ?? null;
+    )
+    .filter(
+      (split, index) =>
+        index === 0 || (index === 1 && split.smallerGroupSize >= values.length * MIN_SECOND_SPLIT_SHARE),
+    )
+    .map((split) => split.threshold);
 }
 
 function buildGroup(days: PatternDay[]): PatternGroup {

@@ -1,4 +1,4 @@
-import { addDays, computeMean, getDaysBetween, getWeekdayIndex, type Pattern } from '@food-journal/core';
+import { addDays, computeMean, DAY_MS, getWeekdayIndex, type Pattern } from '@food-journal/core';
 import jStat from 'jstat';
 import MultivariateLinearRegression from 'ml-regression-multivariate-linear';
 import { getOutcomeDate, type DaysByDate } from './comparison.ts';
@@ -15,7 +15,7 @@ export interface Effect {
 
 /**
  * Fits the outcome by least squares on the group, a weekend indicator, a linear trend and the previous
- * day's outcome. Returns `null` when the data cannot separate the group from those covariates.
+ * day's outcome and group. Returns `null` when the data cannot separate the group from those covariates.
  */
 export function estimateEffect(comparison: Pattern, daysByDate: DaysByDate): Effect | null {
   const rows = buildRows(comparison, daysByDate);
@@ -39,24 +39,26 @@ export function estimateEffect(comparison: Pattern, daysByDate: DaysByDate): Eff
   return { adjustedDifference, pValue: 2 * jStat.studentt.cdf(-Math.abs(tStatistic), degreesOfFreedom) };
 }
 
-function buildRows(
-  { outcome, threshold, aboveThreshold, atOrBelowThreshold }: Pattern,
-  daysByDate: DaysByDate,
-) {
+function buildRows(comparison: Pattern, daysByDate: DaysByDate) {
+  const { factor, outcome, threshold, aboveThreshold, atOrBelowThreshold } = comparison;
   const days = [...aboveThreshold.days, ...atOrBelowThreshold.days];
   const outcomeMean = computeMean(days.map((day) => day.outcomeValue));
-  const referenceDate = days[0]?.localDate;
+  const groupIndicatorMean = aboveThreshold.days.length / days.length;
+  const firstDateMs = Math.min(...days.map((day) => Date.parse(day.localDate)));
+
   return days.map(({ localDate, factorValue, outcomeValue }) => {
     const outcomeDate = getOutcomeDate(localDate, outcome);
-    // Substituting the mean keeps a day that follows a gap in the sample.
-    const previousOutcomeValue = daysByDate.get(addDays(outcomeDate, -1))?.[outcome] ?? outcomeMean;
+    const previousOutcomeValue = daysByDate.get(addDays(outcomeDate, -1))?.[outcome];
+    const previousFactorValue = daysByDate.get(addDays(localDate, -1))?.[factor];
     return {
       outcomeValue,
       groupIndicator: Number(factorValue > threshold),
       covariates: [
         Number(getWeekdayIndex(outcomeDate) >= SATURDAY_INDEX),
-        getDaysBetween(referenceDate ?? localDate, localDate),
-        previousOutcomeValue - outcomeMean,
+        (Date.parse(localDate) - firstDateMs) / DAY_MS,
+        // Substituting the means keeps a day that follows a gap in the sample.
+        (previousOutcomeValue ?? outcomeMean) - outcomeMean,
+        previousFactorValue === undefined ? groupIndicatorMean : Number(previousFactorValue > threshold),
       ],
     };
   });

@@ -1,11 +1,12 @@
 import {
+  groupBy,
   PATTERN_FACTORS,
   PATTERN_OUTCOMES,
   type DailySummary,
   type Pattern,
   type PatternOutcome,
 } from '@food-journal/core';
-import { buildComparison, type DaysByDate } from './comparison.ts';
+import { buildComparisons, type DaysByDate } from './comparison.ts';
 import { estimateEffect, type Effect } from './estimate-effect.ts';
 
 /** The intended probability that a journal without any real effect gets a card. */
@@ -29,16 +30,18 @@ export function findPatterns(days: DailySummary[]): Pattern[] {
     const effect = estimateEffect(comparison, daysByDate);
     return effect === null ? [] : { comparison, ...effect };
   });
-  return applyHolmCorrection(testedComparisons)
+  const patterns = applyHolmCorrection(testedComparisons)
     .filter(hasMinimumEffect)
     .map(({ comparison }) => comparison);
+  const patternsByPair = groupBy(patterns, ({ factor, outcome }) => `${factor} ${outcome}`);
+  return [...patternsByPair.values()].map(([strongestPattern]) => strongestPattern);
 }
 
-/** Returns every factor and outcome pair with enough days, whatever its evidence. */
+/** Returns every comparison that has enough days, whatever its evidence. */
 export function listComparisons(daysByDate: DaysByDate): Pattern[] {
   return PATTERN_FACTORS.flatMap((factor) =>
-    PATTERN_OUTCOMES.filter((outcome) => outcome !== factor).flatMap(
-      (outcome) => buildComparison(daysByDate, factor, outcome) ?? [],
+    PATTERN_OUTCOMES.filter((outcome) => outcome !== factor).flatMap((outcome) =>
+      buildComparisons(daysByDate, factor, outcome),
     ),
   );
 }

@@ -2,6 +2,7 @@ import type { Entry, MealEntry } from '@food-journal/core';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../database/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
+import { challengeMarksColumn } from '../challenges/marks.ts';
 import { signMealPhoto } from './photos/signed-urls.ts';
 import { entries, mealEntries, moodEntries, movementEntries, sleepEntries, waterEntries } from './tables.ts';
 
@@ -12,6 +13,7 @@ export function selectEntryRows(database: Database) {
     .select({
       base: { id, occurredAt, utcOffsetMinutes, localDate, isPrivate, source, revision },
       meal: mealEntries,
+      challengeMarks: challengeMarksColumn,
       mood: moodEntries,
       water: waterEntries,
       movement: movementEntries,
@@ -29,7 +31,8 @@ type EntryRow = Awaited<ReturnType<typeof selectEntryRows>>[number];
 
 export function convertRowToEntry(dependencies: ServerDependencies, viewerId: string, row: EntryRow): Entry {
   const { base, meal, mood, water, movement, sleep } = row;
-  if (meal) return convertRowToMeal(dependencies, viewerId, base, meal);
+  if (meal)
+    return { ...convertRowToMeal(dependencies, viewerId, base, meal), challengeMarks: row.challengeMarks };
   if (mood) return { type: 'mood', ...base, ...mood };
   if (water) return { type: 'water', ...base, ...water };
   if (movement) return { type: 'movement', ...base, ...movement };
@@ -42,7 +45,7 @@ function convertRowToMeal(
   viewerId: string,
   base: EntryRow['base'],
   { recognitionDeadlineAt, hasEditedItems: _hasEditedItems, ...meal }: NonNullable<EntryRow['meal']>,
-): MealEntry {
+): Omit<MealEntry, 'challengeMarks'> {
   const isOverdue =
     meal.recognitionStatus === 'pending' &&
     recognitionDeadlineAt !== null &&

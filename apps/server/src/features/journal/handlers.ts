@@ -17,6 +17,7 @@ import { ApiError, createNotFoundError } from '../../http/api-error.ts';
 import { claimIdempotencyKey } from '../../http/idempotency.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { enqueueJob } from '../../worker/job.ts';
+import { saveChallengeMarks } from '../challenges/marks.ts';
 import { requireJournalAccess } from './access.ts';
 import { deleteMealPhotoJob } from './photos/jobs.ts';
 import { copyMealPhoto } from './photos/meal-photos.ts';
@@ -53,12 +54,11 @@ export async function createEntry(requestContext: RequestContext, newEntry: NewE
       throw new ApiError('entry_deleted', `Entry ${newEntry.id} was deleted`);
     }
     if (entry === undefined) return requireOwnEntry(context, userId, newEntry.id);
-    if (newEntry.type !== 'meal') return entry;
+    if (newEntry.type !== 'meal' || entry.type !== 'meal') return entry;
 
     if (newEntry.items?.length) await setHasEditedItems(database, entry.id, true);
-    return newEntry.photoSourceEntryId
-      ? copyMealPhoto(context, newEntry.photoSourceEntryId, entry.id)
-      : entry;
+    const meal = entry.challengeMarks.length > 0 ? await saveChallengeMarks(database, userId, entry) : entry;
+    return newEntry.photoSourceEntryId ? copyMealPhoto(context, newEntry.photoSourceEntryId, entry.id) : meal;
   });
 }
 
@@ -75,7 +75,10 @@ export function updateEntry(
     // Rules that span fields, such as the length of sleep, can be checked only on the whole entry.
     rejectFutureEntry(context.clock, parseInput(newEntrySchema, changedEntry));
     if (changes.items !== undefined) await setHasEditedItems(context.database, id, true);
-    return saveEntry(context, context.userId, changedEntry);
+    const savedEntry = await saveEntry(context, context.userId, changedEntry);
+    return savedEntry.type === 'meal' && changes.challengeMarks !== undefined
+      ? saveChallengeMarks(context.database, context.userId, savedEntry)
+      : savedEntry;
   });
 }
 
