@@ -46,6 +46,8 @@ function createProject(platform) {
 
 export default {
   projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/test/support/phone/global-setup.cjs',
+  globalTeardown: '<rootDir>/test/support/phone/global-teardown.cjs',
   // The first render of a file loads, and on a cold cache transpiles, the whole app.
   testTimeout: 180_000,
 };

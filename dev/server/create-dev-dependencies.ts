@@ -45,6 +45,6 @@ export function createDevDependencies(options: DevDependencyOptions): ServerDepe
     photoStorage: createDirectoryPhotoStorage(options.photoDirectory),
     pushSender: createFakePushSender(({ path }) => options.logger.info({ path }, 'Push notification')),
     receiptVerifiers: { app_store: createFakeReceiptVerifier(clock) },
-    strapSource: createFakeStrapSource(() => generateStrapRecords(systemClock)),
+    strapSource: createFakeStrapSource(() => generateStrapRecords(clock)),
   };
 }

@@ -1,4 +1,5 @@
 import cors from '@fastify/cors';
+import type { Clock } from '@food-journal/core';
 import { createSmtpMailer } from '@food-journal/server/adapters/smtp.ts';
 import { createServer } from '@food-journal/server/create-server.ts';
 import { createPool } from '@food-journal/server/database/database.ts';
@@ -20,6 +21,7 @@ export interface DevServerOptions {
   logger: Logger;
   photoDirectory: string;
   modelDelayMs: number;
+  clock?: Clock;
   /** The preview's origin, when a mailed link should open it instead of the phone app. */
   previewUrl?: string;
   /** Receives each mail from the local SMTP server. The default prints its code and link. */

@@ -14,3 +14,8 @@ export function createTestClock(startTime = TEST_START_TIME) {
     },
   };
 }
+
+/** A clock that runs `offsetMs` ahead of the system clock. */
+export function createOffsetClock(offsetMs) {
+  return { getCurrentTime: () => new Date(Date.now() + offsetMs) };
+}

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
-import { systemClock } from '@food-journal/core';
 import { createFakeAuthorizationBrowser } from '@food-journal/fakes/phone/authorization-browser.ts';
 import { createFakeBillingProvider } from '@food-journal/fakes/phone/billing-provider.ts';
 import { createFakeHealthStore } from '@food-journal/fakes/phone/health-store.ts';
 import { sheetPresentation } from '@food-journal/mobile/adapters/sheet-presentation.ts';
 import type { AppDependencies } from '@food-journal/mobile/dependencies/app-dependencies.ts';
 import { jest } from '@jest/globals';
+import { MEAL_PHOTO_PATH } from '../server/test-client.ts';
+import { createOffsetClock } from '../test-clock.ts';
 import { createFakeConnectivity } from './fake-connectivity.ts';
 import { FakeDateTimePicker } from './fake-date-time-picker.tsx';
 import { createFakeDialogs } from './fake-dialogs.ts';
@@ -15,22 +15,21 @@ import { createMemoryPhotoFiles } from './memory-photo-files.ts';
 import { createMemoryStorage } from './memory-storage.ts';
 import { createMemoryTokenStore } from './memory-token-store.ts';
 
-const MEAL_PHOTO_PATH = path.join(__dirname, '../meal-photo.jpg');
-
 export type TestDependencies = ReturnType<typeof createTestDependencies>;
 
 /** Returns the dependencies of one simulated phone. Rendering with them again simulates a restart. */
 export function createTestDependencies() {
+  const clock = createOffsetClock(Number(process.env.TEST_CLOCK_OFFSET_MS));
   const dialogs = createFakeDialogs();
   return {
     apiUrl: String(process.env.TEST_API_URL),
     authorizationBrowser: createFakeAuthorizationBrowser(dialogs),
     billingProvider: createFakeBillingProvider({
-      clock: systemClock,
+      clock,
       dialogs,
       storage: createMemoryStorage(),
     }),
-    clock: systemClock,
+    clock,
     connectivity: createFakeConnectivity(),
     DateTimePicker: FakeDateTimePicker,
     dialogs,

@@ -2,21 +2,23 @@ import { readFileSync } from 'node:fs';
 import { buildRequest, endpoints } from '@food-journal/core';
 import { buildNewEntry, TEST_WEEK } from '../entries.ts';
 
-export const MEAL_JPEG = readFileSync(new URL('../meal-photo.jpg', import.meta.url));
+// Relative to the repository root, because jest has no `import.meta`.
+export const MEAL_PHOTO_PATH = 'test/support/meal-photo.jpg';
+export const MEAL_JPEG = readFileSync(MEAL_PHOTO_PATH);
 
-/** A client of `server`; without `session` it is anonymous. Every response is `{ statusCode, headers, body }`. */
-export function createTestClient(server, session) {
+/** An API client; without `session` it is anonymous. Every response is `{ statusCode, headers, body }`. */
+export function createTestClient(sendHttpRequest, session) {
   const authorization = session ? { authorization: `Bearer ${session.token}` } : {};
 
   /** Sends any HTTP request. `body` of the response is parsed when it is JSON, and otherwise a Buffer. */
   async function sendRaw({ headers, ...options }) {
-    const response = await server.fastify.inject({ ...options, headers: { ...authorization, ...headers } });
+    const response = await sendHttpRequest({ ...options, headers: { ...authorization, ...headers } });
     const isJson =
       response.headers['content-type']?.startsWith('application/json') && response.rawPayload.length > 0;
     return {
       statusCode: response.statusCode,
       headers: response.headers,
-      body: isJson ? response.json() : response.rawPayload,
+      body: isJson ? JSON.parse(response.rawPayload) : response.rawPayload,
     };
   }
 

@@ -10,15 +10,12 @@ import {
 } from '@food-journal/dev-server/local-database.ts';
 import { createServer } from '@food-journal/server/create-server.ts';
 import { createPool } from '@food-journal/server/database/database.ts';
-import { writeProfileChanges } from '@food-journal/server/features/account/queries.ts';
-import { startSession } from '@food-journal/server/features/auth/sessions.ts';
-import { insertUser } from '@food-journal/server/features/auth/users.ts';
 import { createLogger } from '@food-journal/server/logger.ts';
 import { runDueJobs } from '@food-journal/server/worker/worker.ts';
 import { afterAll, afterEach, beforeAll, beforeEach, inject } from 'vitest';
 import { createTestClock } from '../test-clock.ts';
-import { insertSubscription } from './subscriptions.ts';
 import { createTestClient } from './test-client.ts';
+import { insertTestUser } from './test-user.ts';
 
 /**
  * Call once at the top of a test file. The file gets its own database; each test gets an empty job queue and
@@ -27,34 +24,13 @@ import { createTestClient } from './test-client.ts';
 export function setUpTestServer() {
   const databaseName = `food_journal_test_${randomUUID().slice(0, 8)}`;
   const server = {
-    /**
-     * Returns a signed-in client of a new user, who has completed onboarding and consented to AI processing.
-     * The user subscribes to `productId`, or to nothing when it is `null`; `subscription` overrides its fields.
-     */
-    async createUser({
-      email = `${randomUUID()}@example.com`,
-      isCoach = false,
-      productId = isCoach ? 'seats_50' : 'coach',
-      subscription = {},
-      ...profile
-    } = {}) {
-      const { dependencies } = server;
-      const userId = await insertUser(dependencies, {
-        email,
-        passwordHash: null,
-        isCoach,
-        isEmailConfirmed: true,
-      });
-      await writeProfileChanges(dependencies, userId, {
-        hasAiConsent: true,
-        onboardingStep: 'complete',
-        ...profile,
-      });
-      if (productId !== null) await insertSubscription(dependencies, userId, productId, subscription);
-      return { ...server.createClient(await startSession(dependencies, userId)), email };
+    /** Takes the options of `insertTestUser` and returns a signed-in client. */
+    async createUser(options) {
+      const { email, ...session } = await insertTestUser(server.dependencies, options);
+      return { ...server.createClient(session), email };
     },
     /** Without `session`, the client is anonymous. */
-    createClient: (session) => createTestClient(server, session),
+    createClient: (session) => createTestClient((request) => server.fastify.inject(request), session),
     runJobs: () => runDueJobs(server.dependencies, server.pool),
   };
 

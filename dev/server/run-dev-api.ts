@@ -1,0 +1,60 @@
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { DEMO_PASSWORD } from '@food-journal/demo/accounts.ts';
+import { DEMO_EMAILS, fillDemo } from '@food-journal/demo/fill-demo.ts';
+import { createLogger } from '@food-journal/server/logger.ts';
+import pretty from 'pino-pretty';
+import { findFreePort } from './find-free-port.ts';
+import { DatabaseUnreachableError } from './local-database.ts';
+import { startDevServer, type DevServer, type DevServerOptions } from './start-dev-server.ts';
+
+const DEFAULT_PORT = 3000;
+const MODEL_DELAY_MS = 2000;
+const PHOTO_DIRECTORY = fileURLToPath(new URL('../../.data/photos', import.meta.url));
+
+type DevApiOptions = Pick<DevServerOptions, 'host' | 'previewUrl'>;
+
+async function startDevApi({ host, previewUrl }: DevApiOptions): Promise<DevServer> {
+  const server = await startDevServer({
+    host,
+    port: process.env.PORT ? Number(process.env.PORT) : await findFreePort(DEFAULT_PORT),
+    databaseName: process.env.DEV_DATABASE_NAME ?? 'food_journal_dev',
+    photoDirectory: PHOTO_DIRECTORY,
+    logger: createLogger(process.env.LOG_LEVEL ?? 'warn', pretty({ ignore: 'pid,hostname', sync: true })),
+    previewUrl,
+    modelDelayMs: MODEL_DELAY_MS,
+  });
+  await fillDemo(server.dependencies, process.env.DEMO_PHOTO_DIRECTORY);
+
+  return server;
+}
+
+function exitIfDatabaseIsUnreachable(error: unknown): never {
+  if (!(error instanceof DatabaseUnreachableError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}
+
+export function waitForStopSignal(): Promise<unknown> {
+  return Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+}
+
+/** Runs the API, the worker and the mail server, with the demo filled, until `operation` settles. */
+export async function runWithDevApi(
+  options: DevApiOptions,
+  operation: (apiUrl: string) => Promise<unknown>,
+): Promise<void> {
+  console.log('Starting the API and filling the demo accounts…');
+  const api = await startDevApi(options).catch(exitIfDatabaseIsUnreachable);
+  console.log(`
+  API        ${api.url}
+  Accounts   ${Object.values(DEMO_EMAILS).join(', ')}
+  Password   ${DEMO_PASSWORD}
+  Mail       printed here
+`);
+  try {
+    await operation(api.url);
+  } finally {
+    await api.stop();
+  }
+}
