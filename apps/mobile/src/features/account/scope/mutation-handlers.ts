@@ -1,0 +1,16 @@
+import { RequestError } from '../../../api/request-error.ts';
+import type { MutationHandlers } from '../../../outbox/mutation.ts';
+import { createJournalMutationHandlers } from '../../journal/data/mutation-handlers.ts';
+import { createProfileMutationHandlers } from '../profile-cache.ts';
+import type { AccountScope } from './account-scope.ts';
+
+export function createMutationHandlers(scope: AccountScope): MutationHandlers {
+  return {
+    ...createJournalMutationHandlers(scope),
+    ...createProfileMutationHandlers(scope),
+    unreadableRecord: {
+      send: ({ id }) =>
+        Promise.reject(new RequestError('unreadable_record', `Mutation ${id} cannot be parsed`)),
+    },
+  };
+}

@@ -1,0 +1,110 @@
+import { compareEntries, isDateInRange, type DateRange, type Entry, type Journal } from '@food-journal/core';
+import { notifyManager, type QueryClient } from '@tanstack/react-query';
+import { createPersistedKey } from '../../../storage/query-persister.ts';
+
+const OWN_WEEKS_KEY = createPersistedKey('journal');
+
+/** The key root of queries that the server derives from the user's entries; a write makes them stale. */
+export const DERIVED_FROM_JOURNAL_KEY = ['derived-from-journal'] as const;
+
+export function getEntryQueryKey(entryId: string) {
+  return ['entry', entryId] as const;
+}
+
+/** Puts the server's responses to writes into the cached weeks and entries of the signed-in user. */
+export class JournalCache {
+  // A photo upload runs beside the entry's other mutations, so its response can follow the delete's.
+  private readonly deletedIds = new Set<string>();
+
+  constructor(
+    private readonly queryClient: QueryClient,
+    private readonly userId: string,
+  ) {}
+
+  /** Only the user's own weeks are persisted; a client's journal never is. */
+  getWeekQueryKey(ownerId: string, week: DateRange) {
+    return ownerId === this.userId
+      ? ([...OWN_WEEKS_KEY, week] as const)
+      : (['client-journal', ownerId, week] as const);
+  }
+
+  readonly subscribe = (listener: () => void): (() => void) =>
+    this.queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener));
+
+  findEntry(entryId: string): Entry | undefined {
+    return this.listWeeks()
+      .flatMap(({ journal }) => journal.entries)
+      .find(({ id }) => id === entryId);
+  }
+
+  /** Ignores `entry` when a later revision is cached or the entry was deleted. */
+  storeEntry(entry: Entry): Promise<void> {
+    return this.runWithoutReads(entry.id, () => {
+      const cachedEntries = [
+        this.findEntry(entry.id),
+        this.queryClient.getQueryData<Entry | null>(getEntryQueryKey(entry.id)),
+      ];
+      const isOutdated = cachedEntries.some(
+        (cachedEntry) => cachedEntry && cachedEntry.revision > entry.revision,
+      );
+      if (!isOutdated && !this.deletedIds.has(entry.id)) this.replaceEntry(entry.id, entry);
+    });
+  }
+
+  removeEntry(entryId: string): Promise<void> {
+    this.deletedIds.add(entryId);
+    return this.runWithoutReads(entryId, () => this.replaceEntry(entryId, null));
+  }
+
+  /** Fetches the visible weeks again, after the server changed the journal by itself (an import, for example). */
+  async invalidate(): Promise<void> {
+    void this.queryClient.invalidateQueries({ queryKey: DERIVED_FROM_JOURNAL_KEY });
+    await this.queryClient.invalidateQueries({ queryKey: OWN_WEEKS_KEY });
+  }
+
+  /** A read that started before the write can lack it, so reads in flight are cancelled and then repeated. */
+  private async runWithoutReads(entryId: string, updateCache: () => void): Promise<void> {
+    const { queryClient } = this;
+    const weeksToRefetch = queryClient.getQueryCache().findAll({
+      queryKey: OWN_WEEKS_KEY,
+      predicate: (query) =>
+        query.state.fetchStatus !== 'idle' || (query.isActive() && query.state.data === undefined),
+    });
+    await Promise.all([
+      queryClient.cancelQueries({ queryKey: OWN_WEEKS_KEY }),
+      queryClient.cancelQueries({ queryKey: getEntryQueryKey(entryId) }),
+    ]);
+    updateCache();
+
+    void queryClient.invalidateQueries({ queryKey: DERIVED_FROM_JOURNAL_KEY, refetchType: 'none' });
+    const refetch = queryClient.refetchQueries({ predicate: (query) => weeksToRefetch.includes(query) });
+    // A week without data cannot take the entry, which would disappear if it left the outbox before this read.
+    if (weeksToRefetch.some((query) => query.isActive() && query.state.data === undefined)) await refetch;
+  }
+
+  private replaceEntry(entryId: string, entry: Entry | null): void {
+    this.queryClient.setQueryData(getEntryQueryKey(entryId), entry);
+    for (const { queryKey, week, journal } of this.listWeeks()) {
+      const entries = journal.entries.filter(({ id }) => id !== entryId);
+      if (entry !== null && isDateInRange(entry.localDate, week)) entries.push(entry);
+      else if (entries.length === journal.entries.length) continue;
+
+      // The other entries are no fresher than before, so the week keeps its age.
+      const state = this.queryClient.getQueryState(queryKey);
+      const updatedAt = state?.isInvalidated ? 0 : state?.dataUpdatedAt;
+      this.queryClient.setQueryData(
+        queryKey,
+        { ...journal, entries: entries.sort(compareEntries) },
+        { updatedAt },
+      );
+    }
+  }
+
+  private listWeeks() {
+    return this.queryClient
+      .getQueriesData<Journal>({ queryKey: OWN_WEEKS_KEY })
+      .flatMap(([queryKey, journal]) =>
+        journal ? [{ queryKey, week: queryKey.at(-1) as DateRange, journal }] : [],
+      );
+  }
+}
