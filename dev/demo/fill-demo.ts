@@ -1,6 +1,8 @@
 import type { ServerDependencies } from '@food-journal/server/dependencies.ts';
 import { ensureDemoAccount } from './accounts.ts';
 import { ensureDemoSubscription } from './billing.ts';
+import { DEMO_CLIENT } from './coaching-clients.ts';
+import { DEMO_COACH_EMAIL, fillDemoCoaching } from './coaching.ts';
 import { storeDemoGlucose } from './glucose.ts';
 import { generateJournal, storeJournal } from './journal.ts';
 import { DEFAULT_DEMO_PHOTO_DIRECTORY, loadDemoPhotos } from './photos.ts';
@@ -9,6 +11,8 @@ import { connectDemoStrap, generateStrapWearerJournal } from './strap.ts';
 export const DEMO_EMAILS = {
   journaler: 'journaler@example.com',
   base: 'base@example.com',
+  client: DEMO_CLIENT.email,
+  coach: DEMO_COACH_EMAIL,
 };
 
 /** Fills the demo accounts up to the current time, and keeps what a user added, edited or deleted. */
@@ -36,4 +40,6 @@ export async function fillDemo(
   });
   await ensureDemoSubscription(dependencies, baseId, 'base');
   await storeJournal(dependencies, baseId, generateJournal(dependencies.clock, baseId, 12), photos);
+
+  await fillDemoCoaching(dependencies, photos);
 }

@@ -9,7 +9,9 @@ import { runInTransaction } from '../../../database/database.ts';
 import { ApiError, createNotFoundError } from '../../../http/api-error.ts';
 import { enforceRateLimit } from '../../../http/rate-limit.ts';
 import type { PublicRequestContext, RequestContext } from '../../../http/request-context.ts';
+import { startSeatTrial } from '../../billing/queries.ts';
 import { requireCoachAccount } from '../access.ts';
+import { requireFreeSeat } from '../seats.ts';
 import { deleteInvite, insertInvite, readOpenInvites, requireOpenInvite } from './queries.ts';
 import { INVITE_CODE_IP_LIMIT } from './rate-limits.ts';
 
@@ -17,7 +19,7 @@ export async function createInvite(requestContext: RequestContext, newInvite: Ne
   await requireCoachAccount(requestContext);
 
   return runInTransaction(requestContext, async (context) => {
-    const { userId } = context;
+    const { database, clock, userId } = context;
     if ((await readOpenInvites(context, userId)).length >= MAX_OPEN_INVITE_COUNT) {
       throw new ApiError(
         'invite_limit_reached',
@@ -25,6 +27,9 @@ export async function createInvite(requestContext: RequestContext, newInvite: Ne
       );
     }
     const invite = await insertInvite(context, userId, newInvite);
+    // An invite reserves no seat, so redeeming it checks again.
+    if (invite.coversBilling) await requireFreeSeat(context, userId);
+    await startSeatTrial(database, userId, clock.getCurrentTime());
     return invite;
   });
 }

@@ -8,6 +8,7 @@ import { getCurrentDate } from '../../account/current-date.ts';
 import { readProfile } from '../../account/queries.ts';
 import { profiles } from '../../account/tables.ts';
 import { createInviteNotFoundError, deleteInvite, requireOpenInvite } from '../invites/queries.ts';
+import { requireFreeSeat } from '../seats.ts';
 import type { LinkRow } from '../tables.ts';
 import { insertLink } from './queries.ts';
 
@@ -22,6 +23,7 @@ export async function redeemInvite(
   return runInTransaction(requestContext, async (context) => {
     await lockSeats(context, invite.coachId);
     if (!(await deleteInvite(context, invite))) throw createInviteNotFoundError();
+    if (invite.coversBilling) await requireFreeSeat(context, invite.coachId);
 
     const createdAt = context.clock.getCurrentTime().toISOString();
     const link: LinkRow = {
