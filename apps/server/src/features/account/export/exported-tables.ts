@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { idempotencyKeys, rateLimitWindows } from '../../../http/tables.ts';
 import { sessions, signInRequests, users } from '../../auth/tables.ts';
+import { seatTrials, subscriptions } from '../../billing/tables.ts';
 import { glucoseReadings } from '../../glucose/tables.ts';
 import { humanCoachingExports } from '../../human-coaching/exported-tables.ts';
 import { pushTokens } from '../../human-coaching/tables.ts';
@@ -29,6 +30,11 @@ export const EXPORTED_TABLES: Record<string, TableExport> = {
   movementEntries: exportChildRows(entriesExport, journalTables.movementEntries.id),
   sleepEntries: exportChildRows(entriesExport, journalTables.sleepEntries.id),
   entryTombstones: exportUserRows(journalTables.entryTombstones),
+  subscriptions: exportUserRows(subscriptions, [
+    subscriptions.externalId,
+    subscriptions.predecessorExternalId,
+  ]),
+  seatTrials: exportUserRows(seatTrials),
   glucoseReadings: exportUserRows(glucoseReadings),
   strapConnections: exportUserRows(strapConnections, [strapConnections.encryptedTokens]),
   strapImports: exportChildRows(entriesExport, strapTables.strapImports.entryId),
