@@ -1,5 +1,6 @@
 import { APP_LINK_PREFIX, DEFAULT_FLAGS, systemClock, type Clock } from '@food-journal/core';
 import { generateStrapRecords } from '@food-journal/demo/strap.ts';
+import { createFakeCoachModel } from '@food-journal/fakes/server/coach-model.ts';
 import { createFakeMailer } from '@food-journal/fakes/server/mailer.ts';
 import { createFakeMealRecognizer } from '@food-journal/fakes/server/meal-recognizer.ts';
 import { createFakePushSender } from '@food-journal/fakes/server/push-sender.ts';
@@ -28,6 +29,7 @@ export function createDevDependencies(options: DevDependencyOptions): ServerDepe
   const { clock = systemClock } = options;
   return {
     clock,
+    coachModel: createFakeCoachModel(options.modelDelayMs),
     config: {
       appIdentity: {},
       appLinkPrefix: options.previewUrl ? `${options.previewUrl}/` : APP_LINK_PREFIX,

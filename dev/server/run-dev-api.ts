@@ -1,7 +1,10 @@
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { DEFAULT_FLAGS } from '@food-journal/core';
 import { DEMO_PASSWORD } from '@food-journal/demo/accounts.ts';
 import { DEMO_EMAILS, fillDemo } from '@food-journal/demo/fill-demo.ts';
+import { createAnthropicModels } from '@food-journal/server/adapters/anthropic/models.ts';
+import { llmSettingsSchema, parseSettings } from '@food-journal/server/config.ts';
 import { createLogger } from '@food-journal/server/logger.ts';
 import pretty from 'pino-pretty';
 import { findFreePort } from './find-free-port.ts';
@@ -23,6 +26,12 @@ async function startDevApi({ host, previewUrl }: DevApiOptions): Promise<DevServ
     logger: createLogger(process.env.LOG_LEVEL ?? 'warn', pretty({ ignore: 'pid,hostname', sync: true })),
     previewUrl,
     modelDelayMs: MODEL_DELAY_MS,
+    overrides: process.env.LLM_API_KEY
+      ? createAnthropicModels(
+          parseSettings(llmSettingsSchema, process.env),
+          DEFAULT_FLAGS.recognitionModelVersion,
+        )
+      : {},
   });
   await fillDemo(server.dependencies, process.env.DEMO_PHOTO_DIRECTORY);
 

@@ -1,6 +1,8 @@
 CREATE TYPE "public"."glucose_unit" AS ENUM('mg_dl', 'mmol_l');--> statement-breakpoint
 CREATE TYPE "public"."onboarding_step" AS ENUM('preferences', 'goals', 'connections', 'complete');--> statement-breakpoint
 CREATE TYPE "public"."volume_unit" AS ENUM('ml', 'fl_oz');--> statement-breakpoint
+CREATE TYPE "public"."ai_coach_reply_kind" AS ENUM('answer', 'support');--> statement-breakpoint
+CREATE TYPE "public"."report_reason" AS ENUM('inaccurate', 'harmful', 'judgemental', 'other');--> statement-breakpoint
 CREATE TYPE "public"."mail_purpose" AS ENUM('sign_in', 'confirm_email', 'delete_account');--> statement-breakpoint
 CREATE TYPE "public"."product_id" AS ENUM('base', 'coach', 'coach_plus', 'seats_5', 'seats_20', 'seats_50');--> statement-breakpoint
 CREATE TYPE "public"."store" AS ENUM('app_store', 'google_play');--> statement-breakpoint
@@ -25,6 +27,38 @@ CREATE TABLE "profiles" (
 	"volume_unit" "volume_unit" DEFAULT 'ml' NOT NULL,
 	"glucose_unit" "glucose_unit",
 	"onboarding_step" "onboarding_step" DEFAULT 'preferences' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ai_coach_allowances" (
+	"user_id" uuid NOT NULL,
+	"period_starts_at" timestamp with time zone NOT NULL,
+	"used_count" integer NOT NULL,
+	CONSTRAINT "ai_coach_allowances_user_id_period_starts_at_pk" PRIMARY KEY("user_id","period_starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "ai_coach_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ai_coach_messages_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"body" text NOT NULL,
+	"reserved_until" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ai_coach_replies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
+	"kind" "ai_coach_reply_kind" NOT NULL,
+	"body" text NOT NULL,
+	"has_medical_notice" boolean NOT NULL,
+	"cited_entry_ids" uuid[] NOT NULL,
+	"next_step" text,
+	"is_next_step_dismissed" boolean DEFAULT false NOT NULL,
+	"report_reason" "report_reason",
+	"token_count" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "ai_coach_replies_messageId_unique" UNIQUE("message_id")
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -269,6 +303,10 @@ CREATE TABLE "rate_limit_windows" (
 );
 --> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_coach_allowances" ADD CONSTRAINT "ai_coach_allowances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_coach_messages" ADD CONSTRAINT "ai_coach_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_coach_replies" ADD CONSTRAINT "ai_coach_replies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_coach_replies" ADD CONSTRAINT "ai_coach_replies_message_id_ai_coach_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."ai_coach_messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_trials" ADD CONSTRAINT "seat_trials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -296,6 +334,9 @@ ALTER TABLE "strap_authorizations" ADD CONSTRAINT "strap_authorizations_user_id_
 ALTER TABLE "strap_connections" ADD CONSTRAINT "strap_connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "strap_imports" ADD CONSTRAINT "strap_imports_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "ai_coach_messages_user_id_sequence_number_index" ON "ai_coach_messages" USING btree ("user_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "ai_coach_messages_user_id_reserved_until_index" ON "ai_coach_messages" USING btree ("user_id","reserved_until") WHERE "ai_coach_messages"."reserved_until" is not null;--> statement-breakpoint
+CREATE INDEX "ai_coach_replies_user_id_index" ON "ai_coach_replies" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_status_expires_at_index" ON "subscriptions" USING btree ("status","expires_at");--> statement-breakpoint

@@ -7,7 +7,15 @@ const httpUrlSchema = string()
   .test('url', '${path} must be an http or https URL', (text) => !text || /^https?:\/\/\S+$/.test(text))
   .transform((text: string) => text.replace(/\/+$/, ''));
 
-const settingsSchema = object({
+export const llmSettingsSchema = object({
+  LLM_API_KEY: string().required(),
+  LLM_BASE_URL: httpUrlSchema.default('https://api.anthropic.com'),
+  LLM_COACH_MODEL: string().default('claude-sonnet-5-6'),
+  LLM_RECOGNITION_MODEL: string().default('claude-sonnet-5-6'),
+  LLM_CANDIDATE_RECOGNITION_MODEL: string().default('claude-haiku-5-5'),
+});
+
+const settingsSchema = llmSettingsSchema.shape({
   DATABASE_URL: string().required(),
   HOST: string().default('127.0.0.1'),
   PORT: number().integer().min(1).max(65_535).default(3000),
@@ -24,13 +32,6 @@ const settingsSchema = object({
   APPLE_APP_IDENTIFIER: string(),
   ANDROID_PACKAGE_NAME: string(),
   ANDROID_CERTIFICATE_SHA256: string(),
-  LLM_API_KEY: string().required(),
-  LLM_BASE_URL: httpUrlSchema.default('https://api.anthropic.com'),
-  LLM_RECOGNITION_MODEL: string().default('claude-sonnet-5-6'),
-  LLM_CANDIDATE_RECOGNITION_MODEL: string().when('FEATURE_FLAGS.recognitionModelVersion', {
-    is: 'candidate',
-    then: (schema) => schema.required(),
-  }),
   FEATURE_FLAGS: flagsSchema.json(),
   EXPO_ACCESS_TOKEN: string(),
   WHOOP_CLIENT_ID: string(),
@@ -41,6 +42,7 @@ const settingsSchema = object({
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error']).default('info'),
 });
 
+export type LlmSettings = InferType<typeof llmSettingsSchema>;
 export type Settings = InferType<typeof settingsSchema>;
 
 export class SettingsError extends Error {}

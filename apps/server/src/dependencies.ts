@@ -1,6 +1,7 @@
 import type { Clock, Flags } from '@food-journal/core';
 import type { Logger } from 'pino';
 import type { Database } from './database/database.ts';
+import type { CoachModel } from './features/ai-coach/coach-model.ts';
 import type { Operator } from './features/account/legal/operator.ts';
 import type { Mailer } from './features/auth/mail/mailer.ts';
 import type { AppIdentity } from './features/auth/mail/routes.ts';
@@ -28,6 +29,7 @@ export interface ServerConfig {
 /** Everything that differs between production, development and tests. An entry point supplies it. */
 export interface ServerDependencies {
   clock: Clock;
+  coachModel: CoachModel;
   config: ServerConfig;
   database: Database;
   flags: Flags;

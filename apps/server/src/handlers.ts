@@ -1,5 +1,6 @@
 import type { Endpoints } from '@food-journal/core';
 import * as accountHandlers from './features/account/handlers.ts';
+import * as aiCoachHandlers from './features/ai-coach/handlers.ts';
 import * as authHandlers from './features/auth/handlers.ts';
 import * as mailHandlers from './features/auth/mail/handlers.ts';
 import * as billingHandlers from './features/billing/handlers.ts';
@@ -16,6 +17,7 @@ import type { Handlers } from './http/request-context.ts';
 /** One function per row of the endpoint table, exported under the row's name. */
 export const handlers: Handlers<Endpoints> = {
   ...accountHandlers,
+  ...aiCoachHandlers,
   ...authHandlers,
   ...mailHandlers,
   ...billingHandlers,

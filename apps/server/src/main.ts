@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { APP_LINK_PREFIX, systemClock } from '@food-journal/core';
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import { createAnthropicMealRecognizer } from './adapters/anthropic/meal-recognizer.ts';
+import { createAnthropicModels } from './adapters/anthropic/models.ts';
 import { createExpoPushSender } from './adapters/expo-push.ts';
 import { createDirectoryPhotoStorage } from './adapters/photo-storage.ts';
 import { createSmtpMailer } from './adapters/smtp.ts';
@@ -22,16 +22,9 @@ function createStrapSource(settings: Settings): StrapSource | null {
   return clientId && clientSecret ? createWhoopStrapSource({ baseUrl, clientId, clientSecret }) : null;
 }
 
-function getRecognitionModel(settings: Settings): string {
-  const modelsByVersion = {
-    stable: settings.LLM_RECOGNITION_MODEL,
-    candidate: settings.LLM_CANDIDATE_RECOGNITION_MODEL,
-  };
-  return modelsByVersion[settings.FEATURE_FLAGS.recognitionModelVersion] ?? settings.LLM_RECOGNITION_MODEL;
-}
-
 function createDependencies(settings: Settings, pool: pg.Pool, logger: Logger): ServerDependencies {
   return {
+    ...createAnthropicModels(settings, settings.FEATURE_FLAGS.recognitionModelVersion),
     clock: systemClock,
     config: {
       appIdentity: {
@@ -50,11 +43,6 @@ function createDependencies(settings: Settings, pool: pg.Pool, logger: Logger): 
     flags: settings.FEATURE_FLAGS,
     logger,
     mailer: createSmtpMailer({ url: settings.SMTP_URL, fromAddress: settings.SUPPORT_EMAIL }),
-    mealRecognizer: createAnthropicMealRecognizer({
-      apiKey: settings.LLM_API_KEY,
-      baseUrl: settings.LLM_BASE_URL,
-      model: getRecognitionModel(settings),
-    }),
     photoStorage: createDirectoryPhotoStorage(settings.PHOTO_DIRECTORY),
     pushSender: createExpoPushSender({ accessToken: settings.EXPO_ACCESS_TOKEN }),
     receiptVerifiers: configureReceiptVerifiers(process.env, settings.PUBLIC_URL),

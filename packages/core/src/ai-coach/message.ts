@@ -1,4 +1,5 @@
 import { object, string, type InferType } from 'yup';
+import { GLUCOSE_UNITS } from '../account/profile.ts';
 import { createNonBlankTextSchema, idSchema, MAX_TEXT_LENGTH } from '../api/schemas.ts';
 import type { Entry } from '../journal/entry.ts';
 
@@ -43,6 +44,8 @@ export interface AiCoachMessagePage {
 export const newAiCoachMessageSchema = object({
   id: idSchema.required(),
   body: createNonBlankTextSchema(MAX_TEXT_LENGTH).required(),
+  // The default of the device's region, which applies while the profile has no glucose unit.
+  deviceGlucoseUnit: string().oneOf(GLUCOSE_UNITS),
 });
 
 export const replyReportSchema = object({

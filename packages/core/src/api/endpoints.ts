@@ -1,4 +1,5 @@
 import { accountEndpoints } from '../account/endpoints.ts';
+import { aiCoachEndpoints } from '../ai-coach/endpoints.ts';
 import { authEndpoints } from '../auth/endpoints.ts';
 import { billingEndpoints } from '../billing/endpoints.ts';
 import { flagEndpoints } from '../flags/endpoints.ts';
@@ -14,6 +15,7 @@ import type { InputOf, OutputOf } from './endpoint.ts';
 /** Every JSON endpoint. This table types the server's handlers and the phone's client. */
 export const endpoints = {
   ...accountEndpoints,
+  ...aiCoachEndpoints,
   ...authEndpoints,
   ...billingEndpoints,
   ...flagEndpoints,

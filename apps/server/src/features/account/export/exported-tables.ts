@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { idempotencyKeys, rateLimitWindows } from '../../../http/tables.ts';
+import { aiCoachAllowances, aiCoachMessages, aiCoachReplies } from '../../ai-coach/tables.ts';
 import { sessions, signInRequests, users } from '../../auth/tables.ts';
 import { seatTrials, subscriptions } from '../../billing/tables.ts';
 import { glucoseReadings } from '../../glucose/tables.ts';
@@ -38,6 +39,9 @@ export const EXPORTED_TABLES: Record<string, TableExport> = {
   glucoseReadings: exportUserRows(glucoseReadings),
   strapConnections: exportUserRows(strapConnections, [strapConnections.encryptedTokens]),
   strapImports: exportChildRows(entriesExport, strapTables.strapImports.entryId),
+  aiCoachMessages: exportUserRows(aiCoachMessages),
+  aiCoachReplies: exportUserRows(aiCoachReplies),
+  aiCoachAllowances: exportUserRows(aiCoachAllowances),
   ...humanCoachingExports,
 };
 

@@ -1,0 +1,121 @@
+import {
+  addDays,
+  computeMealResponses,
+  DAY_MS,
+  filterEntriesByType,
+  hasOtherMealInResponseWindow,
+  isChallengeActive,
+  type GlucoseReading,
+  type MealEntry,
+  type NewAiCoachMessage,
+  type Profile,
+} from '@food-journal/core';
+import type { Database } from '../../../database/database.ts';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import { getCurrentDate } from '../../account/current-date.ts';
+import { readChallenges } from '../../challenges/read-challenges.ts';
+import { selectGlucoseReadings } from '../../glucose/queries.ts';
+import { buildPatternReport, readPatternWindow } from '../../insights/read-pattern-report.ts';
+import { getOwnerAccess, type JournalAccess } from '../../journal/access.ts';
+import type { CoachContext } from '../coach-model.ts';
+import { readRecentTurns } from '../read-messages.ts';
+import type { GlucoseResponse } from './describe-entry.ts';
+import { findMatchingMeals } from './find-matching-meals.ts';
+import { renderContext } from './render-context.ts';
+
+const RECENT_DAY_COUNT = 14;
+const CONVERSATION_MESSAGE_COUNT = 6;
+const MAX_CONVERSATION_AGE_MS = 30 * DAY_MS;
+
+export interface BuiltContext {
+  coachContext: CoachContext;
+  /** The only entries that a reply can cite. A reference such as `e12` is much shorter than an id. */
+  entryIdsByReference: Map<string, string>;
+}
+
+/** Reads the same 180 days as Insights, and computes their figures with the same functions. */
+export async function buildCoachContext(
+  dependencies: ServerDependencies,
+  profile: Profile,
+  message: Omit<NewAiCoachMessage, 'id'>,
+): Promise<BuiltContext> {
+  const { database, clock } = dependencies;
+  const access = getOwnerAccess(profile.userId);
+  const today = getCurrentDate(clock, profile.timeZone);
+  const [patternWindow, challenges, turns] = await Promise.all([
+    readPatternWindow(dependencies, access, today),
+    readChallenges(database, access),
+    readRecentTurns(database, profile.userId, {
+      messageCount: CONVERSATION_MESSAGE_COUNT,
+      since: new Date(clock.getCurrentTime().getTime() - MAX_CONVERSATION_AGE_MS).toISOString(),
+    }),
+  ]);
+
+  const newestFirstEntries = [...patternWindow.recentJournal.entries, ...patternWindow.olderEntries];
+  const recentFrom = addDays(today, 1 - RECENT_DAY_COUNT);
+  const meals = filterEntriesByType(newestFirstEntries, 'meal');
+  const recentMeals = meals.filter((meal) => meal.localDate >= recentFrom);
+  const matches = findMatchingMeals(message.body, meals, (meal) => meal.localDate < recentFrom);
+  const matchResponses = await Promise.all(
+    matches.meals.map((meal) => readMealResponse(database, access, meal, meals)),
+  );
+
+  // Numbered from the oldest, so that a new entry changes no other reference.
+  const entries = newestFirstEntries.toReversed();
+  const referencesByEntryId = new Map(entries.map((entry, index) => [entry.id, `e${index + 1}`]));
+  const coachContext = renderContext({
+    today,
+    recentFrom,
+    goals: profile.goals,
+    entries,
+    report: buildPatternReport(patternWindow, today),
+    activeChallenges: challenges.filter(isChallengeActive),
+    matches,
+    turns,
+    question: message.body,
+    details: {
+      showMacros: profile.showMacros,
+      volumeUnit: profile.volumeUnit,
+      glucoseUnit: profile.glucoseUnit ?? message.deviceGlucoseUnit ?? 'mg_dl',
+      referencesByEntryId,
+      responsesByMealId: new Map([
+        ...computeResponses(patternWindow.recentJournal.glucoseReadings, recentMeals, meals),
+        ...matchResponses.flat(),
+      ]),
+    },
+  });
+  return {
+    coachContext,
+    entryIdsByReference: new Map(
+      [...referencesByEntryId].map(([entryId, reference]) => [reference, entryId]),
+    ),
+  };
+}
+
+async function readMealResponse(
+  database: Database,
+  access: JournalAccess,
+  meal: MealEntry,
+  allMeals: MealEntry[],
+) {
+  const readings = await selectGlucoseReadings(
+    database,
+    access,
+    { from: meal.localDate, to: meal.localDate },
+    [meal],
+  );
+  return computeResponses(readings, [meal], allMeals);
+}
+
+function computeResponses(
+  readings: GlucoseReading[],
+  meals: MealEntry[],
+  allMeals: MealEntry[],
+): [mealId: string, response: GlucoseResponse][] {
+  const responses = computeMealResponses(readings, meals);
+  return meals.flatMap((meal) => {
+    const response = responses.get(meal.id);
+    if (response === undefined) return [];
+    return [[meal.id, { ...response, hasOtherMealInWindow: hasOtherMealInResponseWindow(meal, allMeals) }]];
+  });
+}

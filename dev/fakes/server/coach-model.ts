@@ -1,0 +1,86 @@
+import { setTimeout } from 'node:timers/promises';
+import type {
+  CoachContext,
+  CoachModel,
+  ModelReply,
+} from '@food-journal/server/features/ai-coach/coach-model.ts';
+
+const CITATION_COUNT = 3;
+
+interface CannedReply {
+  /** Selects the reply by the question. */
+  topicPattern: RegExp;
+  /** Selects the context lines to cite; its first group is the entry reference. */
+  entryPattern: RegExp;
+  /** Selects the average to quote; its groups are the value and the day count. */
+  averagePattern: RegExp;
+  formatAverage: (value: string) => string;
+  observation: string;
+  nextStep: string;
+}
+
+const MEAL_LINE_PATTERN = /\[(e\d+)\] \S+ meal /g;
+
+const ENERGY_REPLY: CannedReply = {
+  topicPattern: /energy|tired|afternoon/i,
+  entryPattern: MEAL_LINE_PATTERN,
+  averagePattern: /energy ([^;(]+) \((\d+) days\)/,
+  formatAverage: (value) => `Your energy averaged **${value}** out of 5`,
+  observation: 'These meals are worth a second look, along with how you felt an hour or two after each.',
+  nextStep: 'Have something with your morning coffee',
+};
+
+const CANNED_REPLIES: CannedReply[] = [
+  ENERGY_REPLY,
+  {
+    topicPattern: /sleep|night|rest|recover/i,
+    entryPattern: /\[(e\d+)\] \S+ woke /g,
+    averagePattern: /sleep ([^;(]+) \((\d+) days\)/,
+    formatAverage: (value) => `You slept **${value}** a night on average`,
+    observation:
+      'Here are your latest nights. It may be worth noticing what the evenings before them were like.',
+    nextStep: 'Wind down with a short walk after dinner',
+  },
+  {
+    topicPattern: /mood|feel|stress/i,
+    entryPattern: /\[(e\d+)\] \S+ mood /g,
+    averagePattern: /mood ([^;(]+) \((\d+) days\)/,
+    formatAverage: (value) => `Your mood averaged **${value}** out of 5`,
+    observation: 'These are your latest check-ins. What do the brighter ones have in common for you?',
+    nextStep: 'Take three slow breaths before lunch',
+  },
+];
+
+/** Answers after `delayMs` with canned text around a real figure and real entries of the context. */
+export function createFakeCoachModel(delayMs: number): CoachModel {
+  return { generateReply: (context) => setTimeout(delayMs, buildCannedReply(context)) };
+}
+
+function buildCannedReply({ question, recentJournal, matchingMeals }: CoachContext): ModelReply {
+  const reply = CANNED_REPLIES.find(({ topicPattern }) => topicPattern.test(question)) ?? ENERGY_REPLY;
+  const allDaysText = /<all_days>([^<]*)/.exec(recentJournal)?.[1] ?? '';
+  const [, average, dayCount] = reply.averagePattern.exec(allDaysText) ?? [];
+  const citedReferences = [
+    ...listReferences(matchingMeals, reply.entryPattern),
+    ...listReferences(recentJournal, reply.entryPattern).toReversed(),
+  ].slice(0, CITATION_COUNT);
+
+  const paragraphs = [
+    average === undefined
+      ? 'There isn’t enough in your journal to say yet. A few more days of meals and moods will help.'
+      : `${reply.formatAverage(average)}, over the ${dayCount} days you logged it.`,
+    ...(citedReferences.length > 0 ? [reply.observation] : []),
+  ];
+  return {
+    body: paragraphs.join('\n\n'),
+    citedReferences,
+    nextStep: reply.nextStep,
+    isMedicalTopic: false,
+    isCrisis: false,
+    tokenCount: 0,
+  };
+}
+
+function listReferences(text: string, entryPattern: RegExp): string[] {
+  return [...text.matchAll(entryPattern)].flatMap((match) => match[1] ?? []);
+}
