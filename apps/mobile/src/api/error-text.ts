@@ -6,6 +6,7 @@ const ERROR_TEXTS: Record<FailureCode, string> = {
   account_unconfirmed: 'There’s an account with this e-mail that hasn’t been confirmed yet.',
   allowance_exhausted: 'You’ve used all of your coach messages for now.',
   already_linked: 'You’re already connected to a coach. End that connection first.',
+  challenge_already_active: 'This challenge is already running.',
   coach_busy: 'Coach is busy, try again',
   coach_cannot_join: 'A coach account can’t join another coach.',
   coach_only: 'This is only available to coach accounts.',

@@ -1,9 +1,11 @@
 import { object } from 'yup';
 import { declareOutput, type Endpoint } from '../api/endpoint.ts';
-import { idSchema } from '../api/schemas.ts';
+import { idSchema, localDateSchema } from '../api/schemas.ts';
+import type { CalendarDay } from './calendar.ts';
 import { entryChangesSchema, newEntrySchema } from './entry-schemas.ts';
 import type { Entry } from './entry.ts';
 import { journalQuerySchema, type Journal } from './journal.ts';
+import { searchQuerySchema, type SearchPage } from './search.ts';
 
 export const entryIdSchema = object({ id: idSchema.required() });
 
@@ -37,5 +39,17 @@ export const journalEndpoints = {
     path: '/v1/users/:userId/journal',
     input: journalQuerySchema,
     output: declareOutput<Journal>(),
+  },
+  searchEntries: {
+    method: 'GET',
+    path: '/v1/entries',
+    input: searchQuerySchema,
+    output: declareOutput<SearchPage>(),
+  },
+  getCalendarMonth: {
+    method: 'GET',
+    path: '/v1/calendar',
+    input: object({ date: localDateSchema.required() }),
+    output: declareOutput<{ days: CalendarDay[] }>(),
   },
 } satisfies Record<string, Endpoint>;

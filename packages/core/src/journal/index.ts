@@ -1,3 +1,4 @@
+export * from './calendar.ts';
 export * from './day-totals.ts';
 export * from './endpoints.ts';
 export * from './entry-rules.ts';
@@ -5,3 +6,4 @@ export * from './entry-schemas.ts';
 export * from './entry.ts';
 export * from './journal.ts';
 export * from './photo.ts';
+export * from './search.ts';

@@ -44,6 +44,13 @@ export function getWeekRange(localDate: LocalDate): DateRange {
   return { from, to: addDays(from, 6) };
 }
 
+/** Returns the first to the last day of the month that contains `localDate`. */
+export function getMonthRange(localDate: LocalDate): DateRange {
+  const from = `${localDate.slice(0, 7)}-01`;
+  const nextMonthStart = `${addDays(from, 31).slice(0, 7)}-01`;
+  return { from, to: addDays(nextMonthStart, -1) };
+}
+
 export function isDateInRange(localDate: LocalDate, { from, to }: DateRange): boolean {
   return localDate >= from && localDate <= to;
 }

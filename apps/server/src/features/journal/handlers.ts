@@ -2,15 +2,19 @@ import {
   applyEntryChanges,
   buildEntry,
   CLOCK_TOLERANCE_MS,
+  getMonthRange,
   isEntryInFuture,
   MINUTE_MS,
   newEntrySchema,
   parseInput,
+  summarizeCalendarDays,
   type Clock,
   type EndpointInput,
+  type EndpointOutput,
   type Entry,
   type Journal,
   type NewEntry,
+  type SearchPage,
 } from '@food-journal/core';
 import { runInTransaction } from '../../database/database.ts';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
@@ -18,10 +22,11 @@ import { claimIdempotencyKey } from '../../http/idempotency.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { enqueueJob } from '../../worker/job.ts';
 import { saveChallengeMarks } from '../challenges/marks.ts';
-import { requireJournalAccess } from './access.ts';
+import { getOwnerAccess, requireJournalAccess } from './access.ts';
 import { deleteMealPhotoJob } from './photos/jobs.ts';
 import { copyMealPhoto } from './photos/meal-photos.ts';
-import { readJournal, requireOwnEntry } from './read-journal.ts';
+import { readEntries, readJournal, requireOwnEntry } from './read-journal.ts';
+import { readSearchPage } from './search/read-search-page.ts';
 import {
   hasTombstone,
   insertEntries,
@@ -37,6 +42,21 @@ export async function getJournal(
 ): Promise<Journal> {
   const access = await requireJournalAccess(context, { viewerId: context.userId, ownerId: input.userId });
   return readJournal(context, access, { from: input.from, to: input.to });
+}
+
+export function searchEntries(
+  context: RequestContext,
+  input: EndpointInput<'searchEntries'>,
+): Promise<SearchPage> {
+  return readSearchPage(context, getOwnerAccess(context.userId), input);
+}
+
+export async function getCalendarMonth(
+  context: RequestContext,
+  { date }: EndpointInput<'getCalendarMonth'>,
+): Promise<EndpointOutput<'getCalendarMonth'>> {
+  const entries = await readEntries(context, getOwnerAccess(context.userId), getMonthRange(date));
+  return { days: summarizeCalendarDays(entries) };
 }
 
 export function getEntry(context: RequestContext, { id }: EndpointInput<'getEntry'>): Promise<Entry> {
