@@ -34,7 +34,7 @@ export async function createPreviewDependencies(apiUrl: string): Promise<AppDepe
     generateId: () => crypto.randomUUID(),
     getDeviceLocale,
     haptics: { playSelection() {}, playSuccess() {} },
-    healthStore: createFakeHealthStore({ dialogs, storage: AsyncStorage }),
+    healthStore: createFakeHealthStore({ clock: systemClock, dialogs, storage: AsyncStorage }),
     openSystemSettings,
     photoFiles: await loadPhotoFiles(),
     photoPicker,

@@ -1,4 +1,10 @@
-import { DAY_MS, MAX_READINGS_PER_REQUEST, MINUTE_MS, type GlucoseSample } from '@food-journal/core';
+import {
+  DAY_MS,
+  MAX_READINGS_PER_REQUEST,
+  MINUTE_MS,
+  type Clock,
+  type GlucoseSample,
+} from '@food-journal/core';
 import type { Dialogs } from '@food-journal/mobile/dependencies/dialogs.ts';
 import type { HealthStore, HealthStoreProvider } from '@food-journal/mobile/dependencies/health-store.ts';
 import type { KeyValueStorage } from '@food-journal/mobile/dependencies/key-value-storage.ts';
@@ -13,6 +19,7 @@ const SAMPLE_MEALS = [
 ];
 
 interface FakeHealthStoreOptions {
+  clock: Clock;
   dialogs: Dialogs;
   storage: KeyValueStorage;
   provider?: HealthStoreProvider;
@@ -22,10 +29,11 @@ interface FakeHealthStoreOptions {
 
 /** Asks for permission once. As Apple Health, the default, it reports a denial only as an empty result. */
 export function createFakeHealthStore({
+  clock,
   dialogs,
   storage,
   provider = 'apple_health',
-  listSamples = listSimulatedSamples,
+  listSamples = () => listSimulatedSamples(clock.getCurrentTime().getTime()),
 }: FakeHealthStoreOptions): HealthStore {
   async function requestPermission(title: string): Promise<void> {
     const isAllowed = await dialogs.requestConfirmation({
@@ -69,8 +77,8 @@ export function createFakeHealthStore({
   };
 }
 
-function listSimulatedSamples(): GlucoseSample[] {
-  return listReadingTimes(Date.now() - SAMPLE_DAY_COUNT * DAY_MS, Date.now()).map((timeMs) => {
+function listSimulatedSamples(endMs: number): GlucoseSample[] {
+  return listReadingTimes(endMs - SAMPLE_DAY_COUNT * DAY_MS, endMs).map((timeMs) => {
     const time = new Date(timeMs);
     const midnightMs = new Date(timeMs).setHours(0, 0, 0, 0);
     const meals = SAMPLE_MEALS.map(({ minuteOfDay, riseMgDl }) => ({

@@ -41,7 +41,7 @@ export function createTestDependencies() {
       timeZone: 'UTC',
     }),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
-    healthStore: createFakeHealthStore({ dialogs, storage: createMemoryStorage() }),
+    healthStore: createFakeHealthStore({ clock, dialogs, storage: createMemoryStorage() }),
     openSystemSettings: jest.fn(async () => {}),
     photoFiles: createMemoryPhotoFiles(),
     photoPicker: createFakePhotoPicker(MEAL_PHOTO_PATH),

@@ -1,19 +1,24 @@
-import { DAY_MS } from '@food-journal/core';
-import type { HealthAccess } from '../../../dependencies/health-store.ts';
+import { DAY_MS, instantSchema } from '@food-journal/core';
+import { number, object, string, type InferType } from 'yup';
 
 export const FIRST_IMPORT_DAY_COUNT = 90;
 
-/** Stored per account and device while sync is switched on. */
-export interface GlucoseSyncState {
+export const glucoseSyncStateSchema = object({
   /** The result of the latest check; `null` before the first. */
-  access: Exclude<HealthAccess, 'locked'> | null;
-  importStartAt: string;
-  cursor: string | null;
+  access: string()
+    .oneOf(['granted', 'no_readings', 'denied', 'unavailable'] as const)
+    .nullable()
+    .defined(),
+  importStartAt: instantSchema.required(),
+  cursor: string().nullable().defined(),
   /** `null` until the first import completes. */
-  lastSyncAt: string | null;
+  lastSyncAt: instantSchema.nullable().defined(),
   /** The share of the time since `importStartAt` that is imported, from 0 to 1. */
-  importProgress: number;
-}
+  importProgress: number().required(),
+});
+
+/** Stored per account and device while sync is switched on. */
+export type GlucoseSyncState = InferType<typeof glucoseSyncStateSchema>;
 
 export type GlucoseSyncStatus =
   'off' | 'unavailable' | 'denied' | 'no_readings' | 'importing' | 'connected' | 'error';

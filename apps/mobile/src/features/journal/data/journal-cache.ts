@@ -59,6 +59,8 @@ export class JournalCache {
   /** Fetches the visible weeks again, after the server changed the journal by itself (an import, for example). */
   async invalidate(): Promise<void> {
     void this.queryClient.invalidateQueries({ queryKey: DERIVED_FROM_JOURNAL_KEY });
+    // Invalidation alone lets a week's first read finish, although it can predate the change.
+    await this.queryClient.cancelQueries({ queryKey: OWN_WEEKS_KEY });
     await this.queryClient.invalidateQueries({ queryKey: OWN_WEEKS_KEY });
   }
 

@@ -1,0 +1,1 @@
+export { HealthStoreScreen as default } from '../../features/glucose/settings/health-store-screen.tsx';

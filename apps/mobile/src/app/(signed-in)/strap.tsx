@@ -1,0 +1,1 @@
+export { StrapScreen as default } from '../../features/strap/strap-screen.tsx';

@@ -1,0 +1,25 @@
+import {
+  formatGlucose,
+  formatGlucoseValue,
+  getDefaultGlucoseUnit,
+  GLUCOSE_UNIT_LABELS,
+  type GlucoseUnit,
+} from '@food-journal/core';
+import { useDependencies } from '../../dependencies/app-dependencies.ts';
+import { useProfile } from '../account/use-profile.ts';
+
+/** The signed-in user's setting, or the default of the device's region. */
+export function useGlucoseUnit(): GlucoseUnit {
+  const { getDeviceLocale } = useDependencies();
+  return useProfile().glucoseUnit ?? getDefaultGlucoseUnit(getDeviceLocale().regionCode);
+}
+
+export function useGlucoseFormatter() {
+  const { languageTag } = useDependencies().getDeviceLocale();
+  const unit = useGlucoseUnit();
+  return {
+    unitLabel: GLUCOSE_UNIT_LABELS[unit],
+    formatValue: (glucoseMgDl: number) => formatGlucoseValue(glucoseMgDl, unit, languageTag),
+    formatValueWithUnit: (glucoseMgDl: number) => formatGlucose(glucoseMgDl, unit, languageTag),
+  };
+}
