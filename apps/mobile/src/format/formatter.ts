@@ -25,6 +25,8 @@ const DATE_STYLES = {
   shortDayMonth: { day: 'numeric', month: 'short' },
   /** 14 January 2027 */
   dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  /** 14 Jan 2027 */
+  shortDayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   /** January 2027 */
   monthYear: { month: 'long', year: 'numeric' },
   /** Thursday */

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../time/duration.ts';
 import { getLocalDate, type LocalDate } from '../time/local-date.ts';
 import { newEntrySchemas, type EntryChanges, type NewEntry } from './entry-schemas.ts';
-import type { Entry, EntryBase, MealPhoto, Nutrition } from './entry.ts';
+import type { Entry, EntryBase, EntryOfType, EntryType, MealPhoto, Nutrition } from './entry.ts';
 
 export const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 export const DEFAULT_ENERGY_RATING = 3;
@@ -16,8 +16,14 @@ export const EMPTY_MEAL_PHOTO: MealPhoto = { photoId: null, photoUrl: null, thum
 /** An instant with the UTC offset that applied where it happened. */
 export type ZonedInstant = Pick<EntryBase, 'occurredAt' | 'utcOffsetMinutes'>;
 
+type EntryTimes = ZonedInstant &
+  (
+    | { type: Exclude<EntryType, 'sleep'> }
+    | { type: 'sleep'; endedAt: string; endUtcOffsetMinutes?: number | null }
+  );
+
 /** Returns the time under which the journal lists `entry`: the wake time for sleep, otherwise the start. */
-export function getJournalTime(entry: NewEntry): ZonedInstant {
+export function getJournalTime(entry: EntryTimes): ZonedInstant {
   if (entry.type === 'sleep') {
     return {
       occurredAt: entry.endedAt,
@@ -32,7 +38,7 @@ export function getEntryLocalDate(entry: NewEntry): LocalDate {
   return getLocalDate(occurredAt, utcOffsetMinutes);
 }
 
-export function isEntryInFuture(entry: NewEntry, currentTime: Date): boolean {
+export function isEntryInFuture(entry: EntryTimes, currentTime: Date): boolean {
   return Date.parse(getJournalTime(entry).occurredAt) > currentTime.getTime() + CLOCK_TOLERANCE_MS;
 }
 
@@ -44,6 +50,7 @@ export function compareEntries(first: Entry, second: Entry): number {
 }
 
 /** Completes `newEntry` with the default of each absent field. The phone and the server both use it. */
+export function buildEntry<Type extends EntryType>(newEntry: NewEntry & { type: Type }): EntryOfType<Type>;
 export function buildEntry(newEntry: NewEntry): Entry {
   const base = {
     localDate: getEntryLocalDate(newEntry),

@@ -4,17 +4,17 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { TRANSITION_MS, useColors } from '../../ui/theme.ts';
+import type { SyncState } from './data/apply-pending-mutations.ts';
+import { useRefreshPhotoUrls } from './data/queries.ts';
 
-export interface MealPhotoSource {
+export interface MealPhotoSource extends Pick<SyncState, 'queuedPhoto'> {
   photoId: string | null;
   photoUrl?: string | null;
   thumbnailUrl: string | null;
-  /** The file of a photo that awaits upload; it takes precedence over the URLs. */
-  localPhotoFileName?: string | null;
 }
 
 export function hasPhoto(meal: MealPhotoSource): boolean {
-  return meal.photoId !== null || Boolean(meal.localPhotoFileName);
+  return meal.photoId !== null || meal.queuedPhoto !== undefined;
 }
 
 interface MealPhotoProps {
@@ -30,12 +30,11 @@ interface MealPhotoProps {
 export function MealPhoto({ meal, size, label, style }: MealPhotoProps) {
   const colors = useColors();
   const { photoFiles } = useDependencies();
+  const refreshPhotoUrls = useRefreshPhotoUrls();
   const remoteUri = size === 'full' ? meal.photoUrl : meal.thumbnailUrl;
   // The cache key excludes the URL, whose signature changes with each read.
   const remoteSource = remoteUri ? { uri: remoteUri, cacheKey: `${meal.photoId}-${size}` } : null;
-  const source = meal.localPhotoFileName
-    ? { uri: photoFiles.getPhotoUri(meal.localPhotoFileName) }
-    : remoteSource;
+  const source = meal.queuedPhoto ? { uri: photoFiles.getPhotoUri(meal.queuedPhoto.fileName) } : remoteSource;
 
   return (
     <View
@@ -48,6 +47,7 @@ export function MealPhoto({ meal, size, label, style }: MealPhotoProps) {
           source={source}
           accessibilityLabel={label}
           contentFit="cover"
+          onError={refreshPhotoUrls}
           transition={TRANSITION_MS}
           style={StyleSheet.absoluteFill}
         />

@@ -1,16 +1,27 @@
+import { allowsAiProcessing } from '@food-journal/core';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { Badge } from '../../ui/badge.tsx';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { spacing } from '../../ui/theme.ts';
-import type { TimelineMeal } from './timeline/timeline-entry.ts';
+import { useIsOnline } from '../account/scope/use-is-online.ts';
+import { useProfile } from '../account/use-profile.ts';
+import type { JournalMeal } from './data/apply-pending-mutations.ts';
 
 export const RECOGNITION_FAILED_MESSAGE = "Couldn't recognise — add items yourself";
 
 export type RecognitionState = 'none' | 'awaiting_connection' | 'recognizing' | 'done' | 'failed';
 
-export function useRecognitionState(meal: TimelineMeal): RecognitionState {
+export function useRecognitionState(meal: JournalMeal): RecognitionState {
+  const isOnline = useIsOnline();
+  const profile = useProfile();
+  if (meal.queuedPhoto) {
+    const willRecognize =
+      meal.queuedPhoto.shouldRecognize && allowsAiProcessing(profile) && meal.syncStatus !== 'rejected';
+    if (!willRecognize) return 'none';
+    return isOnline ? 'recognizing' : 'awaiting_connection';
+  }
   return meal.recognitionStatus === 'pending' ? 'recognizing' : meal.recognitionStatus;
 }
 
@@ -20,16 +31,16 @@ export function RecognitionBadge({ state }: { state: RecognitionState }) {
   return <Badge tone="surface" icon={CloudUpload} label="Waiting for a connection" />;
 }
 
-export function ItemSkeletons({ height }: { height: number }) {
+export function ItemSkeletons({ widths, height }: { widths: DimensionValue[]; height: number }) {
   return (
     <View style={styles.skeletons}>
-      <Skeleton width="38%" height={height} />
-      <Skeleton width="27%" height={height} />
-      <Skeleton width="20%" height={height} />
+      {widths.map((width, index) => (
+        <Skeleton key={index} width={width} height={height} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  skeletons: { flexDirection: 'row', gap: spacing.sm },
+  skeletons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

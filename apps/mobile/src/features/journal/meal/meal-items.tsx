@@ -8,6 +8,7 @@ import { ChipGroup } from '../../../ui/chip-group.tsx';
 import { Chip } from '../../../ui/chip.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
 import { spacing } from '../../../ui/theme.ts';
+import { ItemSkeletons } from '../recognition-state.tsx';
 
 const BLANK_ITEM: MealItem = { name: '', portion: '' };
 
@@ -58,6 +59,7 @@ export function MealItems({ items, isRecognizing, onChange }: MealItemsProps) {
                 />
               ),
           )}
+          {items.length === 0 && <ItemSkeletons widths={[124, 92]} height={36} />}
           {items.length < MAX_MEAL_ITEM_COUNT && (
             <Chip
               variant="accent"

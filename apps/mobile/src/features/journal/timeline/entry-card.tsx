@@ -11,7 +11,7 @@ import { EntryIcon } from '../entry-icon.tsx';
 import { MealCardContent } from './meal-card-content.tsx';
 import { SummaryRow } from './summary-row.tsx';
 import { SyncBadge } from './sync-badge.tsx';
-import type { TimelineEntry } from './timeline-entry.ts';
+import type { JournalEntry } from '../data/apply-pending-mutations.ts';
 
 export interface EntryCardOptions {
   volumeUnit: VolumeUnit;
@@ -24,7 +24,7 @@ export interface EntryCardOptions {
   renderFooter?: (entry: Entry) => ReactNode;
 }
 
-export function EntryCard({ entry, ...options }: EntryCardOptions & { entry: TimelineEntry }) {
+export function EntryCard({ entry, ...options }: EntryCardOptions & { entry: JournalEntry }) {
   const { volumeUnit, showMacros, onOpenEntry, renderMealBadges, renderFooter } = options;
   const content =
     entry.type === 'meal' ? (
@@ -46,7 +46,7 @@ export function EntryCard({ entry, ...options }: EntryCardOptions & { entry: Tim
 }
 
 interface EntrySummaryProps {
-  entry: TimelineEntry;
+  entry: JournalEntry;
   volumeUnit: VolumeUnit;
   isReadOnly: boolean;
 }

@@ -19,10 +19,10 @@ import {
 } from '../recognition-state.tsx';
 import { SummaryRow } from './summary-row.tsx';
 import { SyncBadge } from './sync-badge.tsx';
-import type { TimelineMeal } from './timeline-entry.ts';
+import type { JournalMeal } from '../data/apply-pending-mutations.ts';
 
 interface MealCardContentProps {
-  meal: TimelineMeal;
+  meal: JournalMeal;
   showMacros: boolean;
   isReadOnly: boolean;
   badges: ReactNode;
@@ -36,7 +36,8 @@ export function MealCardContent({ meal, showMacros, isReadOnly, badges }: MealCa
   function renderTitle() {
     if (!hasPhoto(meal))
       return <SummaryRow icon={<EntryIcon entry={meal} />} title={getMealTitle(meal)} subtitle="" />;
-    if (isUnnamed && recognitionState === 'recognizing') return <ItemSkeletons height={22} />;
+    if (isUnnamed && recognitionState === 'recognizing')
+      return <ItemSkeletons widths={['38%', '27%', '20%']} height={22} />;
     if (isUnnamed && recognitionState === 'failed' && !isReadOnly) {
       return (
         <Text variant="label" color="textSecondary">
@@ -86,7 +87,7 @@ export function MealCardContent({ meal, showMacros, isReadOnly, badges }: MealCa
 function ReflectionBadges({
   meal: { reason, location, feelingAfter, tasteRating, isPrivate },
 }: {
-  meal: TimelineMeal;
+  meal: JournalMeal;
 }) {
   // "Other" says nothing without its question.
   return (

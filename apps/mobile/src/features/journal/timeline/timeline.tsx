@@ -7,7 +7,7 @@ import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { formatJournalTime } from '../describe-entry.ts';
 import { EntryCard, type EntryCardOptions } from './entry-card.tsx';
 import { groupTimelineRows } from './group-timeline-rows.ts';
-import type { TimelineEntry } from './timeline-entry.ts';
+import type { JournalEntry } from '../data/apply-pending-mutations.ts';
 import { WaterGroupCard } from './water-group-card.tsx';
 
 /** The width of "20:00" and of "10:00 PM" in the caption style, with the gap to the card. */
@@ -19,7 +19,7 @@ export function useTimeColumnWidth(): number {
 
 interface TimelineProps extends EntryCardOptions {
   /** The entries of one day, in any order. */
-  entries: readonly TimelineEntry[];
+  entries: readonly JournalEntry[];
 }
 
 export function Timeline({ entries, ...cardOptions }: TimelineProps) {

@@ -15,10 +15,10 @@ import type { EntryCardOptions } from './entry-card.tsx';
 import type { TimelineRow } from './group-timeline-rows.ts';
 import { SummaryRow } from './summary-row.tsx';
 import { SyncBadge } from './sync-badge.tsx';
-import type { TimelineEntry } from './timeline-entry.ts';
+import type { JournalEntry } from '../data/apply-pending-mutations.ts';
 
 interface WaterGroupCardProps extends EntryCardOptions {
-  entries: TimelineRow<TimelineEntry>;
+  entries: TimelineRow<JournalEntry>;
 }
 
 /** The total of consecutive water entries, which expands to list them. */

@@ -1,0 +1,1 @@
+export { MovementScreen as default } from '../../../../features/journal/forms/movement-screen.tsx';

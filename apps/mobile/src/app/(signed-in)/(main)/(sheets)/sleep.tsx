@@ -1,0 +1,1 @@
+export { SleepScreen as default } from '../../../../features/journal/forms/sleep-screen.tsx';

@@ -1,0 +1,1 @@
+export { TodayScreen as default } from '../../../../features/journal/today/today-screen.tsx';

@@ -1,0 +1,1 @@
+export { UnsavedChangesScreen as default } from '../../../features/journal/sync/unsaved-changes-screen.tsx';

@@ -1,0 +1,115 @@
+import {
+  convertVolumeFromMl,
+  convertVolumeToMl,
+  WATER_RANGE_ML,
+  waterFieldsSchema,
+  type VolumeUnit,
+} from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
+import CupSoda from 'lucide-react-native/icons/cup-soda';
+import GlassWater from 'lucide-react-native/icons/glass-water';
+import Milk from 'lucide-react-native/icons/milk';
+import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { VOLUME_UNIT_LABELS, type Formatter } from '../../../format/formatter.ts';
+import { useFormatter } from '../../../format/use-formatter.ts';
+import { TouchableCard } from '../../../ui/card.tsx';
+import { Icon } from '../../../ui/icon.tsx';
+import { NumberField } from '../../../ui/number-field.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { spacing } from '../../../ui/theme.ts';
+import { useProfile } from '../../account/use-profile.ts';
+import { EntryFormLoader, type EntryFormProps } from './entry-form-loader.tsx';
+import { EntrySheet } from './entry-sheet.tsx';
+import { TimeChip } from './time-chip.tsx';
+import { useEntryEditor } from './use-entry-editor.ts';
+import { useEntryTime } from './use-entry-time.ts';
+
+const PRESETS = [
+  { icon: CupSoda, amounts: { ml: 150, fl_oz: 5 } },
+  { icon: GlassWater, amounts: { ml: 250, fl_oz: 8 } },
+  { icon: Milk, amounts: { ml: 500, fl_oz: 16 } },
+];
+
+export function WaterScreen() {
+  return <EntryFormLoader type="water" Form={WaterForm} />;
+}
+
+function WaterForm({ entry, pastDate }: EntryFormProps<'water'>) {
+  const { volumeUnit } = useProfile();
+  const formatter = useFormatter();
+  const { time, setTime, resolveTime, isTimeEdited } = useEntryTime(entry, pastDate);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: yupResolver(waterFieldsSchema),
+    mode: 'onChange',
+    defaultValues: entry && { volumeMl: entry.volumeMl },
+  });
+  const editor = useEntryEditor(entry, formState.isDirty || isTimeEdited);
+
+  function saveVolume(volumeMl: number) {
+    return editor.saveEntry({ type: 'water', ...resolveTime(), volumeMl });
+  }
+
+  const handleSave = handleSubmit(({ volumeMl }) => saveVolume(volumeMl));
+
+  return (
+    <EntrySheet
+      title="Water"
+      timeChip={<TimeChip value={time} onChange={setTime} />}
+      editor={editor}
+      canSave={formState.isValid}
+      onSave={handleSave}
+    >
+      <View style={styles.presets}>
+        {PRESETS.map(({ icon, amounts }) => {
+          const volumeMl = convertVolumeToMl(amounts[volumeUnit], volumeUnit);
+          return (
+            <TouchableCard
+              key={volumeMl}
+              tone="water"
+              accessibilityHint="Saves this amount"
+              isDisabled={editor.isWriting}
+              onPress={() => saveVolume(volumeMl)}
+              style={styles.preset}
+            >
+              <Icon icon={icon} size="xl" color="water" />
+              <Text variant="bodyStrong" color="water" align="center">
+                {formatter.formatVolume(volumeMl, volumeUnit)}
+              </Text>
+            </TouchableCard>
+          );
+        })}
+      </View>
+      <Controller
+        control={control}
+        name="volumeMl"
+        render={({ field, fieldState }) => (
+          <NumberField
+            label="Or another amount"
+            suffix={VOLUME_UNIT_LABELS[volumeUnit]}
+            conversion={{
+              toStoredUnit: (amount) => convertVolumeToMl(amount, volumeUnit),
+              fromStoredUnit: (volumeMl) => convertVolumeFromMl(volumeMl, volumeUnit),
+            }}
+            value={field.value}
+            onChange={field.onChange}
+            onSubmitEditing={handleSave}
+            error={fieldState.error && getRangeMessage(volumeUnit, formatter)}
+          />
+        )}
+      />
+    </EntrySheet>
+  );
+}
+
+function getRangeMessage(unit: VolumeUnit, { formatNumberInput }: Formatter): string {
+  // Both limits are rounded inwards, so that each is itself a valid amount.
+  const min = unit === 'ml' ? WATER_RANGE_ML.min : 0.1;
+  const max = Math.floor(convertVolumeFromMl(WATER_RANGE_ML.max, unit));
+  return `Enter an amount between ${formatNumberInput(min)} and ${formatNumberInput(max)} ${VOLUME_UNIT_LABELS[unit]}.`;
+}
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', gap: spacing.sm },
+  preset: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,44 @@
+import type { Entry } from '@food-journal/core';
+import type { FailureCode } from '../../../api/request-error.ts';
+import type { Mutation } from '../../../outbox/mutation.ts';
+import { useQueuedMutations } from '../../account/scope/account-provider.tsx';
+
+export type RejectedMutation = Mutation & { rejectionCode: FailureCode };
+
+export function useRejectedMutations(): RejectedMutation[] {
+  return useQueuedMutations().filter(
+    (mutation): mutation is RejectedMutation => mutation.rejectionCode !== undefined,
+  );
+}
+
+/** Returns the subject of the sentence "… wasn’t saved". */
+export function describeMutation(mutation: Mutation): string {
+  switch (mutation.name) {
+    case 'createEntry':
+      return `Your ${mutation.input.newEntry.type} entry`;
+    case 'updateEntry':
+      return `A change to your ${mutation.input.baseEntry.type} entry`;
+    case 'deleteEntry':
+      return 'A deletion';
+    case 'uploadPhoto':
+      return 'A meal photo';
+    case 'updateProfile':
+      return 'A change to your settings';
+    default:
+      return 'A change';
+  }
+}
+
+/** Returns the entry whose form can correct `mutation`, or `null` when there is none. */
+export function getEditableEntry(mutation: Mutation): Pick<Entry, 'id' | 'type'> | null {
+  switch (mutation.name) {
+    case 'createEntry':
+      return mutation.input.newEntry;
+    case 'updateEntry':
+      return mutation.input.baseEntry;
+    case 'uploadPhoto':
+      return { id: mutation.input.mealId, type: 'meal' };
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,55 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState } from 'react';
+import { getFailureText } from '../../../api/error-text.ts';
+import { useDependencies } from '../../../dependencies/app-dependencies.ts';
+import type { Action } from '../../../ui/button.tsx';
+import { Notice } from '../../../ui/notice.tsx';
+import { useAccount } from '../../account/scope/account-provider.tsx';
+import { STORAGE_ERROR_MESSAGE } from '../use-undo-toasts.ts';
+import { describeMutation, type RejectedMutation } from './rejected-mutations.ts';
+
+interface RejectionNoticeProps {
+  mutation: RejectedMutation;
+  /** Opens the form in which the user can correct the mutation. */
+  onEdit?: () => void;
+  onDiscarded?: () => void;
+}
+
+export function RejectionNotice({ mutation, onEdit, onDiscarded }: RejectionNoticeProps) {
+  const { outbox } = useAccount();
+  const { dialogs } = useDependencies();
+  const [hasStorageError, setHasStorageError] = useState(false);
+
+  async function discardMutation() {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: 'Discard this change?',
+      message: 'It’s only on this phone, so it can’t be brought back.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await outbox.discard(mutation.id);
+    onDiscarded?.();
+  }
+
+  function handleStorageError() {
+    setHasStorageError(true);
+  }
+
+  const actions: Action[] = [];
+  if (onEdit) actions.push({ label: 'Edit', onPress: onEdit });
+  if (mutation.name !== 'unreadableRecord') {
+    actions.push({ label: 'Try again', onPress: () => outbox.resubmit(mutation).catch(handleStorageError) });
+  }
+  actions.push({ label: 'Discard', onPress: () => discardMutation().catch(handleStorageError) });
+
+  return (
+    <Notice
+      icon={CircleAlert}
+      title={`${describeMutation(mutation)} wasn’t saved`}
+      message={hasStorageError ? STORAGE_ERROR_MESSAGE : getFailureText(mutation.rejectionCode)}
+      actions={actions}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import type { LocalDate } from '@food-journal/core';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { LoadStatus } from '../../../api/query-client.ts';
+import { ErrorState, OfflineState } from '../../../ui/error-state.tsx';
+import { Notice } from '../../../ui/notice.tsx';
+import { TimelineSkeleton } from '../timeline/timeline-skeleton.tsx';
+import { useOpenEntry } from '../use-open-entry.ts';
+import { PhotoFailureNotice } from '../use-photo-import.tsx';
+import { usePhotoMeal } from '../use-photo-meal.ts';
+import { EmptyDay } from './empty-day.tsx';
+
+interface DayStatusProps {
+  status: LoadStatus;
+  /** Pending entries exist even while the week has not loaded. */
+  hasEntries: boolean;
+  pastDate: LocalDate | undefined;
+  onRetry: () => void;
+  onAddEntry: () => void;
+}
+
+/** The loading, empty, offline and error states of a day; nothing for a loaded day with entries. */
+export function DayStatus({ status, hasEntries, pastDate, onRetry, onAddEntry }: DayStatusProps) {
+  const openEntry = useOpenEntry();
+  const { importPhoto, failure } = usePhotoMeal(pastDate, (id) => openEntry({ id, type: 'meal' }));
+
+  if (hasEntries) {
+    if (status === 'ready' || status === 'loading') return null;
+    return (
+      <Notice
+        tone="neutral"
+        icon={status === 'offline' ? WifiOff : CloudAlert}
+        message={
+          status === 'offline'
+            ? 'The rest of this week needs a connection.'
+            : 'The rest of this week didn’t load.'
+        }
+        actions={[{ label: 'Try again', onPress: onRetry }]}
+      />
+    );
+  }
+
+  switch (status) {
+    case 'loading':
+      return <TimelineSkeleton />;
+    case 'offline':
+      return (
+        <OfflineState message="This week needs a connection. You can still add entries." onRetry={onRetry} />
+      );
+    case 'error':
+      return (
+        <ErrorState message="Your journal is safe, but this week couldn’t be shown." onRetry={onRetry} />
+      );
+    case 'ready':
+      return (
+        <>
+          <PhotoFailureNotice failure={failure} onPickFromLibrary={() => importPhoto('library')} />
+          <EmptyDay
+            isToday={pastDate === undefined}
+            onTakePhoto={() => importPhoto('camera')}
+            onAddEntry={onAddEntry}
+          />
+        </>
+      );
+  }
+}

@@ -1,0 +1,71 @@
+import { getDaysBetween, type LocalDate } from '@food-journal/core';
+import { useRouter } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Search from 'lucide-react-native/icons/search';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../format/use-formatter.ts';
+import { Badge } from '../../../ui/badge.tsx';
+import { Header } from '../../../ui/header.tsx';
+import { IconButton } from '../../../ui/icon-button.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { sizes, spacing } from '../../../ui/theme.ts';
+import { useQueuedMutations } from '../../account/scope/account-provider.tsx';
+import { useIsOnline } from '../../account/scope/use-is-online.ts';
+import { getMutationEntryId } from '../data/apply-pending-mutations.ts';
+
+const MAX_AGE_WITHOUT_YEAR_DAYS = 180;
+
+interface TodayHeaderProps {
+  date: LocalDate;
+  currentDate: LocalDate;
+  /** Set once the week strip has scrolled away; the header then names the date in full. */
+  isCompact: boolean;
+}
+
+export function TodayHeader({ date, currentDate, isCompact }: TodayHeaderProps) {
+  const router = useRouter();
+  const { formatDate, formatRelativeDate } = useFormatter();
+  const isOnline = useIsOnline();
+  const pendingMutations = useQueuedMutations().filter((mutation) => mutation.rejectionCode === undefined);
+  const pendingCount = new Set(pendingMutations.map(getMutationEntryId).filter((id) => id !== null)).size;
+  const offlineBadge = !isOnline && <Badge icon={WifiOff} label="Offline" />;
+
+  if (isCompact) {
+    return (
+      <View style={styles.compactHeader}>
+        <Text variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+          {formatDate(date, 'weekdayDayMonth')}
+        </Text>
+        {pendingCount > 0 ? <Badge icon={CloudUpload} label={`${pendingCount} pending`} /> : offlineBadge}
+      </View>
+    );
+  }
+
+  // The week strip shows the weekday, so the title needs only the date, and its year when that is unclear.
+  const dateStyle =
+    getDaysBetween(date, currentDate) < MAX_AGE_WITHOUT_YEAR_DAYS ? 'shortDayMonth' : 'shortDayMonthYear';
+  return (
+    <Header title={formatRelativeDate(date, currentDate, dateStyle)}>
+      {offlineBadge}
+      <IconButton icon={Search} label="Search" onPress={() => router.push('/search')} />
+      <IconButton
+        icon={CalendarDays}
+        label="Calendar"
+        onPress={() => router.push({ pathname: '/calendar', params: { date } })}
+      />
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  compactHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.screenMargin,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,112 @@
+import type { LocalDate } from '@food-journal/core';
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '../../../ui/screen.tsx';
+import { spacing } from '../../../ui/theme.ts';
+import { useAccount } from '../../account/scope/account-provider.tsx';
+import { useProfile } from '../../account/use-profile.ts';
+import { useJournalWeek } from '../data/queries.ts';
+import { useCurrentDate } from '../data/use-current-date.ts';
+import { UnsavedChangesNotice } from '../sync/unsaved-changes-notice.tsx';
+import { DayTiles, type TileType } from '../timeline/day-tiles.tsx';
+import { NutritionSummary } from '../timeline/nutrition-summary.tsx';
+import { Timeline } from '../timeline/timeline.tsx';
+import { useOpenEntry } from '../use-open-entry.ts';
+import { usePastDateParam } from '../use-past-date-param.ts';
+import { DayStatus } from './day-status.tsx';
+import { FLOATING_ACTIONS_HEIGHT, FloatingActions } from './floating-actions.tsx';
+import { TodayHeader } from './today-header.tsx';
+import { useAddWaterAction } from './use-add-water-action.ts';
+import { WeekStrip } from './week-strip.tsx';
+
+// The height of the week strip.
+const COMPACT_HEADER_SCROLL_OFFSET = 60;
+
+export function TodayScreen() {
+  const router = useRouter();
+  const { outbox } = useAccount();
+  const { volumeUnit, showMacros } = useProfile();
+  const openEntry = useOpenEntry();
+  const currentDate = useCurrentDate();
+  const pastDate = usePastDateParam();
+  const date = pastDate ?? currentDate;
+  const week = useJournalWeek(date);
+  const addWaterAction = useAddWaterAction(pastDate);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const entries = week.entries.filter((entry) => entry.localDate === date);
+
+  function selectDate(selectedDate: LocalDate) {
+    // Without the parameter the screen follows the current date past midnight.
+    router.setParams({ date: selectedDate === currentDate ? undefined : selectedDate });
+  }
+
+  function openForDate(pathname: `/${string}`) {
+    router.push({ pathname, params: pastDate ? { date: pastDate } : {} });
+  }
+
+  function handleTilePress(type: TileType) {
+    const sleep = type === 'sleep' && entries.find((entry) => entry.type === 'sleep');
+    if (sleep) openEntry(sleep);
+    else openForDate(`/${type}`);
+  }
+
+  function handleRefresh() {
+    outbox.retryNow();
+    return week.refetch();
+  }
+
+  return (
+    <View style={styles.fill}>
+      <Screen
+        hasTabBar
+        header={<TodayHeader date={date} currentDate={currentDate} isCompact={isScrolled} />}
+        onRefresh={handleRefresh}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > COMPACT_HEADER_SCROLL_OFFSET)
+        }
+        contentStyle={styles.content}
+      >
+        <WeekStrip
+          selectedDate={date}
+          currentDate={currentDate}
+          datesWithEntries={week.entries.map((entry) => entry.localDate)}
+          onSelectDate={selectDate}
+        />
+        <DayTiles
+          entries={entries}
+          volumeUnit={volumeUnit}
+          onPressTile={handleTilePress}
+          addWaterAction={addWaterAction}
+        />
+        <UnsavedChangesNotice />
+        {showMacros && <NutritionSummary entries={entries} />}
+        <DayStatus
+          status={week.status}
+          hasEntries={entries.length > 0}
+          pastDate={pastDate}
+          onRetry={week.refetch}
+          onAddEntry={() => openForDate('/quick-add')}
+        />
+        {entries.length > 0 && (
+          <Timeline
+            entries={entries}
+            volumeUnit={volumeUnit}
+            showMacros={showMacros}
+            onOpenEntry={openEntry}
+          />
+        )}
+      </Screen>
+      <FloatingActions
+        isToday={pastDate === undefined}
+        onReturnToToday={() => selectDate(currentDate)}
+        onAddEntry={() => openForDate('/quick-add')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { gap: spacing.md, paddingTop: 0, paddingBottom: FLOATING_ACTIONS_HEIGHT },
+});
