@@ -17,7 +17,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 function createProject(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  // Watch plugins are a global option, which a project must not have.
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const caller = { name: 'metro', bundler: 'jest', platform };
   const babelTransform = [
     '<rootDir>/test/support/phone/transformer.cjs',
@@ -26,8 +27,6 @@ function createProject(platform) {
 
   return {
     ...preset,
-    // Watch plugins are a global option, which a project must not have.
-    watchPlugins: undefined,
     displayName: platform,
     // The cache directory is named after the id, which by default depends on the checkout's path.
     id: `food-journal-${platform}`,

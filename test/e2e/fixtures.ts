@@ -1,4 +1,4 @@
-import { PREVIEW_STORAGE_KEYS } from '@food-journal/preview/storage-keys.ts';
+import { PREVIEW_STORAGE_KEYS } from '@food-journal/fakes/phone/preview-storage-keys.ts';
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { emulateSafeAreaInsets } from '../support/browser/phone.ts';
 import { startPreviewServer } from '../support/browser/preview-server.ts';

@@ -1,6 +1,6 @@
 import { readCaptureTime } from '@food-journal/mobile/adapters/read-capture-time.ts';
 import type { PhotoPicker } from '@food-journal/mobile/dependencies/photo-picker.ts';
-import { PREVIEW_STORAGE_KEYS } from '../storage-keys.ts';
+import { PREVIEW_STORAGE_KEYS } from '@food-journal/fakes/phone/preview-storage-keys.ts';
 import { dialogs } from './dialogs.ts';
 
 /** Asks once and remembers the answer, as iOS does. */

@@ -1,4 +1,4 @@
-import { PREVIEW_STORAGE_KEYS } from '../storage-keys.ts';
+import { PREVIEW_STORAGE_KEYS } from '@food-journal/fakes/phone/preview-storage-keys.ts';
 import { dialogs } from './dialogs.ts';
 
 export async function openSystemSettings(): Promise<void> {

@@ -1,5 +1,5 @@
 import type { TokenStore } from '@food-journal/mobile/dependencies/token-store.ts';
-import { PREVIEW_STORAGE_KEYS } from '../storage-keys.ts';
+import { PREVIEW_STORAGE_KEYS } from '@food-journal/fakes/phone/preview-storage-keys.ts';
 
 export const tokenStore: TokenStore = {
   readToken: async () => localStorage.getItem(PREVIEW_STORAGE_KEYS.session),

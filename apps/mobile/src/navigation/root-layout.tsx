@@ -1,8 +1,22 @@
+import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { useSession } from '../features/auth/session-provider.tsx';
 import { AppStack } from './app-stack.tsx';
 
 export function RootLayout() {
+  const isSignedIn = useSession().session !== null;
+
   useEffect(() => hideSplashScreen(), []);
-  return <AppStack />;
+
+  return (
+    <AppStack>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="(signed-in)" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="(signed-out)" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+    </AppStack>
+  );
 }

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DependenciesContext, type AppDependencies } from '../dependencies/app-dependencies.ts';
+import { SessionProvider } from '../features/auth/session-provider.tsx';
 import { fonts } from '../ui/fonts.ts';
 import { ToastProvider } from '../ui/toast.tsx';
 import { ErrorBoundary } from './error-boundary.tsx';
@@ -39,7 +40,9 @@ export function App({ dependencies, routeContext, initialPath }: AppProps) {
               <StatusBar style="auto" />
               <ErrorBoundary onReset={() => setStartPath('/')}>
                 <ToastProvider>
-                  <ExpoRoot context={routeContext} location={startPath} />
+                  <SessionProvider>
+                    <ExpoRoot context={routeContext} location={startPath} />
+                  </SessionProvider>
                 </ToastProvider>
               </ErrorBoundary>
             </NavigationThemeProvider>

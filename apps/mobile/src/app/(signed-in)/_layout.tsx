@@ -1,0 +1,3 @@
+export { SignedInLayout as default } from '../../navigation/signed-in-layout.tsx';
+
+export const unstable_settings = { anchor: '(main)' };
