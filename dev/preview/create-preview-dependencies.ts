@@ -5,12 +5,15 @@ import {
   parseFakeStoreScenario,
 } from '@food-journal/fakes/phone/billing-provider.ts';
 import { createFakeHealthStore } from '@food-journal/fakes/phone/health-store.ts';
+import { createFakeNotifications } from '@food-journal/fakes/phone/notifications.ts';
 import { connectivity } from '@food-journal/mobile/adapters/connectivity.ts';
 import { getDeviceLocale } from '@food-journal/mobile/adapters/device-locale.ts';
+import { openWebPage } from '@food-journal/mobile/adapters/open-web-page.ts';
 import type { AppDependencies } from '@food-journal/mobile/dependencies/app-dependencies.ts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { BrowserDateTimePicker } from './adapters/date-time-picker.tsx';
 import { dialogs } from './adapters/dialogs.ts';
+import { fileSharing } from './adapters/file-sharing.ts';
 import { loadPhotoFiles } from './adapters/photo-files.ts';
 import { photoPicker } from './adapters/photo-picker.ts';
 import { sheetPresentation } from './adapters/sheet-presentation.tsx';
@@ -31,11 +34,14 @@ export async function createPreviewDependencies(apiUrl: string): Promise<AppDepe
     connectivity,
     DateTimePicker: BrowserDateTimePicker,
     dialogs,
+    fileSharing,
     generateId: () => crypto.randomUUID(),
     getDeviceLocale,
     haptics: { playSelection() {}, playSuccess() {} },
     healthStore: createFakeHealthStore({ clock: systemClock, dialogs, storage: AsyncStorage }),
+    notifications: createFakeNotifications(dialogs),
     openSystemSettings,
+    openWebPage,
     photoFiles: await loadPhotoFiles(),
     photoPicker,
     sheetPresentation,

@@ -1,3 +1,4 @@
+import type { Dialogs } from '@food-journal/mobile/dependencies/dialogs.ts';
 import type {
   LocalNotification,
   NotificationPermission,
@@ -10,10 +11,15 @@ export interface FakeNotifications extends Notifications {
   tapNotification(path: string): void;
 }
 
-/** `showPrompt` replaces the system's permission prompt and resolves to whether the user allows. */
-export function createFakeNotifications(
-  showPrompt: () => Promise<boolean> = async () => true,
-): FakeNotifications {
+const PERMISSION_PROMPT = {
+  title: 'Allow notifications?',
+  message: 'Food Journal would like to send you notifications.',
+  confirmLabel: 'Allow',
+  cancelLabel: 'Don’t allow',
+};
+
+/** Asks for the permission through `dialogs`, once, as the system would. It shows no notification. */
+export function createFakeNotifications(dialogs: Dialogs): FakeNotifications {
   const tapListeners = new Set<(path: string) => void>();
 
   const fake: FakeNotifications = {
@@ -25,7 +31,9 @@ export function createFakeNotifications(
     },
 
     async requestPermission() {
-      if (fake.permission === 'undetermined') fake.permission = (await showPrompt()) ? 'granted' : 'denied';
+      if (fake.permission === 'undetermined') {
+        fake.permission = (await dialogs.requestConfirmation(PERMISSION_PROMPT)) ? 'granted' : 'denied';
+      }
       return fake.permission;
     },
 

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeAuthorizationBrowser } from '@food-journal/fakes/phone/authorization-browser.ts';
 import { createFakeBillingProvider } from '@food-journal/fakes/phone/billing-provider.ts';
+import { createFakeFileSharing } from '@food-journal/fakes/phone/file-sharing.ts';
 import { createFakeHealthStore } from '@food-journal/fakes/phone/health-store.ts';
+import { createFakeNotifications } from '@food-journal/fakes/phone/notifications.ts';
 import { sheetPresentation } from '@food-journal/mobile/adapters/sheet-presentation.ts';
 import type { AppDependencies } from '@food-journal/mobile/dependencies/app-dependencies.ts';
 import { jest } from '@jest/globals';
@@ -33,6 +35,7 @@ export function createTestDependencies() {
     connectivity: createFakeConnectivity(),
     DateTimePicker: FakeDateTimePicker,
     dialogs,
+    fileSharing: createFakeFileSharing(),
     generateId: (): string => randomUUID(),
     getDeviceLocale: () => ({
       languageTag: 'en-GB',
@@ -42,7 +45,9 @@ export function createTestDependencies() {
     }),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     healthStore: createFakeHealthStore({ clock, dialogs, storage: createMemoryStorage() }),
+    notifications: createFakeNotifications(dialogs),
     openSystemSettings: jest.fn(async () => {}),
+    openWebPage: jest.fn(async (_url: string) => {}),
     photoFiles: createMemoryPhotoFiles(),
     photoPicker: createFakePhotoPicker(MEAL_PHOTO_PATH),
     sheetPresentation,

@@ -10,10 +10,13 @@ import { createBillingProvider } from './billing/billing-provider.ts';
 import { connectivity } from './connectivity.ts';
 import { getDeviceLocale } from './device-locale.ts';
 import { dialogs } from './dialogs.ts';
+import { createFileSharing } from './file-sharing.ts';
 import { haptics } from './haptics.ts';
 import { IosDateTimePicker } from './ios-date-time-picker.tsx';
 import { healthConnectStore } from './health-store/health-connect-store.ts';
 import { healthKitStore } from './health-store/health-kit-store.ts';
+import { createNotifications } from './notifications.ts';
+import { openWebPage } from './open-web-page.ts';
 import { createPhotoFiles } from './photo-files.ts';
 import { photoPicker } from './photo-picker.ts';
 import { sheetPresentation } from './sheet-presentation.ts';
@@ -28,11 +31,14 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     connectivity,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
     dialogs,
+    fileSharing: createFileSharing(),
     generateId: randomUUID,
     getDeviceLocale,
     haptics,
     healthStore: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
+    notifications: createNotifications(),
     openSystemSettings: () => Linking.openSettings(),
+    openWebPage,
     photoFiles: createPhotoFiles(),
     photoPicker,
     sheetPresentation,

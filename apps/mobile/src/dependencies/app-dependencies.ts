@@ -6,9 +6,11 @@ import type { Connectivity } from './connectivity.ts';
 import type { DateTimePicker } from './date-time-picker.ts';
 import type { DeviceLocale } from './device-locale.ts';
 import type { Dialogs } from './dialogs.ts';
+import type { FileSharing } from './file-sharing.ts';
 import type { Haptics } from './haptics.ts';
 import type { HealthStore } from './health-store.ts';
 import type { KeyValueStorage } from './key-value-storage.ts';
+import type { Notifications } from './notifications.ts';
 import type { PhotoFiles } from './photo-files.ts';
 import type { PhotoPicker } from './photo-picker.ts';
 import type { SheetPresentation } from './sheet-presentation.ts';
@@ -23,11 +25,15 @@ export interface AppDependencies {
   connectivity: Connectivity;
   DateTimePicker: DateTimePicker;
   dialogs: Dialogs;
+  fileSharing: FileSharing;
   generateId: () => string;
   getDeviceLocale: () => DeviceLocale;
   haptics: Haptics;
   healthStore: HealthStore;
+  notifications: Notifications;
   openSystemSettings: () => Promise<void>;
+  /** Opens `url` in an in-app browser. */
+  openWebPage: (url: string) => Promise<void>;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
   sheetPresentation: SheetPresentation;

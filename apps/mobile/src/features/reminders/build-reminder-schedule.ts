@@ -47,7 +47,7 @@ function buildAfterMealReminders(
       id: `meal-${id}`,
       title: 'How do you feel?',
       body: 'Add a word or two to your meal, if you like.',
-      path: `/meal/${id}`,
+      path: `/meal?id=${id}`,
       trigger: { type: 'once', instant: dueAt.toISOString() },
     }));
 }

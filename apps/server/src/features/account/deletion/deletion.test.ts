@@ -1,23 +1,38 @@
 import { readdir } from 'node:fs/promises';
 import { ENTRY_TYPES } from '@food-journal/core';
 import { TEST_WEEK } from '@food-journal/test/support/entries.ts';
-import { receiveMail, requestSignInMail, signUp, TEST_PASSWORD } from '@food-journal/test/support/server/accounts.ts';
+import {
+  receiveMail,
+  requestSignInMail,
+  signUp,
+  TEST_PASSWORD,
+} from '@food-journal/test/support/server/accounts.ts';
 import { createLinkedUsers, sendMessage } from '@food-journal/test/support/server/coaching.ts';
+import { createStrapUser } from '@food-journal/test/support/server/strap.ts';
 import { setUpTestServer } from '@food-journal/test/support/server/test-server.ts';
 import { describe, expect, test, vi } from 'vitest';
 
 const server = setUpTestServer();
 
 async function findTablesContaining(pattern: string): Promise<string[]> {
-  const { rows: tables } = await server.pool.query(`select tablename from pg_tables where schemaname = 'public'`);
-  const queries = tables.map(({ tablename }) => `select '${tablename}' as name from ${tablename} t where t::text ~ $1`);
+  const { rows: tables } = await server.pool.query(
+    `select tablename from pg_tables where schemaname = 'public'`,
+  );
+  const queries = tables.map(
+    ({ tablename }) => `select '${tablename}' as name from ${tablename} t where t::text ~ $1`,
+  );
   const { rows } = await server.pool.query(queries.join(' union '), [pattern]);
   return rows.map(({ name }) => name);
 }
 
 function submitForm(url: string, fields: Record<string, string>) {
   const headers = { 'content-type': 'application/x-www-form-urlencoded' };
-  return server.fastify.inject({ method: 'POST', url, headers, body: new URLSearchParams(fields).toString() });
+  return server.fastify.inject({
+    method: 'POST',
+    url,
+    headers,
+    body: new URLSearchParams(fields).toString(),
+  });
 }
 
 async function deleteThroughForm(email: string, fields = {}) {
@@ -32,7 +47,9 @@ describe('before the erasure job', () => {
 
     await user.callEndpoint('deleteAccount');
 
-    const signIn = server.createClient().sendRequest('createSession', { email: user.email, password: TEST_PASSWORD });
+    const signIn = server
+      .createClient()
+      .sendRequest('createSession', { email: user.email, password: TEST_PASSWORD });
     expect((await signIn).statusCode).toBe(401);
     expect((await user.sendRequest('getProfile')).statusCode).toBe(401);
   });
@@ -80,7 +97,7 @@ describe('the erasure job', () => {
   });
 
   test('revokes the strap tokens', async () => {
-    const user = await createStrapUser();
+    const user = await createStrapUser(server);
     const revokeAccess = vi.spyOn(server.dependencies.strapSource, 'revokeAccess');
 
     await user.callEndpoint('deleteAccount');
@@ -90,7 +107,7 @@ describe('the erasure job', () => {
   });
 
   test('erases the account when the strap provider fails', async () => {
-    const user = await createStrapUser();
+    const user = await createStrapUser(server);
     vi.spyOn(server.dependencies.strapSource, 'revokeAccess').mockRejectedValue(new Error('503'));
 
     await user.callEndpoint('deleteAccount');

@@ -4,6 +4,7 @@ import { idempotencyKeys, rateLimitWindows } from '../../../http/tables.ts';
 import { aiCoachAllowances, aiCoachMessages, aiCoachReplies } from '../../ai-coach/tables.ts';
 import { sessions, signInRequests, users } from '../../auth/tables.ts';
 import { seatTrials, subscriptions } from '../../billing/tables.ts';
+import { challengeMarks, challenges } from '../../challenges/tables.ts';
 import { glucoseReadings } from '../../glucose/tables.ts';
 import { humanCoachingExports } from '../../human-coaching/exported-tables.ts';
 import { pushTokens } from '../../human-coaching/tables.ts';
@@ -36,6 +37,8 @@ export const EXPORTED_TABLES: Record<string, TableExport> = {
     subscriptions.predecessorExternalId,
   ]),
   seatTrials: exportUserRows(seatTrials),
+  challenges: exportUserRows(challenges),
+  challengeMarks: exportChildRows(entriesExport, challengeMarks.entryId),
   glucoseReadings: exportUserRows(glucoseReadings),
   strapConnections: exportUserRows(strapConnections, [strapConnections.encryptedTokens]),
   strapImports: exportChildRows(entriesExport, strapTables.strapImports.entryId),
