@@ -23,5 +23,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots', timeout: 300_000, use: { deviceScaleFactor: 2 } },
+    { name: 'benchmarks', testDir: 'test/benchmarks', testMatch: '*.benchmark.ts', timeout: 900_000 },
   ],
 });

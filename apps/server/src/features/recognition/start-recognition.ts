@@ -11,7 +11,7 @@ import { saveEntry } from '../journal/write-entries.ts';
 import { recognizeMealJob } from './jobs.ts';
 
 const MAX_PENDING_DURATION_MS = 5 * MINUTE_MS;
-const RECOGNITION_LIMIT: RateLimit = { name: 'recognition', maxAttemptCount: 100, windowMs: DAY_MS };
+export const RECOGNITION_LIMIT: RateLimit = { name: 'recognition', maxAttemptCount: 100, windowMs: DAY_MS };
 
 /** Returns why the user's photo may not be recognised, or counts one recognition and returns `null`. */
 export async function findRecognitionRefusal(context: RequestContext): Promise<ApiError | null> {

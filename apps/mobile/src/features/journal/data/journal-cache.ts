@@ -78,7 +78,7 @@ export class JournalCache {
     ]);
     updateCache();
 
-    void queryClient.invalidateQueries({ queryKey: DERIVED_FROM_JOURNAL_KEY, refetchType: 'none' });
+    void queryClient.invalidateQueries({ queryKey: DERIVED_FROM_JOURNAL_KEY });
     const refetch = queryClient.refetchQueries({ predicate: (query) => weeksToRefetch.includes(query) });
     // A week without data cannot take the entry, which would disappear if it left the outbox before this read.
     if (weeksToRefetch.some((query) => query.isActive() && query.state.data === undefined)) await refetch;

@@ -36,7 +36,9 @@ export async function readSearchPage(
     .where(inArray(entries.id, matchingIds))
     .orderBy(...NEWEST_FIRST);
 
-  const pageEntries = rows.slice(0, PAGE_SIZE).map((row) => convertRowToEntry(dependencies, row));
+  const pageEntries = rows
+    .slice(0, PAGE_SIZE)
+    .map((row) => convertRowToEntry(dependencies, access.viewerId, row));
   const lastEntry = rows.length > PAGE_SIZE ? pageEntries.at(-1) : undefined;
   return {
     entries: pageEntries,

@@ -1,0 +1,73 @@
+import type { Entry } from '@food-journal/core';
+import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../../format/text.ts';
+import { useFormatter } from '../../../format/use-formatter.ts';
+import { TouchableCard } from '../../../ui/card.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { radius, spacing } from '../../../ui/theme.ts';
+import { useProfile } from '../../account/use-profile.ts';
+import { useCurrentDate } from '../data/use-current-date.ts';
+import { describeEntry, formatJournalTime } from '../describe-entry.ts';
+import { EntryIcon } from '../entry-icon.tsx';
+import { MealPhoto } from '../meal-photo.tsx';
+import { useOpenEntry } from '../use-open-entry.ts';
+
+const PICTURE_SIZE = 68;
+export const RESULT_HEIGHT = PICTURE_SIZE + 2 * spacing.md;
+
+export function SearchResultCard({ entry }: { entry: Entry }) {
+  const formatter = useFormatter();
+  const openEntry = useOpenEntry();
+  const currentDate = useCurrentDate();
+  const { title, subtitle } = describeEntry(entry, formatter, useProfile().volumeUnit);
+  const details = joinDetails([subtitle, 'note' in entry && entry.note]);
+  const isThisYear = entry.localDate.startsWith(currentDate.slice(0, 4));
+  const date = formatter.formatRelativeDate(
+    entry.localDate,
+    currentDate,
+    isThisYear ? 'shortWeekdayDayMonth' : 'dayMonthYear',
+  );
+
+  return (
+    <TouchableCard hasPadding={false} onPress={() => openEntry(entry)} style={styles.card}>
+      {entry.type === 'meal' ? (
+        <MealPhoto meal={entry} size="thumbnail" style={styles.picture} />
+      ) : (
+        <View style={styles.picture}>
+          <EntryIcon entry={entry} />
+        </View>
+      )}
+      <View style={styles.texts}>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails([date, formatJournalTime(entry, formatter)])}
+        </Text>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        {details !== '' && (
+          <Text variant="label" color="textSecondary" numberOfLines={2}>
+            {details}
+          </Text>
+        )}
+      </View>
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.md,
+    padding: spacing.md,
+  },
+  picture: {
+    width: PICTURE_SIZE,
+    height: PICTURE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.input,
+  },
+  texts: { flex: 1 },
+});
