@@ -67,6 +67,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         },
       ],
       'react-native-health-connect',
+      ['@food-journal/mobile/plugins/health-privacy-notice.cjs', { apiUrl: process.env.EXPO_PUBLIC_API_URL }],
     ],
     experiments: { reactCompiler: true },
   };
