@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import { AccountProvider } from '../features/account/scope/account-provider.tsx';
 import { useProfile, useProfileQuery } from '../features/account/use-profile.ts';
+import { useEntitlementQuery, usePlanAccess } from '../features/billing/queries.ts';
+import { useBillingSync } from '../features/billing/use-billing-sync.ts';
 import { AccountLoadingScreen } from './account-loading-screen.tsx';
 import { AppStack } from './app-stack.tsx';
 
@@ -14,20 +16,28 @@ export function SignedInLayout() {
 
 function AccountLoader() {
   const profileQuery = useProfileQuery();
+  const entitlementQuery = useEntitlementQuery();
   if (profileQuery.data === undefined) return <AccountLoadingScreen query={profileQuery} />;
+  if (entitlementQuery.data === undefined) return <AccountLoadingScreen query={entitlementQuery} />;
   return <SignedInStack />;
 }
 
 /** When a guard removes the current route, the stack shows the first one that is allowed. */
 function SignedInStack() {
   const isOnboarded = useProfile().onboardingStep === 'complete';
+  const hasPlanAccess = usePlanAccess() === 'granted';
+  useBillingSync();
 
   return (
     <AppStack>
       <Stack.Protected guard={!isOnboarded}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
-      <Stack.Protected guard={isOnboarded}>
+      <Stack.Protected guard={isOnboarded && !hasPlanAccess}>
+        <Stack.Screen name="paywall" />
+        <Stack.Screen name="read-only-journal" />
+      </Stack.Protected>
+      <Stack.Protected guard={isOnboarded && hasPlanAccess}>
         <Stack.Screen name="(main)" />
       </Stack.Protected>
     </AppStack>

@@ -1,4 +1,11 @@
-import { DAY_MS, requiresPaywall, type Clock, type Entitlement, type ProductId } from '@food-journal/core';
+import {
+  compareProductTiers,
+  DAY_MS,
+  requiresPaywall,
+  type Clock,
+  type Entitlement,
+  type ProductId,
+} from '@food-journal/core';
 import { useQuery } from '@tanstack/react-query';
 import { useDependencies } from '../../dependencies/app-dependencies.ts';
 import { useTimeSelector } from '../../dependencies/use-time-selector.ts';
@@ -61,6 +68,9 @@ export function useStoreProducts(productIds: readonly ProductId[]) {
   const { billingProvider } = useDependencies();
   return useQuery({
     queryKey: ['store-products', productIds],
-    queryFn: () => billingProvider.fetchProducts(productIds),
+    queryFn: async () => {
+      const products = await billingProvider.fetchProducts(productIds);
+      return [...products].sort((first, second) => compareProductTiers(first.id, second.id));
+    },
   });
 }

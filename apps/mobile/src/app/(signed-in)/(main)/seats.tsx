@@ -1,0 +1,1 @@
+export { SeatsScreen as default } from '../../../features/billing/seats/seats-screen.tsx';

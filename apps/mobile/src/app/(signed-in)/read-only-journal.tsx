@@ -1,0 +1,1 @@
+export { ReadOnlyJournalScreen as default } from '../../features/billing/paywall/read-only-journal-screen.tsx';

@@ -1,0 +1,45 @@
+import { useRouter } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Download from 'lucide-react-native/icons/download';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionMenu } from '../../../ui/action-menu.tsx';
+import { sizes, spacing } from '../../../ui/theme.ts';
+import { useSession } from '../../auth/session-provider.tsx';
+
+/** Its menu has everything that a user can do without a plan. */
+export function PaywallHeader({ children }: { children?: ReactNode }) {
+  const router = useRouter();
+  const { endSession } = useSession();
+  return (
+    <View style={styles.header}>
+      <ActionMenu
+        actions={[
+          { label: 'Read my journal', icon: BookOpen, onPress: () => router.push('/read-only-journal') },
+          { label: 'Export my journal', icon: Download, onPress: () => router.push('/export') },
+          { label: 'I have a code from my coach', icon: Ticket, onPress: () => router.push('/join-coach') },
+          { label: 'Sign out', icon: LogOut, onPress: () => void endSession({ hasExpired: false }) },
+          {
+            label: 'Delete account',
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => router.push('/delete-account'),
+          },
+        ]}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.screenMargin,
+  },
+});

@@ -1,0 +1,94 @@
+import { STORE_PLANS } from '@food-journal/core';
+import { useRouter } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Download from 'lucide-react-native/icons/download';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../ui/button.tsx';
+import { ChipGroup } from '../../../ui/chip-group.tsx';
+import { EmptyState } from '../../../ui/empty-state.tsx';
+import { Screen } from '../../../ui/screen.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { spacing } from '../../../ui/theme.ts';
+import { PurchaseScreen } from '../purchase/purchase-screen.tsx';
+import { useEntitlement, useEntitlementQuery, usePlanAccess, useStoreProducts } from '../queries.ts';
+import { PaywallHeader } from './paywall-header.tsx';
+import { PaywallIntro } from './paywall-intro.tsx';
+
+export function PaywallScreen() {
+  return usePlanAccess() === 'unverified' ? <UnverifiedPlanScreen /> : <PlanOfferScreen />;
+}
+
+function PlanOfferScreen() {
+  const { subscription } = useEntitlement();
+  const { data: products = [] } = useStoreProducts(STORE_PLANS);
+  return (
+    <PurchaseScreen
+      productIds={STORE_PLANS}
+      initialProductId={subscription?.productId ?? 'coach'}
+      renderHeader={(restoreButton) => <PaywallHeader>{restoreButton}</PaywallHeader>}
+    >
+      {subscription === null ? (
+        <PaywallIntro hasFreeTrial={products.every((product) => product.hasFreeTrial)} />
+      ) : (
+        <LapsedIntro />
+      )}
+    </PurchaseScreen>
+  );
+}
+
+function LapsedIntro() {
+  const router = useRouter();
+  return (
+    <View style={styles.intro}>
+      <Text variant="display" role="heading">
+        {'Your journal\nis still here'}
+      </Text>
+      <Text color="textSecondary">
+        Your plan has ended. Everything you logged stays yours. Choose a plan when you’d like to add to it.
+      </Text>
+      <ChipGroup>
+        <Button
+          label="Read my journal"
+          icon={BookOpen}
+          variant="secondary"
+          size="small"
+          onPress={() => router.push('/read-only-journal')}
+        />
+        <Button
+          label="Export"
+          icon={Download}
+          variant="secondary"
+          size="small"
+          onPress={() => router.push('/export')}
+        />
+      </ChipGroup>
+    </View>
+  );
+}
+
+function UnverifiedPlanScreen() {
+  const router = useRouter();
+  const { refetch, isFetching } = useEntitlementQuery();
+  return (
+    <Screen header={<PaywallHeader />}>
+      <EmptyState
+        icon={WifiOff}
+        tone="neutral"
+        title="Connect to confirm your plan"
+        message="We haven’t been able to check it for more than 3 days. Everything you logged is safe and will sync."
+      >
+        <View style={styles.actions}>
+          <Button label="Try again" icon={RotateCw} isLoading={isFetching} onPress={() => void refetch()} />
+          <Button label="Read my journal" variant="plain" onPress={() => router.push('/read-only-journal')} />
+        </View>
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: spacing.md, paddingBottom: spacing.sm },
+  actions: { gap: spacing.sm, minWidth: 230 },
+});

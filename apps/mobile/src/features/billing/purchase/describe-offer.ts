@@ -1,0 +1,47 @@
+import { compareProductTiers, TRIAL_DAY_COUNT, type Subscription } from '@food-journal/core';
+import type { StoreProduct } from '../../../dependencies/billing-provider.ts';
+import { getProductName } from '../labels.ts';
+import type { FormatDay } from '../use-format-day.ts';
+
+export interface Offer {
+  /** `manage` opens the store's subscription page. */
+  action: 'buy' | 'manage';
+  label: string;
+  terms: string;
+}
+
+const RENEWAL_TERMS = 'Renews until you cancel.';
+
+/** Returns the main button and its terms for the selected product. `current` is the active subscription. */
+export function describeOffer(
+  { id, displayPrice, hasFreeTrial }: StoreProduct,
+  current: Subscription | null,
+  formatDay: FormatDay,
+): Offer {
+  const price = `${displayPrice} a month`;
+  if (current === null) {
+    return hasFreeTrial
+      ? {
+          action: 'buy',
+          label: `Start ${TRIAL_DAY_COUNT}-day free trial`,
+          terms: `Then ${price}. ${RENEWAL_TERMS}`,
+        }
+      : { action: 'buy', label: `Subscribe for ${price}`, terms: RENEWAL_TERMS };
+  }
+
+  const name = getProductName(id);
+  const renewalDay = formatDay(current.expiresAt);
+  if (id === current.renewalProductId) {
+    return {
+      action: 'manage',
+      label: 'Manage subscription',
+      terms: `Your next payment is on ${renewalDay}.`,
+    };
+  }
+  if (id === current.productId) {
+    return { action: 'manage', label: `Keep ${name}`, terms: `Otherwise it ends on ${renewalDay}.` };
+  }
+  return compareProductTiers(id, current.productId) > 0
+    ? { action: 'buy', label: `Upgrade to ${name}`, terms: `${price}, starting now. ${RENEWAL_TERMS}` }
+    : { action: 'buy', label: `Switch to ${name}`, terms: `${price} from ${renewalDay}. ${RENEWAL_TERMS}` };
+}
