@@ -7,3 +7,9 @@ test('explains a link that matches no route', async () => {
 
   expect(await screen.findByText('That link leads nowhere')).toBeOnTheScreen();
 });
+
+test('opens on Today for a user who has completed onboarding', async () => {
+  await renderApp();
+
+  expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+});
