@@ -1,5 +1,6 @@
 import type { ServerDependencies } from '@food-journal/server/dependencies.ts';
 import { ensureDemoAccount } from './accounts.ts';
+import { fillDemoConversation } from './ai-coach.ts';
 import { ensureDemoSubscription } from './billing.ts';
 import { DEMO_CLIENT } from './coaching-clients.ts';
 import { DEMO_COACH_EMAIL, fillDemoCoaching } from './coaching.ts';
@@ -32,6 +33,7 @@ export async function fillDemo(
   await storeJournal(dependencies, journalerId, journalerEntries, photos);
   await storeDemoGlucose(dependencies, journalerId, journalerEntries);
   await connectDemoStrap(dependencies, journalerId);
+  await fillDemoConversation(dependencies, journalerId, 3);
 
   const baseId = await ensureDemoAccount(dependencies, {
     email: DEMO_EMAILS.base,
@@ -40,6 +42,7 @@ export async function fillDemo(
   });
   await ensureDemoSubscription(dependencies, baseId, 'base');
   await storeJournal(dependencies, baseId, generateJournal(dependencies.clock, baseId, 12), photos);
+  await fillDemoConversation(dependencies, baseId, 10);
 
   await fillDemoCoaching(dependencies, photos);
 }

@@ -41,6 +41,7 @@ export async function createPreviewDependencies(apiUrl: string): Promise<AppDepe
     healthStore: createFakeHealthStore({ clock: systemClock, dialogs, storage: AsyncStorage }),
     notifications: createFakeNotifications(dialogs),
     openSystemSettings,
+    openUrl: openWebPage,
     openWebPage,
     photoFiles: await loadPhotoFiles(),
     photoPicker,

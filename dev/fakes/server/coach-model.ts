@@ -6,15 +6,16 @@ import type {
 } from '@food-journal/server/features/ai-coach/coach-model.ts';
 
 const CITATION_COUNT = 3;
+const EMPTY_JOURNAL_TEXT =
+  'There isn’t enough in your journal to say yet. A few more days of meals and moods will help.';
 
 interface CannedReply {
   /** Selects the reply by the question. */
   topicPattern: RegExp;
   /** Selects the context lines to cite; its first group is the entry reference. */
   entryPattern: RegExp;
-  /** Selects the average to quote; its groups are the value and the day count. */
-  averagePattern: RegExp;
-  formatAverage: (value: string) => string;
+  /** The label, in the context, of the figure to quote. */
+  metric: 'energy' | 'mood' | 'sleep';
   observation: string;
   nextStep: string;
 }
@@ -24,8 +25,7 @@ const MEAL_LINE_PATTERN = /\[(e\d+)\] \S+ meal /g;
 const ENERGY_REPLY: CannedReply = {
   topicPattern: /energy|tired|afternoon/i,
   entryPattern: MEAL_LINE_PATTERN,
-  averagePattern: /energy ([^;(]+) \((\d+) days\)/,
-  formatAverage: (value) => `Your energy averaged **${value}** out of 5`,
+  metric: 'energy',
   observation: 'These meals are worth a second look, along with how you felt an hour or two after each.',
   nextStep: 'Have something with your morning coffee',
 };
@@ -35,8 +35,7 @@ const CANNED_REPLIES: CannedReply[] = [
   {
     topicPattern: /sleep|night|rest|recover/i,
     entryPattern: /\[(e\d+)\] \S+ woke /g,
-    averagePattern: /sleep ([^;(]+) \((\d+) days\)/,
-    formatAverage: (value) => `You slept **${value}** a night on average`,
+    metric: 'sleep',
     observation:
       'Here are your latest nights. It may be worth noticing what the evenings before them were like.',
     nextStep: 'Wind down with a short walk after dinner',
@@ -44,8 +43,7 @@ const CANNED_REPLIES: CannedReply[] = [
   {
     topicPattern: /mood|feel|stress/i,
     entryPattern: /\[(e\d+)\] \S+ mood /g,
-    averagePattern: /mood ([^;(]+) \((\d+) days\)/,
-    formatAverage: (value) => `Your mood averaged **${value}** out of 5`,
+    metric: 'mood',
     observation: 'These are your latest check-ins. What do the brighter ones have in common for you?',
     nextStep: 'Take three slow breaths before lunch',
   },
@@ -58,17 +56,13 @@ export function createFakeCoachModel(delayMs: number): CoachModel {
 
 function buildCannedReply({ question, recentJournal, matchingMeals }: CoachContext): ModelReply {
   const reply = CANNED_REPLIES.find(({ topicPattern }) => topicPattern.test(question)) ?? ENERGY_REPLY;
-  const allDaysText = /<all_days>([^<]*)/.exec(recentJournal)?.[1] ?? '';
-  const [, average, dayCount] = reply.averagePattern.exec(allDaysText) ?? [];
   const citedReferences = [
     ...listReferences(matchingMeals, reply.entryPattern),
     ...listReferences(recentJournal, reply.entryPattern).toReversed(),
   ].slice(0, CITATION_COUNT);
 
   const paragraphs = [
-    average === undefined
-      ? 'There isn’t enough in your journal to say yet. A few more days of meals and moods will help.'
-      : `${reply.formatAverage(average)}, over the ${dayCount} days you logged it.`,
+    quotePattern(recentJournal, reply) ?? quoteAverage(recentJournal, reply) ?? EMPTY_JOURNAL_TEXT,
     ...(citedReferences.length > 0 ? [reply.observation] : []),
   ];
   return {
@@ -79,6 +73,21 @@ function buildCannedReply({ question, recentJournal, matchingMeals }: CoachConte
     isCrisis: false,
     tokenCount: 0,
   };
+}
+
+function quotePattern(recentJournal: string, { metric }: CannedReply): string | null {
+  const match = new RegExp(`^${metric} averaged (\\S+) (on the .+), and (\\S+) on the (\\d+) days`, 'm').exec(
+    recentJournal,
+  );
+  return (
+    match &&
+    `Your ${metric} averaged **${match[1]}** ${match[2]}, and **${match[3]}** on the other ${match[4]}.`
+  );
+}
+
+function quoteAverage(recentJournal: string, { metric }: CannedReply): string | null {
+  const match = new RegExp(`<all_days>[^<]*?${metric} ([^;(]+) \\((\\d+) days`).exec(recentJournal);
+  return match && `Your ${metric} averaged **${match[1]}** over the ${match[2]} days you logged it.`;
 }
 
 function listReferences(text: string, entryPattern: RegExp): string[] {

@@ -28,6 +28,11 @@ body {
   outline: none;
 }
 
+/* A multiline input grows with its text on a phone. */
+#root textarea {
+  field-sizing: content;
+}
+
 /* react-native-web ignores `thumbColor` while a switch is on, and draws an Android 5 shape. */
 div:has(> input[role='switch']) {
   width: 51px !important;

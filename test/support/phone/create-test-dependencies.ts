@@ -47,6 +47,7 @@ export function createTestDependencies() {
     healthStore: createFakeHealthStore({ clock, dialogs, storage: createMemoryStorage() }),
     notifications: createFakeNotifications(dialogs),
     openSystemSettings: jest.fn(async () => {}),
+    openUrl: jest.fn(async (_url: string) => {}),
     openWebPage: jest.fn(async (_url: string) => {}),
     photoFiles: createMemoryPhotoFiles(),
     photoPicker: createFakePhotoPicker(MEAL_PHOTO_PATH),

@@ -38,6 +38,7 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     healthStore: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
     notifications: createNotifications(),
     openSystemSettings: () => Linking.openSettings(),
+    openUrl: (url) => Linking.openURL(url),
     openWebPage,
     photoFiles: createPhotoFiles(),
     photoPicker,

@@ -32,6 +32,8 @@ export interface AppDependencies {
   healthStore: HealthStore;
   notifications: Notifications;
   openSystemSettings: () => Promise<void>;
+  /** Hands `url` to the system, which opens the dialler or the browser. */
+  openUrl: (url: string) => Promise<void>;
   /** Opens `url` in an in-app browser. */
   openWebPage: (url: string) => Promise<void>;
   photoFiles: PhotoFiles;

@@ -15,6 +15,7 @@ export interface MutationInputs {
   };
   deleteEntry: EndpointInput<'deleteEntry'>;
   uploadPhoto: { mealId: string; fileName: string; shouldRecognize: boolean };
+  createAiCoachMessage: { message: EndpointInput<'createAiCoachMessage'>; createdAt: string };
   updateProfile: EndpointInput<'updateProfile'>;
   /** Represents a stored record that cannot be parsed, so that the user is told about it. */
   unreadableRecord: Record<string, never>;

@@ -1,20 +1,20 @@
 import { getAllowancePeriod, type Allowance, type AllowanceTerms } from '@food-journal/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.ts';
+import type { ServerDependencies } from '../../dependencies.ts';
 import { aiCoachAllowances } from './tables.ts';
 
 export interface PeriodAllowance extends Allowance {
   periodStartsAt: string;
 }
 
-/** Returns the allowance of the period that contains `currentTime`. */
+/** Returns the allowance of the current period. */
 export async function readAllowance(
-  database: Database,
+  { database, clock }: ServerDependencies,
   userId: string,
   { messageLimit, periodAnchorAt }: AllowanceTerms,
-  currentTime: Date,
 ): Promise<PeriodAllowance> {
-  const period = getAllowancePeriod(periodAnchorAt, currentTime);
+  const period = getAllowancePeriod(periodAnchorAt, clock.getCurrentTime());
   const periodStartsAt = period.startsAt.toISOString();
   const [row] = await database
     .select({ usedCount: aiCoachAllowances.usedCount })

@@ -47,7 +47,7 @@ export function startAttempt(
     if (status === 'pending') throw new ApiError('reply_pending', `Message ${message.id} is being answered`);
 
     const currentTime = clock.getCurrentTime();
-    const allowance = await readAllowance(database, userId, terms, currentTime);
+    const allowance = await readAllowance(context, userId, terms);
     const reservedCount = await database.$count(aiCoachMessages, buildReservedCondition(userId, currentTime));
     if (requiresAllowance && getRemainingMessageCount(allowance) <= reservedCount) {
       throw new ApiError(

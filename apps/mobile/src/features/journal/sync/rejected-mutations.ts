@@ -5,9 +5,11 @@ import { useQueuedMutations } from '../../account/scope/account-provider.tsx';
 
 export type RejectedMutation = Mutation & { rejectionCode: FailureCode };
 
+/** Omits messages to the AI coach, which the Coach tab shows. */
 export function useRejectedMutations(): RejectedMutation[] {
   return useQueuedMutations().filter(
-    (mutation): mutation is RejectedMutation => mutation.rejectionCode !== undefined,
+    (mutation): mutation is RejectedMutation =>
+      mutation.rejectionCode !== undefined && mutation.name !== 'createAiCoachMessage',
   );
 }
 

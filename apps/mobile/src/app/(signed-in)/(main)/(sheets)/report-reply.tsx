@@ -1,0 +1,1 @@
+export { ReportReplySheet as default } from '../../../../features/ai-coach/reply/report-reply-sheet.tsx';

@@ -1,0 +1,1 @@
+export { SupportSheet as default } from '../../../../features/ai-coach/support/support-sheet.tsx';

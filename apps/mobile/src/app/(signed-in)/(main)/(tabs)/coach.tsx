@@ -1,0 +1,1 @@
+export { AiCoachScreen as default } from '../../../../features/ai-coach/ai-coach-screen.tsx';

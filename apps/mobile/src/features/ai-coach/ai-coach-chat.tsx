@@ -1,0 +1,113 @@
+import { getLocalDate, getRemainingMessageCount } from '@food-journal/core';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { getErrorText } from '../../api/error-text.ts';
+import { getLoadStatus } from '../../api/query-client.ts';
+import { useDependencies } from '../../dependencies/app-dependencies.ts';
+import { useFormatter } from '../../format/use-formatter.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { ChatScreen } from '../../ui/chat/chat-screen.tsx';
+import { ChatSkeleton } from '../../ui/chat/chat-skeleton.tsx';
+import { MessageComposer } from '../../ui/chat/message-composer.tsx';
+import { MessageList } from '../../ui/chat/message-list.tsx';
+import { ErrorState, OfflineState } from '../../ui/error-state.tsx';
+import { Header } from '../../ui/header.tsx';
+import { useEntitlement } from '../billing/queries.ts';
+import { useCurrentDate } from '../journal/data/use-current-date.ts';
+import type { ConversationMessage } from './data/build-conversation.ts';
+import { useAllowance, useConversation, useSendMessage } from './data/queries.ts';
+import { LimitNotice } from './limit-notice.tsx';
+import { MessageExchange } from './message-exchange.tsx';
+import { SuggestedPrompts } from './suggested-prompts.tsx';
+import { SupportLink } from './support/support-link.tsx';
+import { useDraft } from './use-draft.ts';
+
+export function AiCoachChat({ threadSwitcher }: { threadSwitcher?: ReactNode }) {
+  const { haptics } = useDependencies();
+  const { formatRelativeDate } = useFormatter();
+  const today = useCurrentDate();
+  const { allowanceTerms } = useEntitlement();
+  const { allowance, isOffline } = useAllowance();
+  const { query, messages } = useConversation();
+  const sendMessage = useSendMessage();
+  const [draft, setDraft] = useDraft();
+
+  const remainingCount = allowance && getRemainingMessageCount(allowance);
+  const isLocked = allowanceTerms === null || remainingCount === 0;
+  const isAwaitingReply = sendMessage.isPending || messages.some(({ status }) => status === 'pending');
+  const canSend = !isLocked && !isAwaitingReply;
+
+  function handleSend(body: string) {
+    haptics.playSelection();
+    sendMessage.mutate({ body }, { onSuccess: () => setDraft('') });
+  }
+
+  function getDateLabel({ createdAt }: ConversationMessage): string {
+    return formatRelativeDate(getLocalDate(createdAt, -new Date(createdAt).getTimezoneOffset()), today);
+  }
+
+  function renderContent() {
+    if (messages.length > 0) {
+      return (
+        <MessageList
+          messages={messages}
+          paging={query}
+          getDateLabel={getDateLabel}
+          renderMessage={(message) => (
+            <MessageExchange message={message} isOffline={isOffline} canRetry={canSend} />
+          )}
+        />
+      );
+    }
+    switch (getLoadStatus(query)) {
+      case 'loading':
+        return <ChatSkeleton />;
+      case 'offline':
+        return (
+          <OfflineState message="Your conversation will load when you’re connected. You can still write a message." />
+        );
+      case 'error':
+        return <ErrorState message={getErrorText(query.error)} onRetry={() => void query.refetch()} />;
+      case 'ready':
+        return <SuggestedPrompts isDisabled={!canSend} onSelect={(body) => sendMessage.mutate({ body })} />;
+    }
+  }
+
+  return (
+    <ChatScreen
+      hasTabBar
+      header={
+        <>
+          <Header title="Coach">
+            {allowance && (
+              <Badge
+                icon={Sparkles}
+                tone={isLocked ? 'neutral' : 'accent'}
+                label={`${remainingCount} of ${allowance.messageLimit} left`}
+                aria-label={`${remainingCount} of ${allowance.messageLimit} messages left`}
+              />
+            )}
+          </Header>
+          {threadSwitcher}
+        </>
+      }
+      footer={
+        <>
+          {isLocked && <LimitNotice allowance={allowance} />}
+          <MessageComposer
+            label="Message to the AI coach"
+            placeholder={isLocked ? 'No messages left' : 'Ask about energy, food or recovery'}
+            value={draft}
+            onChangeText={setDraft}
+            onSend={handleSend}
+            isSendDisabled={isAwaitingReply}
+            isLocked={isLocked}
+          />
+          <SupportLink prefix="AI coach · not medical advice · " />
+        </>
+      }
+    >
+      {renderContent()}
+    </ChatScreen>
+  );
+}

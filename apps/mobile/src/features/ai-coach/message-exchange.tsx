@@ -1,0 +1,81 @@
+import { hasCrisisSign } from '@food-journal/core';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getFailureText } from '../../api/error-text.ts';
+import { MessageBubble } from '../../ui/chat/message-bubble.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { spacing } from '../../ui/theme.ts';
+import { useAnnouncement } from '../../ui/use-announcement.ts';
+import type { ConversationMessage } from './data/build-conversation.ts';
+import { useRemoveMessage, useSendMessage } from './data/queries.ts';
+import { CoachReply } from './reply/coach-reply.tsx';
+import { SupportCard } from './support/support-card.tsx';
+import { TypingIndicator } from './typing-indicator.tsx';
+
+interface MessageExchangeProps {
+  message: ConversationMessage;
+  isOffline: boolean;
+  canRetry: boolean;
+}
+
+/** A message of the user, followed by its reply or by the reason that it has none yet. */
+export function MessageExchange(props: MessageExchangeProps) {
+  const { body, reply } = props.message;
+  const [hadReplyOnMount] = useState(reply !== null);
+  return (
+    <View style={styles.exchange}>
+      <MessageBubble isOwn senderName="You" body={body} />
+      {reply !== null && <CoachReply reply={reply} />}
+      {reply !== null && !hadReplyOnMount && <ReplyAnnouncement />}
+      {/* Help must not wait for a connection. */}
+      {reply === null && hasCrisisSign(body) && <SupportCard />}
+      {reply === null && <DeliveryStatus {...props} />}
+    </View>
+  );
+}
+
+function ReplyAnnouncement() {
+  useAnnouncement('The coach has replied');
+  return null;
+}
+
+function DeliveryStatus({ message, isOffline, canRetry }: MessageExchangeProps) {
+  const sendMessage = useSendMessage();
+  const removeMessage = useRemoveMessage();
+
+  function handleRemove() {
+    removeMessage.mutate(message);
+  }
+
+  if (message.failureCode !== null) {
+    const retryAction = { label: 'Try again', onPress: () => sendMessage.mutate(message) };
+    return (
+      <Notice
+        role="alert"
+        tone="neutral"
+        icon={CloudAlert}
+        title={getFailureText(message.failureCode)}
+        message="This didn’t use one of your messages."
+        actions={[...(canRetry ? [retryAction] : []), { label: 'Remove', onPress: handleRemove }]}
+      />
+    );
+  }
+  if (!isOffline) return <TypingIndicator />;
+  if (!message.isQueued) {
+    return <Notice tone="neutral" icon={WifiOff} message="Offline — the reply will appear when connected" />;
+  }
+  return (
+    <Notice
+      tone="neutral"
+      icon={WifiOff}
+      message="Offline — your message will send when connected"
+      actions={[{ label: 'Cancel message', onPress: handleRemove }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  exchange: { gap: spacing.md },
+});
