@@ -3,6 +3,7 @@ import { AccountProvider } from '../features/account/scope/account-provider.tsx'
 import { useProfile, useProfileQuery } from '../features/account/use-profile.ts';
 import { useEntitlementQuery, usePlanAccess } from '../features/billing/queries.ts';
 import { useBillingSync } from '../features/billing/use-billing-sync.ts';
+import { useIntegrationSync } from '../features/integrations/use-integration-sync.ts';
 import { AccountLoadingScreen } from './account-loading-screen.tsx';
 import { AppStack } from './app-stack.tsx';
 
@@ -27,6 +28,7 @@ function SignedInStack() {
   const isOnboarded = useProfile().onboardingStep === 'complete';
   const hasPlanAccess = usePlanAccess() === 'granted';
   useBillingSync();
+  useIntegrationSync();
 
   return (
     <AppStack>

@@ -3,8 +3,11 @@ import Activity from 'lucide-react-native/icons/activity';
 import { Badge } from '../../ui/badge.tsx';
 import { useGlucoseFormatter } from './use-glucose-unit.ts';
 
-export function MealResponseBadge({ response }: { response: MealResponse }) {
+/** Renders nothing for a meal without a response. */
+export function MealResponseBadge({ response }: { response: MealResponse | undefined }) {
   const { formatValue, formatValueWithUnit } = useGlucoseFormatter();
+  if (response === undefined) return null;
+
   const baseline = formatValue(response.baselineMgDl);
   const peak = formatValueWithUnit(response.peakMgDl);
 

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@food-journal/core';
+import { computeMealResponses, filterEntriesByType, type LocalDate } from '@food-journal/core';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,9 @@ import { Screen } from '../../../ui/screen.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { useAccount } from '../../account/scope/account-provider.tsx';
 import { useProfile } from '../../account/use-profile.ts';
+import { GlucoseCard } from '../../glucose/glucose-card.tsx';
+import { MealResponseBadge } from '../../glucose/meal-response-badge.tsx';
+import { StrapReconnectNotice } from '../../strap/strap-reconnect-notice.tsx';
 import { useJournalWeek } from '../data/queries.ts';
 import { useCurrentDate } from '../data/use-current-date.ts';
 import { UnsavedChangesNotice } from '../sync/unsaved-changes-notice.tsx';
@@ -35,6 +38,8 @@ export function TodayScreen() {
   const addWaterAction = useAddWaterAction(pastDate);
   const [isScrolled, setIsScrolled] = useState(false);
   const entries = week.entries.filter((entry) => entry.localDate === date);
+  const meals = filterEntriesByType(entries, 'meal');
+  const mealResponses = computeMealResponses(week.glucoseReadings, meals);
 
   function selectDate(selectedDate: LocalDate) {
     // Without the parameter the screen follows the current date past midnight.
@@ -79,7 +84,9 @@ export function TodayScreen() {
           onPressTile={handleTilePress}
           addWaterAction={addWaterAction}
         />
+        <GlucoseCard key={date} date={date} readings={week.glucoseReadings} meals={meals} />
         <UnsavedChangesNotice />
+        <StrapReconnectNotice />
         {showMacros && <NutritionSummary entries={entries} />}
         <DayStatus
           status={week.status}
@@ -94,6 +101,7 @@ export function TodayScreen() {
             volumeUnit={volumeUnit}
             showMacros={showMacros}
             onOpenEntry={openEntry}
+            renderMealBadges={(meal) => <MealResponseBadge response={mealResponses.get(meal.id)} />}
           />
         )}
       </Screen>

@@ -1,9 +1,8 @@
 import { useAutomaticGlucoseSync } from '../glucose/sync/queries.ts';
 import { useAutomaticStrapSync } from '../strap/queries.ts';
 
-/** Keeps both integrations in sync while it is mounted. Mount it once per session. */
-export function IntegrationSync() {
+/** Keeps the health store and the strap in sync. Call it once per session. */
+export function useIntegrationSync(): void {
   useAutomaticGlucoseSync();
   useAutomaticStrapSync();
-  return null;
 }
