@@ -3,12 +3,11 @@ import {
   getWeekRange,
   isDateInRange,
   SECOND_MS,
-  type DateRange,
   type Entry,
   type GlucoseReading,
   type LocalDate,
 } from '@food-journal/core';
-import { queryOptions, useQueries, useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { getLoadStatus, type LoadStatus } from '../../../api/query-client.ts';
 import { hasErrorCode } from '../../../api/request-error.ts';
@@ -18,6 +17,7 @@ import { applyPendingMutations, type JournalEntry } from './apply-pending-mutati
 import { getEntryQueryKey } from './journal-cache.ts';
 import { storeEntry } from './mutation-handlers.ts';
 import { useCurrentDate } from './use-current-date.ts';
+import { createWeekQuery } from './week-query.ts';
 
 const RECOGNITION_POLL_INTERVAL_MS = SECOND_MS;
 const EMPTY_JOURNAL = { entries: [], glucoseReadings: [] };
@@ -28,13 +28,6 @@ export interface JournalWeek {
   glucoseReadings: GlucoseReading[];
   status: LoadStatus;
   refetch: () => Promise<unknown>;
-}
-
-function createWeekQuery({ api, journalCache }: AccountScope, ownerId: string, week: DateRange) {
-  return queryOptions({
-    queryKey: journalCache.getWeekQueryKey(ownerId, week),
-    queryFn: () => api.callEndpoint('getJournal', { userId: ownerId, ...week }),
-  });
 }
 
 /** Reads the week that contains `localDate`, of the signed-in user or of the client `clientId`. */
