@@ -97,7 +97,8 @@ describe('the erasure job', () => {
   });
 
   test('revokes the strap tokens', async () => {
-    const user = await createStrapUser(server);
+    const { user, connectStrap } = await createStrapUser(server);
+await connectStrap();
     const revokeAccess = vi.spyOn(server.dependencies.strapSource, 'revokeAccess');
 
     await user.callEndpoint('deleteAccount');
@@ -107,7 +108,8 @@ describe('the erasure job', () => {
   });
 
   test('erases the account when the strap provider fails', async () => {
-    const user = await createStrapUser(server);
+    const { user, connectStrap } = await createStrapUser(server);
+await connectStrap();
     vi.spyOn(server.dependencies.strapSource, 'revokeAccess').mockRejectedValue(new Error('503'));
 
     await user.callEndpoint('deleteAccount');

@@ -1,0 +1,1 @@
+export { ConnectionsStep as default } from '../../../features/onboarding/connections-step.tsx';

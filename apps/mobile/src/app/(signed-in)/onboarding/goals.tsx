@@ -1,0 +1,1 @@
+export { GoalsStep as default } from '../../../features/onboarding/goals-step.tsx';

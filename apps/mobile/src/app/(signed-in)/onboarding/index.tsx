@@ -1,0 +1,1 @@
+export { OnboardingRedirect as default } from '../../../features/onboarding/onboarding-step.tsx';

@@ -1,0 +1,1 @@
+export { PreferencesStep as default } from '../../../features/onboarding/preferences-step.tsx';

@@ -1,0 +1,1 @@
+export { CreateAccountScreen as default } from '../../features/auth/welcome/create-account-screen.tsx';

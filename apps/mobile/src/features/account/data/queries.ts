@@ -1,0 +1,31 @@
+import { EXPORT_PATHS, type ExportFormat } from '@food-journal/core';
+import { useMutation } from '@tanstack/react-query';
+import { useDependencies } from '../../../dependencies/app-dependencies.ts';
+import { useSession } from '../../auth/session-provider.tsx';
+import { useForgetAccount } from '../../auth/use-sign-out.ts';
+import { useCurrentDate } from '../../journal/data/use-current-date.ts';
+import { useAccount } from '../scope/account-provider.tsx';
+
+export function useExport() {
+  const { apiUrl, fileSharing } = useDependencies();
+  const { session } = useSession();
+  const today = useCurrentDate();
+  return useMutation({
+    mutationFn: (format: ExportFormat) =>
+      fileSharing.shareRemoteFile({
+        url: apiUrl + EXPORT_PATHS[format],
+        headers: { Authorization: `Bearer ${session?.token}` },
+        fileName: `food-journal-${today}.${format}`,
+        mimeType: `application/${format}`,
+      }),
+  });
+}
+
+export function useAccountDeletion(onDeleted: () => void) {
+  const { api } = useAccount();
+  const forgetAccount = useForgetAccount();
+  return useMutation({
+    mutationFn: () => api.callEndpoint('deleteAccount', {}),
+    onSuccess: () => forgetAccount().then(onDeleted),
+  });
+}

@@ -1,0 +1,56 @@
+import { emailChangeSchema, signInSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useRouter } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../../ui/button.tsx';
+import { EmptyState } from '../../../ui/empty-state.tsx';
+import { BackHeader } from '../../../ui/header.tsx';
+import { Screen } from '../../../ui/screen.tsx';
+import { EmailField } from '../../auth/fields/email-field.tsx';
+import { PasswordField } from '../../auth/fields/password-field.tsx';
+import { RequestFailure } from '../../auth/fields/request-failure.tsx';
+import { useProfile } from '../use-profile.ts';
+import { useCredentialChange } from './queries.ts';
+
+export function EmailScreen() {
+  const router = useRouter();
+  const { hasPassword } = useProfile();
+  return (
+    <Screen header={<BackHeader title="E-mail address" />}>
+      {hasPassword ? (
+        <EmailForm />
+      ) : (
+        <EmptyState
+          icon={Lock}
+          title="Set a password first"
+          message="It keeps your journal within reach while a new address is waiting to be confirmed."
+          action={{ label: 'Set a password', onPress: () => router.push('/password') }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function EmailForm() {
+  const router = useRouter();
+  const { email, isEmailConfirmed } = useProfile();
+  const change = useCredentialChange('changeEmail');
+  const { control, formState, handleSubmit } = useForm({
+    resolver: yupResolver(isEmailConfirmed ? signInSchema : emailChangeSchema),
+    defaultValues: { email: email ?? '', password: '' },
+  });
+
+  const handleSave = handleSubmit((input) => change.mutate(input, { onSuccess: () => router.replace('/confirm-email') }));
+
+  return (
+    <>
+      <EmailField control={control} name="email" label="E-mail" hint="We’ll send a code to confirm it." autoFocus />
+      {isEmailConfirmed && (
+        <PasswordField control={control} name="password" label="Password" purpose="current" onSubmitEditing={() => void handleSave()} />
+      )}
+      <RequestFailure error={change.error} />
+      <Button label="Save and send code" isDisabled={!formState.dirtyFields.email} isLoading={change.isPending} onPress={handleSave} />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { hasErrorCode } from '../../../api/request-error.ts';
+import { BackHeader } from '../../../ui/header.tsx';
+import { Introduction } from '../../../ui/introduction.tsx';
+import { Screen } from '../../../ui/screen.tsx';
+import { useMailSignIn, useRequestSignInMail } from '../queries.ts';
+import { CodeForm } from './code-form.tsx';
+import { UnconfirmedAccountScreen } from './unconfirmed-account-screen.tsx';
+
+export function CheckEmailScreen() {
+  const { email, role } = useLocalSearchParams<{ email?: string; role?: 'journaler' | 'coach' }>();
+  const signIn = useMailSignIn();
+  const mailRequest = useRequestSignInMail();
+
+  if (email === undefined) return <Redirect href="/welcome" />;
+  if (signIn.variables && hasErrorCode(signIn.error, 'account_unconfirmed')) {
+    return <UnconfirmedAccountScreen credential={signIn.variables} />;
+  }
+
+  return (
+    <Screen header={<BackHeader />}>
+      <Introduction title="Check your e-mail" message={`We’ve sent a link and a code to ${email}. Open the link on this phone, or type the code here.`} />
+      <CodeForm
+        submitLabel="Continue"
+        isSubmitting={signIn.isPending}
+        error={signIn.error}
+        onSubmit={(code) => signIn.mutate({ email, code })}
+        onResend={() => mailRequest.mutateAsync({ email, role }, { onSuccess: signIn.reset })}
+      />
+    </Screen>
+  );
+}

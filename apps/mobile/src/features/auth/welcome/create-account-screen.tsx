@@ -1,0 +1,61 @@
+import { signUpSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useRouter } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { useController, useForm } from 'react-hook-form';
+import { Button } from '../../../ui/button.tsx';
+import { BackHeader } from '../../../ui/header.tsx';
+import { Introduction } from '../../../ui/introduction.tsx';
+import { ListSection, SwitchRow } from '../../../ui/list.tsx';
+import { Screen } from '../../../ui/screen.tsx';
+import { LegalLinks } from '../../settings/legal-links.tsx';
+import { EmailField } from '../fields/email-field.tsx';
+import { PasswordField } from '../fields/password-field.tsx';
+import { RequestFailure } from '../fields/request-failure.tsx';
+import { useRequestSignInMail, useSignUp } from '../queries.ts';
+
+export function CreateAccountScreen() {
+  const router = useRouter();
+  const signUp = useSignUp();
+  const mailRequest = useRequestSignInMail();
+  const { control, clearErrors, getValues, handleSubmit, setFocus, trigger } = useForm({
+    resolver: yupResolver(signUpSchema),
+    defaultValues: { email: '', password: '', role: 'journaler' },
+  });
+  const { field: roleField } = useController({ control, name: 'role' });
+
+  const handleSignUp = handleSubmit((account) => {
+    mailRequest.reset();
+    signUp.mutate(account);
+  });
+
+  async function handleMailRequest() {
+    signUp.reset();
+    clearErrors('password');
+    if (!(await trigger('email', { shouldFocus: true }))) return;
+    const params = { email: getValues('email').trim(), role: roleField.value };
+    mailRequest.mutate(params, { onSuccess: () => router.push({ pathname: '/check-email', params }) });
+  }
+
+  return (
+    <Screen header={<BackHeader />}>
+      <Introduction title="Start your journal" message="It’s private to you, unless you choose to share it." />
+      <EmailField control={control} name="email" label="E-mail" returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => setFocus('password')} />
+      <PasswordField control={control} name="password" label="Password" purpose="new" onSubmitEditing={() => void handleSignUp()} />
+      <ListSection>
+        <SwitchRow
+          icon={Users}
+          tone="water"
+          title="I’m a health coach"
+          subtitle="Invite clients and support them between sessions"
+          isOn={roleField.value === 'coach'}
+          onChange={(isCoach) => roleField.onChange(isCoach ? 'coach' : 'journaler')}
+        />
+      </ListSection>
+      <RequestFailure error={signUp.error ?? mailRequest.error} />
+      <Button label="Create account" isLoading={signUp.isPending} onPress={handleSignUp} />
+      <Button label="Use an e-mailed link instead" variant="secondary" isLoading={mailRequest.isPending} onPress={handleMailRequest} />
+      <LegalLinks message="By continuing, you agree to our terms." />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { signInSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useRouter } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../ui/button.tsx';
+import { Introduction } from '../../../ui/introduction.tsx';
+import { Notice } from '../../../ui/notice.tsx';
+import { Screen } from '../../../ui/screen.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { sizes, spacing } from '../../../ui/theme.ts';
+import { Touchable } from '../../../ui/touchable.tsx';
+import { EmailField } from '../fields/email-field.tsx';
+import { PasswordField } from '../fields/password-field.tsx';
+import { RequestFailure } from '../fields/request-failure.tsx';
+import { useRequestSignInMail, useSignIn } from '../queries.ts';
+import { useSession } from '../session-provider.tsx';
+import { PhotoFan } from './photo-fan.tsx';
+
+export function WelcomeScreen() {
+  const router = useRouter();
+  const { hasExpired } = useSession();
+  const signIn = useSignIn();
+  const mailRequest = useRequestSignInMail();
+  const { control, clearErrors, getValues, handleSubmit, setFocus, trigger } = useForm({
+    resolver: yupResolver(signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+
+  const handleSignIn = handleSubmit((credentials) => {
+    mailRequest.reset();
+    signIn.mutate(credentials);
+  });
+
+  async function handleMailRequest() {
+    signIn.reset();
+    clearErrors('password');
+    if (!(await trigger('email', { shouldFocus: true }))) return;
+    const params = { email: getValues('email').trim() };
+    mailRequest.mutate(params, { onSuccess: () => router.push({ pathname: '/check-email', params }) });
+  }
+
+  return (
+    <Screen contentStyle={styles.content}>
+      <PhotoFan />
+      <Introduction title="Notice how food makes you feel" message="One photo a meal. No rules, no guilt, no ads." align="center" />
+      <View style={styles.form}>
+        {hasExpired && (
+          <Notice title="Please sign in again" message="Your session has ended. Anything waiting to sync is safe on this phone." />
+        )}
+        <EmailField
+          control={control}
+          name="email"
+          label="E-mail"
+          isLabelHidden
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <PasswordField control={control} name="password" label="Password" purpose="current" isLabelHidden onSubmitEditing={() => void handleSignIn()} />
+        <RequestFailure error={signIn.error ?? mailRequest.error} />
+        <Button label="Sign in" isLoading={signIn.isPending} onPress={handleSignIn} />
+        <Button label="E-mail me a sign-in link" variant="secondary" isLoading={mailRequest.isPending} onPress={handleMailRequest} />
+        <Touchable onPress={() => router.push('/create-account')} style={styles.createAccount}>
+          <Text variant="label" color="textSecondary" align="center">
+            New here?{' '}
+            <Text variant="labelStrong" color="accent">
+              Create an account
+            </Text>
+          </Text>
+        </Touchable>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl, paddingTop: spacing.xxxl },
+  form: { flexGrow: 1, gap: spacing.md },
+  createAccount: { justifyContent: 'center', minHeight: sizes.touchTarget },
+});

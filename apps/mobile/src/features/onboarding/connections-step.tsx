@@ -1,0 +1,22 @@
+import { ListSection } from '../../ui/list.tsx';
+import { useSaveProfile } from '../account/use-save-profile.ts';
+import { HealthStoreRow } from '../glucose/settings/health-store-row.tsx';
+import { StrapRow } from '../strap/strap-row.tsx';
+import { OnboardingStepScreen } from './onboarding-step.tsx';
+
+export function ConnectionsStep() {
+  const saveProfile = useSaveProfile();
+  return (
+    <OnboardingStepScreen
+      step="connections"
+      title="See the whole picture"
+      message="Wear a glucose monitor or a strap? Its readings, workouts and sleep can appear beside your meals."
+      onContinue={() => saveProfile({ onboardingStep: 'complete' })}
+    >
+      <ListSection footer="Both are optional. You can connect them later in Settings.">
+        <HealthStoreRow />
+        <StrapRow />
+      </ListSection>
+    </OnboardingStepScreen>
+  );
+}

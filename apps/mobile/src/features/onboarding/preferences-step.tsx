@@ -1,0 +1,54 @@
+import { profileChangesSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useRouter } from 'expo-router';
+import { Controller, useForm } from 'react-hook-form';
+import { Button } from '../../ui/button.tsx';
+import { ListSection, SwitchRow } from '../../ui/list.tsx';
+import { EmailNotice } from '../account/details/email-notice.tsx';
+import { NameField } from '../account/details/name-field.tsx';
+import { useProfile } from '../account/use-profile.ts';
+import { useSaveProfile } from '../account/use-save-profile.ts';
+import { useSignOut } from '../auth/use-sign-out.ts';
+import { AI_CONSENT_TEXT, MACROS_ROW, SMART_FEATURES_ROW } from '../settings/preference-rows.ts';
+import { OnboardingStepScreen } from './onboarding-step.tsx';
+
+const preferencesSchema = profileChangesSchema.pick(['displayName', 'showMacros', 'smartFeaturesEnabled']);
+
+export function PreferencesStep() {
+  const router = useRouter();
+  const { displayName, role, showMacros, smartFeaturesEnabled } = useProfile();
+  const saveProfile = useSaveProfile();
+  const signOut = useSignOut();
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(preferencesSchema),
+    defaultValues: { displayName, showMacros, smartFeaturesEnabled },
+  });
+
+  const handleContinue = handleSubmit((preferences) =>
+    saveProfile({ ...preferences, hasAiConsent: preferences.smartFeaturesEnabled, onboardingStep: 'goals' }, () =>
+      router.navigate('/onboarding/goals'),
+    ),
+  );
+
+  return (
+    <OnboardingStepScreen step="preferences" title="Make it yours" message="You can change any of this later in Settings." onContinue={handleContinue}>
+      <NameField control={control} name="displayName" label="Your name" placeholder={role === 'coach' ? 'As your clients know you' : 'Optional'} />
+      <ListSection footer={`${AI_CONSENT_TEXT} Continuing with them on means you agree.`}>
+        <Controller
+          control={control}
+          name="smartFeaturesEnabled"
+          render={({ field }) => <SwitchRow {...SMART_FEATURES_ROW} isOn={field.value === true} onChange={field.onChange} />}
+        />
+      </ListSection>
+      <ListSection>
+        <Controller
+          control={control}
+          name="showMacros"
+          render={({ field }) => <SwitchRow {...MACROS_ROW} subtitle="Estimates, never targets" isOn={field.value === true} onChange={field.onChange} />}
+        />
+      </ListSection>
+      <EmailNotice />
+      <Button label="Sign out" variant="plain" size="small" onPress={signOut} />
+    </OnboardingStepScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import { allowsAiProcessing } from '@food-journal/core';
+import { useRouter } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import { useDependencies } from '../../dependencies/app-dependencies.ts';
+import { ListRow, ListSection, SwitchRow } from '../../ui/list.tsx';
+import { useProfile } from '../account/use-profile.ts';
+import { useSaveProfile } from '../account/use-save-profile.ts';
+import { RemindersRow } from '../reminders/reminders-row.tsx';
+import { AI_CONSENT_TEXT, MACROS_ROW, SMART_FEATURES_ROW } from './preference-rows.ts';
+
+export function JournalSection() {
+  const router = useRouter();
+  const { dialogs } = useDependencies();
+  const profile = useProfile();
+  const saveProfile = useSaveProfile();
+
+  async function handleSmartFeaturesChange(smartFeaturesEnabled: boolean) {
+    if (profile.hasAiConsent) {
+      saveProfile({ smartFeaturesEnabled });
+      return;
+    }
+    const hasAiConsent = await dialogs.requestConfirmation({
+      title: 'Turn on Smart Features?',
+      message: AI_CONSENT_TEXT,
+      confirmLabel: 'Agree',
+      cancelLabel: 'Not now',
+    });
+    if (hasAiConsent) saveProfile({ smartFeaturesEnabled, hasAiConsent });
+  }
+
+  return (
+    <ListSection title="Journal">
+      <SwitchRow
+        {...SMART_FEATURES_ROW}
+        subtitle={profile.role === 'client' ? 'Photo recognition' : SMART_FEATURES_ROW.subtitle}
+        isOn={allowsAiProcessing(profile)}
+        onChange={handleSmartFeaturesChange}
+      />
+      <SwitchRow {...MACROS_ROW} isOn={profile.showMacros} onChange={(showMacros) => saveProfile({ showMacros })} />
+      <RemindersRow />
+      <ListRow
+        icon={Compass}
+        tone="sleep"
+        title="Goals"
+        value={profile.goals.length > 0 ? `${profile.goals.length} chosen` : 'None'}
+        onPress={() => router.push('/goals')}
+      />
+    </ListSection>
+  );
+}
