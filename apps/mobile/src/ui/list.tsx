@@ -109,12 +109,14 @@ export function ListRow({
 }
 
 interface SwitchRowProps extends RowContent {
+  /** A control before the switch. */
+  accessory?: ReactNode;
   isOn: boolean;
   isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-export function SwitchRow({ isOn, isDisabled, onChange, ...content }: SwitchRowProps) {
+export function SwitchRow({ accessory, isOn, isDisabled, onChange, ...content }: SwitchRowProps) {
   const colors = useColors();
   const { haptics } = useDependencies();
 
@@ -127,15 +129,18 @@ export function SwitchRow({ isOn, isDisabled, onChange, ...content }: SwitchRowP
     <ListRow
       {...content}
       trailing={
-        <Switch
-          aria-label={content.title}
-          value={isOn}
-          disabled={isDisabled}
-          onValueChange={handleChange}
-          trackColor={{ false: colors.border, true: colors.accent }}
-          thumbColor={colors.onScrim}
-          ios_backgroundColor={colors.border}
-        />
+        <View style={styles.controls}>
+          {accessory}
+          <Switch
+            aria-label={content.title}
+            value={isOn}
+            disabled={isDisabled}
+            onValueChange={handleChange}
+            trackColor={{ false: colors.border, true: colors.accent }}
+            thumbColor={colors.onScrim}
+            ios_backgroundColor={colors.border}
+          />
+        </View>
       }
     />
   );
@@ -155,5 +160,6 @@ const styles = StyleSheet.create({
   },
   inlineBody: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
 });

@@ -14,6 +14,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { EmailNotice } from '../account/details/email-notice.tsx';
 import { useProfile } from '../account/use-profile.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
+import { PlanRow } from '../billing/plan-row.tsx';
 import { HealthStoreRow } from '../glucose/settings/health-store-row.tsx';
 import { StrapRow } from '../strap/strap-row.tsx';
 import { JournalSection } from './journal-section.tsx';
@@ -35,6 +36,7 @@ export function SettingsScreen() {
           subtitle={email ?? undefined}
           onPress={() => router.push('/account')}
         />
+        <PlanRow />
       </ListSection>
       <EmailNotice />
       <JournalSection />
@@ -47,7 +49,13 @@ export function SettingsScreen() {
         <ListRow icon={Download} title="Export my journal" onPress={() => router.push('/export')} />
         <ListRow icon={Shield} title="Privacy notice" onPress={() => openLegalPage('/privacy')} />
         <ListRow icon={ScrollText} title="Terms of use" onPress={() => openLegalPage('/terms')} />
-        <ListRow icon={Trash} tone="neutral" title="Delete account" isDestructive onPress={() => router.push('/delete-account')} />
+        <ListRow
+          icon={Trash}
+          tone="neutral"
+          title="Delete account"
+          isDestructive
+          onPress={() => router.push('/delete-account')}
+        />
       </ListSection>
       <Notice
         icon={Stethoscope}

@@ -1,10 +1,8 @@
 import { useRouter } from 'expo-router';
-import CreditCard from 'lucide-react-native/icons/credit-card';
 import Download from 'lucide-react-native/icons/download';
 import Eraser from 'lucide-react-native/icons/eraser';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { getErrorText } from '../../../api/error-text.ts';
 import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import { Button } from '../../../ui/button.tsx';
 import { BackHeader } from '../../../ui/header.tsx';
@@ -12,19 +10,16 @@ import { ListRow, ListSection } from '../../../ui/list.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { useShowToast } from '../../../ui/toast.tsx';
 import { RequestFailure } from '../../auth/fields/request-failure.tsx';
+import { StoreBillingNotice } from '../../billing/store-billing-notice.tsx';
 import { useProfile } from '../use-profile.ts';
 import { useAccountDeletion } from './queries.ts';
 
 export function DeleteAccountScreen() {
   const router = useRouter();
   const showToast = useShowToast();
-  const { billingProvider, dialogs } = useDependencies();
+  const { dialogs } = useDependencies();
   const { role } = useProfile();
   const deletion = useAccountDeletion(() => showToast({ message: 'Your account has been deleted.' }));
-
-  function handleOpenStore() {
-    billingProvider.openSubscriptionManagement().catch((error: unknown) => showToast({ message: getErrorText(error) }));
-  }
 
   async function handleDelete() {
     const isConfirmed = await dialogs.requestConfirmation({
@@ -43,23 +38,47 @@ export function DeleteAccountScreen() {
       footer={
         <>
           <RequestFailure error={deletion.error} />
-          <Button label="Delete my account" variant="destructive" isLoading={deletion.isPending} onPress={handleDelete} />
+          <Button
+            label="Delete my account"
+            variant="destructive"
+            isLoading={deletion.isPending}
+            onPress={handleDelete}
+          />
         </>
       }
     >
       <ListSection title="What happens">
-        <ListRow icon={LogOut} tone="neutral" title="Access ends at once" subtitle="You’re signed out on every device." />
-        <ListRow icon={Eraser} tone="neutral" title="Everything is erased" subtitle="Entries, photos, health data and conversations, within 30 days." />
+        <ListRow
+          icon={LogOut}
+          tone="neutral"
+          title="Access ends at once"
+          subtitle="You’re signed out on every device."
+        />
+        <ListRow
+          icon={Eraser}
+          tone="neutral"
+          title="Everything is erased"
+          subtitle="Entries, photos, health data and conversations, within 30 days."
+        />
         <ListRow
           icon={Unlink}
           tone="neutral"
           title="Connections end"
-          subtitle={role === 'coach' ? 'Your clients keep their journals, but lose their seats and your messages.' : 'Your coach and your strap are disconnected.'}
+          subtitle={
+            role === 'coach'
+              ? 'Your clients keep their journals, but lose their seats and your messages.'
+              : 'Your coach and your strap are disconnected.'
+          }
         />
       </ListSection>
-      <ListSection title="Before you go">
-        <ListRow icon={CreditCard} title="Cancel your subscription" subtitle="Deleting your account doesn’t stop store billing. Cancel it in the store." onPress={handleOpenStore} />
-        <ListRow icon={Download} title="Export my journal" subtitle="Keep a copy of your entries and photos." onPress={() => router.push('/export')} />
+      <StoreBillingNotice />
+      <ListSection>
+        <ListRow
+          icon={Download}
+          title="Export my journal"
+          subtitle="Keep a copy of your entries and photos."
+          onPress={() => router.push('/export')}
+        />
       </ListSection>
     </Screen>
   );

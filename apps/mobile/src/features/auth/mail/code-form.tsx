@@ -11,7 +11,7 @@ interface CodeFormProps {
   isSubmitting: boolean;
   error: Error | null;
   onSubmit: (code: string) => void;
-  onResend: () => Promise<void>;
+  onResend: () => Promise<unknown>;
 }
 
 /** The field for a mailed code. It submits as soon as the code is complete. */
@@ -49,7 +49,12 @@ export function CodeForm({ submitLabel, isSubmitting, error, onSubmit, onResend 
         autoComplete="one-time-code"
         inputMode="numeric"
       />
-      <Button label={submitLabel} isDisabled={code.length < MAIL_CODE_LENGTH} isLoading={isSubmitting} onPress={() => onSubmit(code)} />
+      <Button
+        label={submitLabel}
+        isDisabled={code.length < MAIL_CODE_LENGTH}
+        isLoading={isSubmitting}
+        onPress={() => onSubmit(code)}
+      />
       <Button label="Send a new code" variant="plain" isLoading={isResending} onPress={handleResend} />
     </>
   );
