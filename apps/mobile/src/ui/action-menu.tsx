@@ -52,7 +52,7 @@ export function ActionMenu({ label = 'More options', variant, actions }: ActionM
             onAccessibilityEscape={closeMenu}
             style={[
               styles.sheet,
-              { backgroundColor: colors.background, paddingBottom: Math.max(insets.bottom, spacing.lg) },
+              { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, spacing.lg) },
             ]}
           >
             <ScrollView role="menu" alwaysBounceVertical={false}>

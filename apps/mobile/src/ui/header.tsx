@@ -5,6 +5,7 @@ import { IconButton } from './icon-button.tsx';
 import { Text } from './text.tsx';
 import { sizes, spacing } from './theme.ts';
 import { useGoBack } from './use-go-back.ts';
+import { useHasLargeText } from './use-has-large-text.ts';
 
 interface HeaderProps {
   title: string;
@@ -14,9 +15,16 @@ interface HeaderProps {
 
 /** The header of a tab. */
 export function Header({ title, children }: HeaderProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.header}>
-      <Text variant="display" role="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.titles}>
+      <Text
+        variant={hasLargeText ? 'title' : 'display'}
+        role="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.titles}
+      >
         {title}
       </Text>
       {children}

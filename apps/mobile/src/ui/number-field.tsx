@@ -42,7 +42,7 @@ export function NumberField({ value, onChange, conversion, ...props }: NumberFie
     <TextField
       inputMode="decimal"
       maxLength={MAX_TEXT_LENGTH}
-      selectTextOnFocus
+
       value={getText()}
       onChangeText={handleChangeText}
       {...props}

@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './text.tsx';
 import { radius, sizes, spacing, useColors } from './theme.ts';
+import { useHideToastOnMount } from './toast.tsx';
 
 interface SheetProps {
   title: string;
@@ -23,6 +24,7 @@ export function Sheet({ title, accessory, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  useHideToastOnMount();
   const maxHeight = windowHeight - insets.top - keyboardHeight - spacing.xxl;
   const paddingBottom = spacing.md + (keyboardHeight > 0 ? 0 : insets.bottom);
 

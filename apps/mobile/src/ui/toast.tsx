@@ -18,13 +18,23 @@ export interface Toast {
   durationMs?: number;
 }
 
-const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+const SetToastContext = createContext<((toast: Toast | null) => void) | null>(null);
+
+function useSetToast() {
+  const setToast = use(SetToastContext);
+  if (setToast === null) throw new Error('useSetToast requires a ToastProvider');
+  return setToast;
+}
 
 /** Returns a function that shows a toast in place of the current one. */
 export function useShowToast(): (toast: Toast) => void {
-  const showToast = use(ShowToastContext);
-  if (showToast === null) throw new Error('useShowToast requires a ToastProvider');
-  return showToast;
+  return useSetToast();
+}
+
+/** For a sheet or modal, whose controls an earlier screen's toast would cover. */
+export function useHideToastOnMount(): void {
+  const setToast = useSetToast();
+  useEffect(() => setToast(null), [setToast]);
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
@@ -37,10 +47,10 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   }, [toast]);
 
   return (
-    <ShowToastContext value={setToast}>
+    <SetToastContext value={setToast}>
       {children}
       {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
-    </ShowToastContext>
+    </SetToastContext>
   );
 }
 

@@ -59,7 +59,16 @@ export function formatJournalTime(entry: Entry, formatter: Formatter): string {
 }
 
 export function getMealTitle({ items }: Pick<MealEntry, 'items'>): string {
-  return capitalizeText(items.map((item) => item.name).join(', ')) || 'Meal';
+  const names = items.map(({ name }, index) =>
+    index === 0 ? capitalizeText(name) : removeSentenceCase(name),
+  );
+  return names.join(', ') || 'Meal';
+}
+
+/** A name with a capital after its first letter, such as "BLT" or "Earl Grey", stays as it is. */
+function removeSentenceCase(name: string): string {
+  const rest = name.slice(1);
+  return rest === rest.toLowerCase() ? name.toLowerCase() : name;
 }
 
 /** Returns the values that are present, rounded: "520 kcal · 38 g protein". */

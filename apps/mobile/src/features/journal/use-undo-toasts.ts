@@ -26,8 +26,8 @@ export function useUndoToasts() {
     });
   }
 
-  function showAddedToast(name: string, entryId: string) {
-    showUndoToast(`${name} added`, () => undoCreateEntry(scope, entryId));
+  function showAddedToast(message: string, entryId: string) {
+    showUndoToast(message, () => undoCreateEntry(scope, entryId));
   }
 
   function showDeletedToast(type: EntryType, undoDelete: () => Promise<boolean>) {

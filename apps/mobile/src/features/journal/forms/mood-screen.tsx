@@ -4,21 +4,19 @@ import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { MultipleChoiceChips } from '../../../ui/chip-group.tsx';
 import { FormTextField } from '../../../ui/form-text-field.tsx';
-import { MoodFace } from '../../../ui/mood-face.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
-import { Touchable } from '../../../ui/touchable.tsx';
-import { createTextOptions, ENERGY_OPTIONS, MOOD_OPTIONS } from '../labels.ts';
+import { createTextOptions, ENERGY_OPTIONS } from '../labels.ts';
 import { EntryFormLoader, type EntryFormProps } from './entry-form-loader.tsx';
 import { EntrySheet } from './entry-sheet.tsx';
+import { MoodPicker } from './mood-picker.tsx';
 import { NOTE_FIELD_PROPS } from './note-field-props.ts';
 import { TimeChip } from './time-chip.tsx';
 import { useEntryEditor } from './use-entry-editor.ts';
 import { useEntryTime } from './use-entry-time.ts';
 
 const SUGGESTED_TAGS = ['Calm', 'Focused', 'Grateful', 'Tired', 'Stressed', 'Anxious', 'Social', 'Bloated'];
-const FACE_SIZE = 54;
 
 export function MoodScreen() {
   return <EntryFormLoader type="mood" Form={MoodForm} />;
@@ -91,38 +89,6 @@ function MoodForm({ entry, pastDate }: EntryFormProps<'mood'>) {
   );
 }
 
-function MoodPicker({ value, onChange }: { value: number | undefined; onChange: (rating: number) => void }) {
-  return (
-    <View role="radiogroup" aria-label="Mood" style={styles.faces}>
-      {MOOD_OPTIONS.map(({ value: rating, label }) => {
-        const isSelected = rating === value;
-        return (
-          <Touchable
-            key={rating}
-            role="radio"
-            aria-checked={isSelected}
-            hasSelectionHaptic
-            onPress={() => onChange(rating)}
-            style={styles.face}
-          >
-            <MoodFace rating={rating} size={FACE_SIZE} isSelected={isSelected} />
-            <Text
-              variant={isSelected ? 'labelStrong' : 'label'}
-              color={isSelected ? 'text' : 'textSecondary'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  faces: { flexDirection: 'row' },
-  face: { flex: 1, alignItems: 'center', gap: spacing.xs },
   energy: { gap: spacing.sm },
 });

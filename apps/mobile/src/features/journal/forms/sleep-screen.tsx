@@ -14,11 +14,12 @@ import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import { formatDuration } from '../../../format/text.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { TouchableCard } from '../../../ui/card.tsx';
-import { SingleChoiceChips } from '../../../ui/chip-group.tsx';
 import { FieldError } from '../../../ui/field-error.tsx';
 import { Icon } from '../../../ui/icon.tsx';
+import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
+import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import type { EntryFields } from '../data/entry-actions.ts';
 import { alignBedtime, getDefaultSleepPeriod, getWallClock, type SleepPeriod } from '../entry-time.ts';
 import { SLEEP_QUALITY_OPTIONS } from '../labels.ts';
@@ -37,6 +38,7 @@ export function SleepScreen() {
 
 function SleepForm({ entry, pastDate }: EntryFormProps<'sleep'>) {
   const { clock } = useDependencies();
+  const hasLargeText = useHasLargeText();
   const [initialPeriod] = useState<SleepPeriod>(() =>
     entry
       ? { bedtime: entry, wakeTime: getJournalTime(entry) }
@@ -77,7 +79,7 @@ function SleepForm({ entry, pastDate }: EntryFormProps<'sleep'>) {
       canSave={isValid}
       onSave={() => editor.saveEntry(sleep)}
     >
-      <View style={styles.times}>
+      <View style={[styles.times, hasLargeText && styles.stackedTimes]}>
         <TimeCard
           label="Bedtime"
           icon={Moon}
@@ -98,12 +100,15 @@ function SleepForm({ entry, pastDate }: EntryFormProps<'sleep'>) {
       ) : (
         <FieldError message={RANGE_MESSAGE} />
       )}
-      <SingleChoiceChips
-        label="How was it?"
-        options={SLEEP_QUALITY_OPTIONS}
-        value={qualityRating}
-        onChange={setQualityRating}
-      />
+      <View style={styles.quality}>
+        <Text variant="labelStrong">How was it?</Text>
+        <SegmentedControl
+          label="Sleep quality"
+          options={SLEEP_QUALITY_OPTIONS}
+          value={qualityRating}
+          onChange={(rating) => setQualityRating(rating === qualityRating ? null : rating)}
+        />
+      </View>
     </EntrySheet>
   );
 }
@@ -156,7 +161,9 @@ function TimeCard({ label, icon, value, onChange }: TimeCardProps) {
 
 const styles = StyleSheet.create({
   times: { flexDirection: 'row', gap: spacing.sm },
-  timeCard: { flex: 1, gap: spacing.xs },
+  stackedTimes: { flexDirection: 'column' },
+  quality: { gap: spacing.sm },
+  timeCard: { flexGrow: 1, minWidth: '45%', gap: spacing.xs },
   timeHeading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   timeLabel: { flexShrink: 1 },
 });

@@ -1,10 +1,14 @@
-import { isEntryInFuture, type EntryChanges } from '@food-journal/core';
+import { getJournalTime, isEntryInFuture, type EntryChanges } from '@food-journal/core';
 import { useState } from 'react';
 import { getFailureText } from '../../../api/error-text.ts';
 import { useDependencies } from '../../../dependencies/app-dependencies.ts';
+import { useFormatter } from '../../../format/use-formatter.ts';
+import { useShowToast } from '../../../ui/toast.tsx';
 import { useAccount } from '../../account/scope/account-provider.tsx';
 import type { JournalEntry } from '../data/apply-pending-mutations.ts';
 import { createEntry, deleteEntry, updateEntry, type EntryFields } from '../data/entry-actions.ts';
+import { useCurrentDate } from '../data/use-current-date.ts';
+import { getWallClock } from '../entry-time.ts';
 import { ENTRY_APPEARANCES } from '../labels.ts';
 import { STORAGE_ERROR_MESSAGE, useUndoToasts } from '../use-undo-toasts.ts';
 import { useGuardedClose } from './use-guarded-close.ts';
@@ -28,6 +32,9 @@ export function useEntryEditor(entry: JournalEntry | undefined, hasUnsavedEdits:
   const scope = useAccount();
   const { clock, haptics } = useDependencies();
   const { showAddedToast, showDeletedToast } = useUndoToasts();
+  const showToast = useShowToast();
+  const { formatDate } = useFormatter();
+  const currentDate = useCurrentDate();
   const closeForm = useGuardedClose(hasUnsavedEdits);
   const [initialEntry] = useState(entry);
   const [isWriting, setIsWriting] = useState(false);
@@ -45,14 +52,22 @@ export function useEntryEditor(entry: JournalEntry | undefined, hasUnsavedEdits:
   }
 
   async function writeEntry(fields: EntryFields, changes: EntryChanges) {
+    const { localDate } = getWallClock(getJournalTime(fields));
+    // An entry on an earlier date is not necessarily on the day that the form closes to.
+    const dateText = localDate === currentDate ? null : formatDate(localDate, 'shortWeekdayDayMonth');
+    const { label } = ENTRY_APPEARANCES[fields.type];
     if (entry === undefined) {
-      showAddedToast(ENTRY_APPEARANCES[fields.type].label, await createEntry(scope, fields));
+      showAddedToast(
+        dateText ? `${label} added to ${dateText}` : `${label} added`,
+        await createEntry(scope, fields),
+      );
       return;
     }
     // An update without changes still resubmits a rejected entry.
     if (Object.keys(changes).length > 0 || entry.syncStatus === 'rejected')
       await updateEntry(scope, entry, changes);
     haptics.playSuccess();
+    if (dateText) showToast({ message: `${label} saved to ${dateText}` });
   }
 
   return {

@@ -73,6 +73,7 @@ export function MealItems({ items, isRecognizing, onChange }: MealItemsProps) {
       )}
       {isEditorOpen && (
         <ItemEditor
+          key={editedIndex}
           item={editedItem ?? BLANK_ITEM}
           shouldFocus={selection !== null}
           onChange={handleItemChange}

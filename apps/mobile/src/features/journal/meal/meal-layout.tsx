@@ -7,7 +7,8 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ActionMenu, type MenuAction } from '../../../ui/action-menu.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import { radius, sizes, spacing, useColors } from '../../../ui/theme.ts';
+import { radius, shadows, sizes, spacing, useColors } from '../../../ui/theme.ts';
+import { useHideToastOnMount } from '../../../ui/toast.tsx';
 import { useGoBack } from '../../../ui/use-go-back.ts';
 import { hasPhoto, MealPhoto, type MealPhotoSource } from '../meal-photo.tsx';
 
@@ -28,10 +29,12 @@ export function MealLayout({ meal, photoBadge, menuActions = [], footer, childre
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
-  const [isPhotoScrolledOut, setIsPhotoScrolledOut] = useState(false);
+  const [isPanelUnderToolbar, setIsPanelUnderToolbar] = useState(false);
+  useHideToastOnMount();
   const toolbarBottom = insets.top + TOOLBAR_HEIGHT;
   const isPhotoShown = meal !== undefined && hasPhoto(meal);
-  const isToolbarOnPhoto = isPhotoShown && !isPhotoScrolledOut;
+  const isToolbarOnPhoto = isPhotoShown && !isPanelUnderToolbar;
+  const panelScrollOffset = isPhotoShown ? PHOTO_HEIGHT - radius.sheet - toolbarBottom : 0;
   const buttonVariant = isToolbarOnPhoto ? 'overlay' : 'muted';
 
   return (
@@ -42,6 +45,7 @@ export function MealLayout({ meal, photoBadge, menuActions = [], footer, childre
           styles.toolbar,
           { paddingTop: insets.top + spacing.xs },
           !isToolbarOnPhoto && { backgroundColor: colors.background },
+          isPanelUnderToolbar && { boxShadow: shadows.raised },
         ]}
       >
         <IconButton icon={ChevronDown} label="Close" variant={buttonVariant} onPress={goBack} />
@@ -51,7 +55,7 @@ export function MealLayout({ meal, photoBadge, menuActions = [], footer, childre
         hasTopInset={false}
         footer={footer}
         onScroll={({ nativeEvent }) =>
-          setIsPhotoScrolledOut(nativeEvent.contentOffset.y > PHOTO_HEIGHT - radius.sheet - toolbarBottom)
+          setIsPanelUnderToolbar(nativeEvent.contentOffset.y > panelScrollOffset)
         }
         contentStyle={[styles.content, { paddingTop: isPhotoShown ? 0 : toolbarBottom - spacing.md }]}
       >

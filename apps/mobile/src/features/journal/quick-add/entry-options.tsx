@@ -101,11 +101,11 @@ const styles = StyleSheet.create({
   formOptions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   formOption: {
     flexGrow: 1,
-    minWidth: '20%',
+    minWidth: '22%',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.md,
-    paddingHorizontal: 2,
+    paddingHorizontal: 0,
   },
   halfRow: { minWidth: '45%' },
 });

@@ -29,7 +29,7 @@ export function RepeatMealList({ pastDate }: { pastDate: LocalDate | undefined }
     mutationFn: (meal: MealEntry) =>
       repeatMeal(scope, meal, getNewEntryTime(clock.getCurrentTime(), pastDate)),
     onSuccess(mealId) {
-      showAddedToast('Meal', mealId);
+      showAddedToast('Meal added', mealId);
       goBack();
     },
   });
@@ -56,7 +56,7 @@ export function RepeatMealList({ pastDate }: { pastDate: LocalDate | undefined }
           >
             <MealPhoto meal={meal} size="thumbnail" style={styles.photo} />
             <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
-              {getMealTitle(meal)}
+              {getMealTitle({ items: meal.items.slice(0, 1) })}
             </Text>
           </Touchable>
         ))}

@@ -10,9 +10,11 @@ import { Icon } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { sizes, spacing } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
+import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { ENTRY_APPEARANCES } from '../labels.ts';
 
-const MIN_TILE_WIDTH = 102;
+// At the default font scale; a narrower window has no room for the tiles' icons.
+const MIN_WINDOW_WIDTH_WITH_ICONS = 360;
 
 export type TileType = 'sleep' | 'water' | 'movement';
 
@@ -67,7 +69,9 @@ interface TileProps {
 }
 
 function Tile({ type, total, onPress, children }: TileProps) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
+  const hasIcon = hasLargeText || width / fontScale >= MIN_WINDOW_WIDTH_WITH_ICONS;
   const { label, icon } = ENTRY_APPEARANCES[type];
   const cardProps = {
     tone: type,
@@ -77,7 +81,7 @@ function Tile({ type, total, onPress, children }: TileProps) {
   const content = (
     <>
       <View style={styles.heading}>
-        <Icon icon={icon} size="sm" color={type} />
+        {hasIcon && <Icon icon={icon} size="sm" color={type} />}
         <Text variant="captionStrong" color={type}>
           {label}
         </Text>
@@ -88,7 +92,7 @@ function Tile({ type, total, onPress, children }: TileProps) {
     </>
   );
   return (
-    <View style={{ flexGrow: 1, flexBasis: MIN_TILE_WIDTH * fontScale }}>
+    <View style={hasLargeText ? styles.fullRowTile : styles.tile}>
       {onPress ? (
         <TouchableCard {...cardProps} onPress={() => onPress(type)}>
           {content}
@@ -105,7 +109,9 @@ function Tile({ type, total, onPress, children }: TileProps) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  card: { gap: 2, paddingVertical: 10, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  tile: { flex: 1 },
+  fullRowTile: { width: '100%' },
+  card: { gap: 2, paddingVertical: 10, paddingLeft: spacing.md, paddingRight: 0 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   addButton: {
     position: 'absolute',

@@ -35,7 +35,11 @@ export function MealCardContent({ meal, showMacros, isReadOnly, badges }: MealCa
 
   function renderTitle() {
     if (!hasPhoto(meal))
-      return <SummaryRow icon={<EntryIcon entry={meal} />} title={getMealTitle(meal)} subtitle="" />;
+      return (
+        <SummaryRow icon={<EntryIcon entry={meal} />} title={getMealTitle(meal)} subtitle="">
+          <SyncBadge entries={[meal]} />
+        </SummaryRow>
+      );
     if (isUnnamed && recognitionState === 'recognizing')
       return <ItemSkeletons widths={['38%', '27%', '20%']} height={22} />;
     if (isUnnamed && recognitionState === 'failed' && !isReadOnly) {
@@ -59,26 +63,26 @@ export function MealCardContent({ meal, showMacros, isReadOnly, badges }: MealCa
           <MealPhoto meal={meal} size="full" label="Meal photo" style={styles.photo} />
           <View style={styles.photoBadges}>
             <RecognitionBadge state={recognitionState} />
+            <SyncBadge entries={[meal]} />
           </View>
         </View>
       )}
       <View style={styles.details}>
-        {renderTitle()}
-        {showMacros && hasNutrition(meal) && (
-          <Text variant="caption" color="textSecondary" style={styles.line}>
-            {describeNutrition(meal, formatter)}
-          </Text>
-        )}
-        {meal.note ? (
-          <Text variant="label" numberOfLines={isReadOnly ? undefined : 3} style={styles.line}>
-            {meal.note}
-          </Text>
-        ) : null}
-        <View style={styles.badges}>
-          <SyncBadge entries={[meal]} />
-          {badges}
-          <ReflectionBadges meal={meal} />
+        <View style={styles.texts}>
+          {renderTitle()}
+          {showMacros && hasNutrition(meal) && (
+            <Text variant="caption" color="textSecondary">
+              {describeNutrition(meal, formatter)}
+            </Text>
+          )}
+          {meal.note ? (
+            <Text variant="label" numberOfLines={isReadOnly ? undefined : 3}>
+              {meal.note}
+            </Text>
+          ) : null}
         </View>
+        {badges}
+        <ReflectionBadges meal={meal} />
       </View>
     </>
   );
@@ -111,13 +115,10 @@ const styles = StyleSheet.create({
     left: spacing.md,
     right: spacing.md,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
   },
-  details: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
-  },
-  line: { marginTop: -spacing.xs },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  // The texts fill the first row and the badges wrap below, so a meal without badges has no empty row.
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: spacing.sm, padding: spacing.md },
+  texts: { width: '100%', gap: spacing.xs },
 });

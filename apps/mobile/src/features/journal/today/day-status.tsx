@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { LoadStatus } from '../../../api/query-client.ts';
 import { ErrorState, OfflineState } from '../../../ui/error-state.tsx';
 import { Notice } from '../../../ui/notice.tsx';
+import { useIsOnline } from '../../account/scope/use-is-online.ts';
 import { TimelineSkeleton } from '../timeline/timeline-skeleton.tsx';
 import { useOpenEntry } from '../use-open-entry.ts';
 import { PhotoFailureNotice } from '../use-photo-import.tsx';
@@ -19,12 +20,15 @@ interface DayStatusProps {
   onAddEntry: () => void;
 }
 
-/** The loading, empty, offline and error states of a day; nothing for a loaded day with entries. */
+/** The loading, empty, offline and error states of a day. */
 export function DayStatus({ status, hasEntries, pastDate, onRetry, onAddEntry }: DayStatusProps) {
+  const isOnline = useIsOnline();
   const openEntry = useOpenEntry();
   const { importPhoto, failure } = usePhotoMeal(pastDate, (id) => openEntry({ id, type: 'meal' }));
 
   if (hasEntries) {
+    if (status === 'ready' && !isOnline)
+      return <Notice tone="neutral" icon={WifiOff} message="Offline — changes will sync when connected" />;
     if (status === 'ready' || status === 'loading') return null;
     return (
       <Notice

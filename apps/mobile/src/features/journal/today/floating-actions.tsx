@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     pointerEvents: 'box-none',
   },
-  returnButton: { flexShrink: 1, boxShadow: shadows.raised },
+  returnButton: { flexShrink: 1, boxShadow: shadows.floating },
   addButton: {
     width: sizes.floatingButton,
     height: sizes.floatingButton,

@@ -3,7 +3,6 @@ import { useRouter } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Search from 'lucide-react-native/icons/search';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { Badge } from '../../../ui/badge.tsx';
@@ -11,8 +10,8 @@ import { Header } from '../../../ui/header.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { sizes, spacing } from '../../../ui/theme.ts';
+import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { useQueuedMutations } from '../../account/scope/account-provider.tsx';
-import { useIsOnline } from '../../account/scope/use-is-online.ts';
 import { getMutationEntryId } from '../data/apply-pending-mutations.ts';
 
 const MAX_AGE_WITHOUT_YEAR_DAYS = 180;
@@ -27,18 +26,17 @@ interface TodayHeaderProps {
 export function TodayHeader({ date, currentDate, isCompact }: TodayHeaderProps) {
   const router = useRouter();
   const { formatDate, formatRelativeDate } = useFormatter();
-  const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const pendingMutations = useQueuedMutations().filter((mutation) => mutation.rejectionCode === undefined);
   const pendingCount = new Set(pendingMutations.map(getMutationEntryId).filter((id) => id !== null)).size;
-  const offlineBadge = !isOnline && <Badge icon={WifiOff} label="Offline" />;
 
   if (isCompact) {
     return (
       <View style={styles.compactHeader}>
         <Text variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
-          {formatDate(date, 'weekdayDayMonth')}
+          {formatDate(date, hasLargeText ? 'shortWeekdayDayMonth' : 'weekdayDayMonth')}
         </Text>
-        {pendingCount > 0 ? <Badge icon={CloudUpload} label={`${pendingCount} pending`} /> : offlineBadge}
+        {pendingCount > 0 && !hasLargeText && <Badge icon={CloudUpload} label={`${pendingCount} pending`} />}
       </View>
     );
   }
@@ -48,7 +46,6 @@ export function TodayHeader({ date, currentDate, isCompact }: TodayHeaderProps) 
     getDaysBetween(date, currentDate) < MAX_AGE_WITHOUT_YEAR_DAYS ? 'shortDayMonth' : 'shortDayMonthYear';
   return (
     <Header title={formatRelativeDate(date, currentDate, dateStyle)}>
-      {offlineBadge}
       <IconButton icon={Search} label="Search" onPress={() => router.push('/search')} />
       <IconButton
         icon={CalendarDays}

@@ -27,7 +27,7 @@ export function useAddWaterAction(pastDate: LocalDate | undefined): Action {
   async function addWater() {
     const time = getNewEntryTime(clock.getCurrentTime(), pastDate);
     try {
-      showAddedToast(description, await createEntry(scope, { type: 'water', ...time, volumeMl }));
+      showAddedToast(`${description} added`, await createEntry(scope, { type: 'water', ...time, volumeMl }));
     } catch {
       showToast({ message: STORAGE_ERROR_MESSAGE });
     }

@@ -85,7 +85,8 @@ interface DayProps {
 function Day({ date, isSelected, isCurrent, isFuture, hasEntries, onSelect }: DayProps) {
   const colors = useColors();
   const { formatDate } = useFormatter();
-  const foreground = isSelected ? 'onAccent' : 'text';
+  const unselectedForeground = isCurrent ? 'accent' : 'text';
+  const foreground = isSelected ? 'onAccent' : unselectedForeground;
   return (
     <Touchable
       role="tab"
@@ -94,15 +95,11 @@ function Day({ date, isSelected, isCurrent, isFuture, hasEntries, onSelect }: Da
       hasSelectionHaptic
       isDisabled={isFuture}
       onPress={() => onSelect(date)}
-      style={[
-        styles.day,
-        isCurrent && { backgroundColor: colors.accentMuted },
-        isSelected && { backgroundColor: colors.accent },
-      ]}
+      style={[styles.day, isSelected && { backgroundColor: colors.accent }]}
     >
       <Text
-        variant="caption"
-        color={isSelected ? 'onAccent' : 'textSecondary'}
+        variant={isCurrent ? 'captionStrong' : 'caption'}
+        color={isSelected || isCurrent ? foreground : 'textSecondary'}
         maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
       >
         {formatDate(date, 'weekdayInitial')}
