@@ -1,10 +1,14 @@
 import type { LiveServer } from '../live/live-server.ts';
+import { insertAnsweredMessage, insertUsedCount } from '../server/ai-coach.ts';
 import { insertRevokedStrapConnection } from '../server/strap-connection.ts';
 import { insertTestUser } from '../server/test-user.ts';
 
 /** What a screen test can do in the server's process, through `runServerCommand`. Input and output are JSON. */
 export const serverCommands = {
-  insertRevokedStrapConnection: (server: LiveServer, { userId }) => insertRevokedStrapConnection(server.dependencies, userId),
+  insertRevokedStrapConnection: (server: LiveServer, { userId }) =>
+    insertRevokedStrapConnection(server.dependencies, userId),
+  insertAnsweredMessage: (server: LiveServer, input) => insertAnsweredMessage(server.dependencies, input),
+  insertUsedCount: (server: LiveServer, input) => insertUsedCount(server.dependencies, input),
   insertUser: (server: LiveServer, options) => insertTestUser(server.dependencies, options),
   listMails: (server: LiveServer, { to }) => server.mails.filter((mail) => mail.to === to),
 };

@@ -8,26 +8,24 @@ import {
 import {
   buildNewMessage,
   createBlockedCoachModel,
+  createFailingCoachModel,
   createFixedCoachModel,
+  insertUsedCount,
   MODEL_REPLY,
 } from '@food-journal/test/support/server/ai-coach.ts';
 import { setUpTestServer } from '@food-journal/test/support/server/test-server.ts';
-import { TEST_START_TIME } from '@food-journal/test/support/test-clock.ts';
 import { eq } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createAnthropicCoachModel } from '../../adapters/anthropic/coach-model.ts';
 import { subscriptions } from '../billing/tables.ts';
 import { RESERVATION_DURATION_MS } from './attempts.ts';
-import { aiCoachAllowances } from './tables.ts';
 
 const server = setUpTestServer();
 
 /** The Base plan has 10 messages. */
 async function createBaseUser(usedCount = 0) {
   const user = await server.createUser({ productId: 'base' });
-  await server.dependencies.database
-    .insert(aiCoachAllowances)
-    .values({ userId: user.id, periodStartsAt: TEST_START_TIME, usedCount });
+  await insertUsedCount(server.dependencies, { userId: user.id, usedCount });
   return user;
 }
 
@@ -203,7 +201,7 @@ describe('a repeated message id', () => {
   test('is answered and counted once after a failure', async () => {
     const user = await createBaseUser(9);
     const message = buildNewMessage();
-    server.dependencies.coachModel = { generateReply: () => Promise.reject(new Error('overloaded')) };
+    server.dependencies.coachModel = createFailingCoachModel();
     await sendMessage(user, message);
     server.dependencies.coachModel = createFixedCoachModel();
 

@@ -1,5 +1,9 @@
 import { DECLINED_ADVICE_REPLY, MEDICAL_NOTICE, SUPPORT_REPLY } from '@food-journal/core';
-import { buildNewMessage, createFixedCoachModel } from '@food-journal/test/support/server/ai-coach.ts';
+import {
+  buildNewMessage,
+  createFailingCoachModel,
+  createFixedCoachModel,
+} from '@food-journal/test/support/server/ai-coach.ts';
 import { setUpTestServer } from '@food-journal/test/support/server/test-server.ts';
 import { describe, expect, test } from 'vitest';
 import type { ModelReply } from './coach-model.ts';
@@ -134,7 +138,7 @@ describe('history', () => {
   test('deletes a failed message but not an answered one', async () => {
     const user = await server.createUser();
     const reply = await askCoach(user);
-    server.dependencies.coachModel = { generateReply: () => Promise.reject(new Error('overloaded')) };
+    server.dependencies.coachModel = createFailingCoachModel();
     await user.sendRequest('createAiCoachMessage', buildNewMessage());
     const { messages } = await user.callEndpoint('listAiCoachMessages');
 
