@@ -88,6 +88,15 @@ export function createFormatter({
     return formatWallClockTime(new Date(minuteOfDay * MINUTE_MS));
   }
 
+  /** Returns "18:00" or "6 PM", as a label on a time axis. */
+  function formatHour(hour: number): string {
+    if (uses24HourClock) return formatMinuteOfDay(hour * 60);
+    return formatUtcFields(new Date(hour * 60 * MINUTE_MS), languageTag, {
+      hour: 'numeric',
+      hourCycle: 'h12',
+    });
+  }
+
   function formatNumber(value: number, maximumFractionDigits = 0, minimumFractionDigits = 0): string {
     return value.toLocaleString(languageTag, { maximumFractionDigits, minimumFractionDigits });
   }
@@ -114,6 +123,7 @@ export function createFormatter({
     formatDateRange,
     formatTime,
     formatMinuteOfDay,
+    formatHour,
     formatNumber,
     formatNumberInput,
     formatVolume,

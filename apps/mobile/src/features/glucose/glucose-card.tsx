@@ -33,7 +33,7 @@ interface GlucoseCardProps {
 /** The glucose line of one day with its meals. It renders nothing for a day without readings. */
 export function GlucoseCard({ date, readings, meals }: GlucoseCardProps) {
   const { clock } = useDependencies();
-  const { formatMinuteOfDay, formatTime } = useFormatter();
+  const { formatHour, formatMinuteOfDay, formatTime } = useFormatter();
   const { formatValue, formatValueWithUnit } = useGlucoseFormatter();
   const selection = usePointSelection();
 
@@ -68,7 +68,7 @@ export function GlucoseCard({ date, readings, meals }: GlucoseCardProps) {
           minutes: getMinuteOfDay(meal.occurredAt, meal.utcOffsetMinutes),
         }))}
         rangeMinutes={DAY_RANGE_MINUTES}
-        timeLabels={LABELLED_HOURS.map((hour) => formatMinuteOfDay(hour * 60))}
+        timeLabels={LABELLED_HOURS.map(formatHour)}
         selection={selection}
         summary={summary}
       />

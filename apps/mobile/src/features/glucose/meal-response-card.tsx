@@ -70,13 +70,12 @@ export function MealResponseCard({ meal, readings, meals }: MealResponseCardProp
       />
       {response === null && (
         <Text variant="caption" color="textSecondary">
-          The peak appears once readings cover the 3 hours after this meal. They can take up to 3 hours to
-          arrive.
+          Too few readings around this meal to show a peak. Recent ones can take up to 3 hours to arrive.
         </Text>
       )}
       {hasOtherMealInResponseWindow(meal, meals) && (
         <Text variant="caption" color="textSecondary">
-          Another meal falls within these 3 hours, so the line reflects both.
+          Another meal falls within these 3 hours.
         </Text>
       )}
     </Card>

@@ -6,10 +6,7 @@ import { ListRow, ListSection } from '../../ui/list.tsx';
 /** The disclosure that precedes connecting an integration. `importText` says what it imports. */
 export function DataUseSection({ importText }: { importText: string }) {
   return (
-    <ListSection
-      title="What happens to this data"
-      footer="You can disconnect at any time, and remove what was imported."
-    >
+    <ListSection title="What happens to this data" footer="You can disconnect and remove it at any time.">
       <ListRow icon={BookOpen} title="Stored in your journal" subtitle={importText} />
       <ListRow icon={Users} title="Shown to your coach" subtitle="If you link a health coach" />
       <ListRow icon={Sparkles} title="Used by the AI coach" subtitle="While Smart Features are on" />

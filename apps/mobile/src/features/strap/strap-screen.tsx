@@ -58,7 +58,7 @@ function StrapDetails({ integration }: { integration: StrapIntegration }) {
         {...summaryText}
       />
       {integration.status !== 'unavailable' && (
-        <DataUseSection importText="Sleep and workout times, starting 6 months back" />
+        <DataUseSection importText="Sleep and workouts, from 6 months ago" />
       )}
     </>
   );

@@ -17,7 +17,7 @@ export function useStrapText({ status, lastSyncAt, isSyncing }: StrapIntegration
     case 'off':
       return {
         statusText: 'Off',
-        title: 'Let your strap fill in sleep and workouts',
+        title: 'Sleep and workouts, filled in',
         message: `Sign in to ${STRAP_NAME}, and your nights and workouts appear beside your meals and mood.`,
       };
     case 'error':
@@ -30,14 +30,15 @@ export function useStrapText({ status, lastSyncAt, isSyncing }: StrapIntegration
       if (lastSyncAt !== null) {
         return {
           statusText: connectedText,
-          title: 'Sleep and workouts appear on Today',
-          message: 'They sync whenever you open the app. Anything you edit or delete here stays that way.',
+          title: 'Your strap fills in your days',
+          message:
+            'Sleep and workouts sync whenever you open the app. Anything you edit or delete here stays that way.',
         };
       }
       return {
         statusText: isSyncing ? 'Connecting…' : 'Connected · waiting to sync',
         title: 'Bringing in sleep and workouts',
-        message: 'You can carry on using your journal while they arrive.',
+        message: 'You can keep using your journal meanwhile.',
       };
   }
 }

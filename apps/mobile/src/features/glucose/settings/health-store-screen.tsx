@@ -36,7 +36,7 @@ export function HealthStoreScreen() {
       {needsAccess ? (
         <AccessSteps steps={accessSteps} />
       ) : (
-        <DataUseSection importText={`Blood glucose only, starting ${FIRST_IMPORT_DAY_COUNT} days back`} />
+        <DataUseSection importText={`Blood glucose only, from ${FIRST_IMPORT_DAY_COUNT} days ago`} />
       )}
     </Screen>
   );

@@ -37,7 +37,7 @@ export function useHealthStoreText(): IntegrationText & { name: string; accessSt
     off: {
       statusText: 'Off',
       title: 'See glucose beside your meals',
-      message: `If you wear a glucose monitor that shares with ${name}, its readings can appear as a line on Today.`,
+      message: `If your glucose monitor shares with ${name}, its readings can appear on Today.`,
     },
     unavailable: {
       statusText: 'Off · not available',
@@ -57,7 +57,7 @@ export function useHealthStoreText(): IntegrationText & { name: string; accessSt
     importing: {
       statusText: 'Connecting…',
       title: 'Bringing in your readings',
-      message: 'You can carry on using your journal while they arrive.',
+      message: 'You can keep using your journal meanwhile.',
     },
     connected: {
       statusText: useConnectedText(lastSyncAt),
