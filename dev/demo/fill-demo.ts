@@ -2,6 +2,7 @@ import type { ServerDependencies } from '@food-journal/server/dependencies.ts';
 import { ensureDemoAccount } from './accounts.ts';
 import { fillDemoConversation } from './ai-coach.ts';
 import { ensureDemoSubscription } from './billing.ts';
+import { storeDemoChallenges } from './challenges.ts';
 import { DEMO_CLIENT } from './coaching-clients.ts';
 import { DEMO_COACH_EMAIL, fillDemoCoaching } from './coaching.ts';
 import { storeDemoGlucose } from './glucose.ts';
@@ -33,6 +34,7 @@ export async function fillDemo(
   await storeJournal(dependencies, journalerId, journalerEntries, photos);
   await storeDemoGlucose(dependencies, journalerId, journalerEntries);
   await connectDemoStrap(dependencies, journalerId);
+  await storeDemoChallenges(dependencies, journalerId);
   await fillDemoConversation(dependencies, journalerId, 3);
 
   const baseId = await ensureDemoAccount(dependencies, {

@@ -16,6 +16,8 @@ export interface MutationInputs {
   deleteEntry: EndpointInput<'deleteEntry'>;
   uploadPhoto: { mealId: string; fileName: string; shouldRecognize: boolean };
   createAiCoachMessage: { message: EndpointInput<'createAiCoachMessage'>; createdAt: string };
+  startChallenge: EndpointInput<'startChallenge'>;
+  stopChallenge: EndpointInput<'stopChallenge'>;
   updateProfile: EndpointInput<'updateProfile'>;
   /** Represents a stored record that cannot be parsed, so that the user is told about it. */
   unreadableRecord: Record<string, never>;

@@ -24,6 +24,8 @@ interface ScreenProps extends Pick<ScrollViewProps, 'onScroll'> {
   isScrollable?: boolean;
   /** Enables pull to refresh; the indicator shows until the promise settles. */
   onRefresh?: () => Promise<unknown>;
+  /** A change of this value remounts the content, scrolled to the top. */
+  contentKey?: string;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -36,6 +38,7 @@ export function Screen({
   isScrollable = true,
   onRefresh,
   onScroll,
+  contentKey,
   contentStyle,
   children,
 }: ScreenProps) {
@@ -57,6 +60,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          key={contentKey}
           bottomOffset={(footer ? footerHeight : 0) + spacing.xxxl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"

@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
-import { computeChallengeDays } from './challenge-days.ts';
+import { describe, expect, test } from 'vitest';
+import { buildEntry } from '../journal/entry-rules.ts';
+import { applyEntriesToHistory, computeChallengeDays } from './challenge-days.ts';
 import type { Challenge, ChallengeMark } from './challenge.ts';
 
 const homeCooking: Challenge = {
@@ -42,4 +43,39 @@ test('makes a day on track for a water goal when its total reaches the amount', 
   ];
 
   expect(computeChallengeDays(waterGoal, { marks: [], waterTotals })).toEqual({ '2027-01-10': 'on' });
+});
+
+describe('applyEntriesToHistory', () => {
+  const week = { from: '2027-01-11', to: '2027-01-17' };
+  const onTrackMeal = buildEntry({
+    id: 'meal',
+    type: 'meal',
+    occurredAt: '2027-01-14T12:00:00Z',
+    utcOffsetMinutes: 0,
+    challengeMarks: [{ challengeId: homeCooking.id, mark: 'on' }],
+  });
+
+  test('replaces the days of a complete range and keeps the others', () => {
+    const history = {
+      ...homeCooking,
+      days: { '2027-01-10': 'on', '2027-01-12': 'on', '2027-01-14': 'off' } as const,
+    };
+
+    expect(applyEntriesToHistory(history, [onTrackMeal], [week]).days).toEqual({
+      '2027-01-10': 'on',
+      '2027-01-14': 'on',
+    });
+  });
+
+  test('adds a mark outside the complete ranges', () => {
+    const history = { ...homeCooking, days: {} };
+
+    expect(applyEntriesToHistory(history, [onTrackMeal], []).days).toEqual({ '2027-01-14': 'on' });
+  });
+
+  test('keeps a day off track when only some of its meals are known', () => {
+    const history = { ...homeCooking, days: { '2027-01-14': 'off' } as const };
+
+    expect(applyEntriesToHistory(history, [onTrackMeal], []).days).toEqual({ '2027-01-14': 'off' });
+  });
 });

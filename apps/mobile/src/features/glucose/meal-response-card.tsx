@@ -1,11 +1,9 @@
 import {
-  BASELINE_WINDOW_MINUTES,
   computeMealResponse,
   getMealWindowPoints,
   getMinuteOfDay,
   getMinutesBetween,
   hasOtherMealInResponseWindow,
-  RESPONSE_WINDOW_MINUTES,
   type GlucoseReading,
   type MealEntry,
   type MealResponse,
@@ -18,11 +16,9 @@ import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { ChartHeader } from './chart/chart-header.tsx';
 import { GlucoseChart } from './chart/glucose-chart.tsx';
+import { MEAL_WINDOW_RANGE_MINUTES, MEAL_WINDOW_TIME_LABELS } from './chart/meal-window-axis.ts';
 import { usePointSelection } from './chart/use-point-selection.ts';
 import { useGlucoseFormatter } from './use-glucose-unit.ts';
-
-const WINDOW_RANGE_MINUTES = { min: -BASELINE_WINDOW_MINUTES, max: RESPONSE_WINDOW_MINUTES };
-const TIME_LABELS = ['−1 h', 'Meal', '+1 h', '+2 h'];
 
 interface MealResponseCardProps {
   meal: MealEntry;
@@ -48,7 +44,9 @@ export function MealResponseCard({ meal, readings, meals }: MealResponseCardProp
       meal: nearbyMeal,
       minutes: getMinutesBetween(meal.occurredAt, nearbyMeal.occurredAt),
     }))
-    .filter(({ minutes }) => minutes >= WINDOW_RANGE_MINUTES.min && minutes <= WINDOW_RANGE_MINUTES.max);
+    .filter(
+      ({ minutes }) => minutes >= MEAL_WINDOW_RANGE_MINUTES.min && minutes <= MEAL_WINDOW_RANGE_MINUTES.max,
+    );
 
   return (
     <Card style={styles.card}>
@@ -63,8 +61,8 @@ export function MealResponseCard({ meal, readings, meals }: MealResponseCardProp
       <GlucoseChart
         points={points}
         meals={windowMeals}
-        rangeMinutes={WINDOW_RANGE_MINUTES}
-        timeLabels={TIME_LABELS}
+        rangeMinutes={MEAL_WINDOW_RANGE_MINUTES}
+        timeLabels={MEAL_WINDOW_TIME_LABELS}
         selection={selection}
         summary={`Glucose around this meal: from ${formatValue(Math.min(...values))} to ${formatValueWithUnit(Math.max(...values))}`}
       />

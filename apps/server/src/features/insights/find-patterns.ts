@@ -38,7 +38,7 @@ export function findPatterns(days: DailySummary[]): Pattern[] {
 }
 
 /** Returns every comparison that has enough days, whatever its evidence. */
-export function listComparisons(daysByDate: DaysByDate): Pattern[] {
+function listComparisons(daysByDate: DaysByDate): Pattern[] {
   return PATTERN_FACTORS.flatMap((factor) =>
     PATTERN_OUTCOMES.filter((outcome) => outcome !== factor).flatMap((outcome) =>
       buildComparisons(daysByDate, factor, outcome),

@@ -1,6 +1,7 @@
 import { RequestError } from '../../../api/request-error.ts';
 import type { MutationHandlers } from '../../../outbox/mutation.ts';
 import { createAiCoachMutationHandlers } from '../../ai-coach/data/mutation-handlers.ts';
+import { createChallengeMutationHandlers } from '../../challenges/data/challenge-mutations.ts';
 import { createJournalMutationHandlers } from '../../journal/data/mutation-handlers.ts';
 import { createProfileMutationHandlers } from '../profile-cache.ts';
 import type { AccountScope } from './account-scope.ts';
@@ -8,6 +9,7 @@ import type { AccountScope } from './account-scope.ts';
 export function createMutationHandlers(scope: AccountScope): MutationHandlers {
   return {
     ...createAiCoachMutationHandlers(scope),
+    ...createChallengeMutationHandlers(scope),
     ...createJournalMutationHandlers(scope),
     ...createProfileMutationHandlers(scope),
     unreadableRecord: {

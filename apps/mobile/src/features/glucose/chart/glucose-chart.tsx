@@ -19,7 +19,7 @@ interface GlucoseChartProps extends GlucosePlotProps {
 export function GlucoseChart({ timeLabels, summary, ...plotProps }: GlucoseChartProps) {
   const colors = useColors();
   const valueAxis = createValueAxis(
-    plotProps.points.map((point) => point.glucoseMgDl),
+    [plotProps.points, ...(plotProps.backgroundCurves ?? [])].flat().map((point) => point.glucoseMgDl),
     useGlucoseUnit(),
   );
 

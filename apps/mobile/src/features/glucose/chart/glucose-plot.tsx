@@ -7,7 +7,7 @@ import {
 } from '@food-journal/core';
 import { useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { useColors } from '../../../ui/theme.ts';
 import { LineSegment } from './line-segment.tsx';
 import { MEAL_MARKER_SIZE, MealMarker } from './meal-marker.tsx';
@@ -16,9 +16,12 @@ import { getValueY, PLOT_HEIGHT, type ValueAxis } from './value-axis.ts';
 
 const READING_DOT_RADIUS = 2.5;
 const SELECTION_DOT_RADIUS = 5;
+const BACKGROUND_CURVE_OPACITY = 0.2;
 
 export interface GlucosePlotProps {
   points: GlucosePoint[];
+  /** Faint lines behind `points`, which cannot be selected. */
+  backgroundCurves?: GlucosePoint[][];
   meals: { meal: MealEntry; minutes: number }[];
   rangeMinutes: NumberRange;
   selection: PointSelection;
@@ -26,6 +29,7 @@ export interface GlucosePlotProps {
 
 export function GlucosePlot({
   points,
+  backgroundCurves = [],
   meals,
   rangeMinutes,
   selection,
@@ -79,6 +83,15 @@ export function GlucosePlot({
                 y2={getY(tick)}
                 stroke={colors.border}
                 strokeDasharray="2 4"
+              />
+            ))}
+            {backgroundCurves.flatMap(splitLineSegments).map((segment, segmentIndex) => (
+              <Polyline
+                key={segmentIndex}
+                points={segment.map((point) => `${getX(point.minutes)},${getY(point)}`).join(' ')}
+                fill="none"
+                stroke={colors.glucose}
+                strokeOpacity={BACKGROUND_CURVE_OPACITY}
               />
             ))}
             {isolatedPoints.map((point, pointIndex) => (

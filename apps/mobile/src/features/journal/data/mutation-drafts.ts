@@ -1,5 +1,6 @@
 import type { MutationDraft, MutationInputs } from '../../../outbox/mutation.ts';
 import { PROFILE_ORDERING_KEY } from '../../account/profile-cache.ts';
+import { getMarkPrecedingKeys } from '../../challenges/data/challenge-mutations.ts';
 
 // An entry's id is the ordering key of its mutations, and the id of its create mutation.
 
@@ -8,7 +9,14 @@ export function buildCreateDraft(input: MutationInputs['createEntry']): Mutation
   // The source's key keeps its photo on the server until the copy is made.
   const sourceKeys =
     newEntry.type === 'meal' && newEntry.photoSourceEntryId ? [newEntry.photoSourceEntryId] : [];
-  return { id: newEntry.id, name: 'createEntry', input, orderingKeys: [newEntry.id, ...sourceKeys] };
+  const precedingKeys = newEntry.type === 'meal' ? getMarkPrecedingKeys(newEntry.challengeMarks) : [];
+  return {
+    id: newEntry.id,
+    name: 'createEntry',
+    input,
+    orderingKeys: [newEntry.id, ...sourceKeys],
+    precedingKeys,
+  };
 }
 
 export function buildUpdateDraft(
@@ -16,7 +24,8 @@ export function buildUpdateDraft(
   input: MutationInputs['updateEntry'],
 ): MutationDraft<'updateEntry'> {
   const entryId = input.baseEntry.id;
-  return { id, name: 'updateEntry', input, orderingKeys: [entryId], requiredIds: [entryId] };
+  const precedingKeys = getMarkPrecedingKeys(input.changes.challengeMarks);
+  return { id, name: 'updateEntry', input, orderingKeys: [entryId], precedingKeys, requiredIds: [entryId] };
 }
 
 export function buildDeleteDraft(id: string, entryId: string): MutationDraft<'deleteEntry'> {

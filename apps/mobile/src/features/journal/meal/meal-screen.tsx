@@ -8,6 +8,7 @@ import { FieldError } from '../../../ui/field-error.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { useProfile } from '../../account/use-profile.ts';
+import { ChallengeMarkFields } from '../../challenges/challenge-mark-fields.tsx';
 import { OwnMealResponseCard } from '../../glucose/own-meal-response-card.tsx';
 import type { JournalMeal } from '../data/apply-pending-mutations.ts';
 import { EntryFormLoader, type EntryFormProps } from '../forms/entry-form-loader.tsx';
@@ -84,6 +85,7 @@ function MealForm({ entry, pastDate }: EntryFormProps<'meal'>) {
         onChange={(items) => changeDraft({ items })}
       />
       {showMacros && <NutritionFields nutrition={meal} onChange={changeDraft} />}
+      <ChallengeMarkFields meal={applyEntryChanges(meal, resolveTime())} onChange={changeDraft} />
       <ReflectionFields meal={meal} onChange={changeDraft} />
       {entry && <OwnMealResponseCard meal={entry} />}
       {entry && <PhotoControls meal={entry} />}

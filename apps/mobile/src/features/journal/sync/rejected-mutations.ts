@@ -24,6 +24,10 @@ export function describeMutation(mutation: Mutation): string {
       return 'A deletion';
     case 'uploadPhoto':
       return 'A meal photo';
+    case 'startChallenge':
+      return `Your challenge “${mutation.input.title}”`;
+    case 'stopChallenge':
+      return 'The end of a challenge';
     case 'updateProfile':
       return 'A change to your settings';
     default:

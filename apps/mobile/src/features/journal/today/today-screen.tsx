@@ -6,6 +6,7 @@ import { Screen } from '../../../ui/screen.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { useAccount } from '../../account/scope/account-provider.tsx';
 import { useProfile } from '../../account/use-profile.ts';
+import { ChallengeMarkBadges } from '../../challenges/challenge-mark-badges.tsx';
 import { GlucoseCard } from '../../glucose/glucose-card.tsx';
 import { MealResponseBadge } from '../../glucose/meal-response-badge.tsx';
 import { StrapReconnectNotice } from '../../strap/strap-reconnect-notice.tsx';
@@ -101,7 +102,12 @@ export function TodayScreen() {
             volumeUnit={volumeUnit}
             showMacros={showMacros}
             onOpenEntry={openEntry}
-            renderMealBadges={(meal) => <MealResponseBadge response={mealResponses.get(meal.id)} />}
+            renderMealBadges={(meal) => (
+              <>
+                <ChallengeMarkBadges meal={meal} />
+                <MealResponseBadge response={mealResponses.get(meal.id)} />
+              </>
+            )}
           />
         )}
       </Screen>

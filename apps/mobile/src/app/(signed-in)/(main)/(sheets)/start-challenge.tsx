@@ -1,0 +1,1 @@
+export { StartChallengeScreen as default } from '../../../../features/challenges/start-challenge-screen.tsx';

@@ -1,0 +1,1 @@
+export { PatternDaysScreen as default } from '../../../features/insights/patterns/pattern-days-screen.tsx';

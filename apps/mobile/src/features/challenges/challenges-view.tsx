@@ -1,0 +1,125 @@
+import { isChallengeActive, type LocalDate } from '@food-journal/core';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Flag from 'lucide-react-native/icons/flag';
+import { ActionMenu } from '../../ui/action-menu.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { IntroductionCard } from '../insights/introduction-card.tsx';
+import { SectionPlaceholder } from '../insights/section-placeholder.tsx';
+import { useRejectedMutations } from '../journal/sync/rejected-mutations.ts';
+import { RejectionNotice } from '../journal/sync/rejection-notice.tsx';
+import { ChallengeCard } from './challenge-card.tsx';
+import { useChallenges, useOwnChallengeHistories } from './data/queries.ts';
+import { useChallengeActions } from './data/use-challenge-actions.ts';
+import { PastChallenges } from './past-challenges.tsx';
+import { TemplateList } from './template-list.tsx';
+import { TEMPLATE_APPEARANCES } from './templates.ts';
+
+const SKELETON_HEIGHTS = [340, 220];
+
+interface ChallengesViewProps {
+  onOpenDay: (localDate: LocalDate) => void;
+}
+
+export function ChallengesView({ onOpenDay }: ChallengesViewProps) {
+  const { challenges, status, refetch } = useOwnChallengeHistories();
+  const { stopChallenge } = useChallengeActions();
+  // Offline, a challenge can be started even though the list has never loaded.
+  if (status === 'loading' || status === 'error') {
+    return (
+      <SectionPlaceholder
+        status={status}
+        subject="Challenges"
+        skeletonHeights={SKELETON_HEIGHTS}
+        onRetry={refetch}
+      />
+    );
+  }
+
+  const activeChallenges = challenges.filter(isChallengeActive);
+  return (
+    <>
+      {status === 'offline' && (
+        <Notice
+          tone="neutral"
+          message="You’re offline. Challenges you started earlier appear once you’re connected."
+        />
+      )}
+      <RejectedStartNotices />
+      {activeChallenges.length === 0 && (
+        <IntroductionCard
+          icon={Flag}
+          title="Try one small thing"
+          message="Pick a habit and see how the days add up. An off day erases nothing, and you can stop whenever you like."
+        />
+      )}
+      {activeChallenges.map((challenge) => (
+        <ChallengeCard
+          key={challenge.id}
+          challenge={challenge}
+          hint={
+            Object.keys(challenge.days).length === 0
+              ? TEMPLATE_APPEARANCES[challenge.template].instructions
+              : undefined
+          }
+          menu={
+            <ActionMenu
+              label={`Options for ${challenge.title}`}
+              variant="plain"
+              actions={[
+                { label: 'Stop challenge', icon: CircleStop, onPress: () => void stopChallenge(challenge) },
+              ]}
+            />
+          }
+          onOpenDay={onOpenDay}
+        />
+      ))}
+      <TemplateList activeChallenges={activeChallenges} />
+      <PastChallenges
+        challenges={challenges.filter((challenge) => !isChallengeActive(challenge))}
+        onOpenDay={onOpenDay}
+      />
+    </>
+  );
+}
+
+/** A client's challenges, read-only. */
+export function ClientChallengesView({ clientId, onOpenDay }: ChallengesViewProps & { clientId: string }) {
+  const { challenges, status, refetch } = useChallenges(clientId);
+  if (status !== 'ready') {
+    return (
+      <SectionPlaceholder
+        status={status}
+        subject="Challenges"
+        skeletonHeights={SKELETON_HEIGHTS}
+        onRetry={refetch}
+      />
+    );
+  }
+  if (challenges.length === 0) {
+    return (
+      <EmptyState
+        icon={Flag}
+        title="No challenges yet"
+        message="When they start one, its streak and days appear here."
+      />
+    );
+  }
+  return (
+    <>
+      {challenges.filter(isChallengeActive).map((challenge) => (
+        <ChallengeCard key={challenge.id} challenge={challenge} onOpenDay={onOpenDay} />
+      ))}
+      <PastChallenges
+        challenges={challenges.filter((challenge) => !isChallengeActive(challenge))}
+        onOpenDay={onOpenDay}
+      />
+    </>
+  );
+}
+
+function RejectedStartNotices() {
+  return useRejectedMutations()
+    .filter((mutation) => mutation.name === 'startChallenge')
+    .map((mutation) => <RejectionNotice key={mutation.id} mutation={mutation} />);
+}

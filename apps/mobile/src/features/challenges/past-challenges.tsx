@@ -1,0 +1,57 @@
+import type { ChallengeHistory, LocalDate } from '@food-journal/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../ui/icon.tsx';
+import { ListRow, ListSection } from '../../ui/list.tsx';
+import { spacing } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+import { ChallengeDetails, useChallengeSubtitle } from './challenge-card.tsx';
+import { TEMPLATE_APPEARANCES } from './templates.ts';
+
+interface PastChallengesProps {
+  challenges: ChallengeHistory[];
+  onOpenDay: (localDate: LocalDate) => void;
+}
+
+export function PastChallenges({ challenges, onOpenDay }: PastChallengesProps) {
+  if (challenges.length === 0) return null;
+  return (
+    <ListSection title="Past challenges">
+      {challenges.map((challenge) => (
+        <PastChallengeRow key={challenge.id} challenge={challenge} onOpenDay={onOpenDay} />
+      ))}
+    </ListSection>
+  );
+}
+
+function PastChallengeRow({
+  challenge,
+  onOpenDay,
+}: { challenge: ChallengeHistory } & Pick<PastChallengesProps, 'onOpenDay'>) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const subtitle = useChallengeSubtitle(challenge);
+  return (
+    <>
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+        <ListRow
+          icon={TEMPLATE_APPEARANCES[challenge.template].icon}
+          tone="neutral"
+          title={challenge.title}
+          subtitle={subtitle}
+          trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />}
+        />
+      </Touchable>
+      {isExpanded && (
+        <View style={styles.details}>
+          <ChallengeDetails challenge={challenge} onOpenDay={onOpenDay} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.md, paddingBottom: spacing.lg },
+});

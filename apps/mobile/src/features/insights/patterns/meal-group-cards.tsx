@@ -1,0 +1,96 @@
+import type { FavouriteMealsCard, GlucoseRiseCard, MealLocation } from '@food-journal/core';
+import Activity from 'lucide-react-native/icons/activity';
+import Star from 'lucide-react-native/icons/star';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../../format/text.ts';
+import { ListRow } from '../../../ui/list.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { radius, sizes, spacing } from '../../../ui/theme.ts';
+import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
+import { useGlucoseFormatter } from '../../glucose/use-glucose-unit.ts';
+import { getMealTitle } from '../../journal/describe-entry.ts';
+import { MealPhoto } from '../../journal/meal-photo.tsx';
+import type { Reader } from './describe-pattern.ts';
+import { PatternCard } from './pattern-card.tsx';
+
+const LOCATION_PHRASES: Record<MealLocation, string | null> = {
+  home: 'at home',
+  restaurant: 'at restaurants',
+  work: 'at work',
+  car: 'in the car',
+  other: null,
+};
+
+export function FavouriteMeals({ card, reader }: { card: FavouriteMealsCard; reader: Reader }) {
+  const hasLargeText = useHasLargeText();
+  return (
+    <PatternCard icon={Star} tone="mood" topic="Favourite meals" {...describeFavourites(card, reader)}>
+      <View style={styles.favourites}>
+        {card.groups.map(({ meal }) => (
+          <View key={meal.id} style={[styles.favourite, { width: hasLargeText ? '50%' : '25%' }]}>
+            <MealPhoto meal={meal} size="thumbnail" style={styles.favouritePhoto} />
+            <Text variant="caption" numberOfLines={2}>
+              {getMealTitle({ items: meal.items.slice(0, 1) })}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </PatternCard>
+  );
+}
+
+function describeFavourites(
+  { tasteRating, mealCount, majorityLocation }: FavouriteMealsCard,
+  reader: Reader,
+) {
+  const [pronoun, possessive] = reader === 'owner' ? ['you', 'Your'] : ['they', 'Their'];
+  if (tasteRating === null) {
+    return { title: `Meals ${pronoun} come back to`, note: 'Each was logged more than once' };
+  }
+  const ratedMealsText = `${formatCount(mealCount, 'meal')} ${pronoun} rated ${tasteRating} for taste`;
+  const locationPhrase = majorityLocation && LOCATION_PHRASES[majorityLocation.location];
+  if (!locationPhrase || mealCount === 1) {
+    return { title: `What ${pronoun} enjoyed most`, note: `From the ${ratedMealsText}` };
+  }
+  return {
+    title: `${possessive} favourite meals were ${locationPhrase}`,
+    note: `${majorityLocation.mealCount} of the ${ratedMealsText}`,
+  };
+}
+
+export function GlucoseRise({ card }: { card: GlucoseRiseCard }) {
+  const { formatValueWithUnit } = useGlucoseFormatter();
+  return (
+    <PatternCard
+      icon={Activity}
+      tone="glucose"
+      topic="Glucose"
+      title="The usual rise after familiar meals"
+      note="The median from before the meal to its peak, when no other meal followed within 3 hours"
+    >
+      <View style={styles.rows}>
+        {card.groups.map(({ meal, mealCount, medianRiseMgDl }) => (
+          <ListRow
+            key={meal.id}
+            leading={<MealPhoto meal={meal} size="thumbnail" style={styles.rowPhoto} />}
+            title={getMealTitle(meal)}
+            subtitle={`${medianRiseMgDl < 0 ? '−' : '+'}${formatValueWithUnit(Math.abs(medianRiseMgDl))} · ${formatCount(mealCount, 'meal')}`}
+          />
+        ))}
+      </View>
+    </PatternCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  favourites: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -spacing.xs },
+  favourite: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+  favouritePhoto: { aspectRatio: 1, borderRadius: radius.input },
+  rows: { marginVertical: -spacing.sm },
+  rowPhoto: {
+    width: sizes.control,
+    height: sizes.control,
+    borderRadius: radius.input,
+    marginVertical: -spacing.xs,
+  },
+});
