@@ -38,7 +38,7 @@ export function LimitNotice({ allowance }: { allowance: Allowance | undefined })
         <Button
           label={allowance ? 'Upgrade' : 'See plans'}
           size="small"
-          onPress={() => router.push('/plan')}
+          onPress={() => router.push('/plan?intent=upgrade')}
         />
       )}
     </Card>

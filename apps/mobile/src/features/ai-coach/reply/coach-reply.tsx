@@ -10,6 +10,7 @@ import { sizes, spacing } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
 import { SupportCard } from '../support/support-card.tsx';
 import { CitationCards } from './citation-cards.tsx';
+import { NextStepCard } from './next-step-card.tsx';
 import { ReplyText } from './reply-text.tsx';
 
 export function CoachReply({ reply }: { reply: AiCoachReply }) {
@@ -19,6 +20,7 @@ export function CoachReply({ reply }: { reply: AiCoachReply }) {
       <ReplyText body={reply.body} />
       {reply.notice !== null && <Notice tone="neutral" icon={Stethoscope} message={reply.notice} />}
       {reply.citedEntries.length > 0 && <CitationCards entries={reply.citedEntries} />}
+      {reply.nextStep !== null && <NextStepCard replyId={reply.id} title={reply.nextStep} />}
       <ReportControl reply={reply} />
     </>
   );
