@@ -1,1 +1,1 @@
-export { AiCoachScreen as default } from '../../../../features/ai-coach/ai-coach-screen.tsx';
+export { CoachTabScreen as default } from '../../../../features/human-coaching/coach-tab-screen.tsx';

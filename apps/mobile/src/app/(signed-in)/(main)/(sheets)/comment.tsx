@@ -1,0 +1,1 @@
+export { CommentScreen as default } from '../../../../features/human-coaching/review/comment-screen.tsx';

@@ -1,0 +1,1 @@
+export { ClientJournalScreen as default } from '../../../../features/human-coaching/review/client-journal-screen.tsx';

@@ -1,0 +1,1 @@
+export { JoinCoachScreen as default } from '../../features/human-coaching/join/join-coach-screen.tsx';

@@ -1,0 +1,1 @@
+export { MyCoachThreadScreen as default } from '../../../features/human-coaching/thread/thread-screen.tsx';

@@ -1,0 +1,1 @@
+export { MyCoachScreen as default } from '../../../features/human-coaching/link/my-coach-screen.tsx';

@@ -1,0 +1,87 @@
+import type { CoachLink } from '@food-journal/core';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getLoadStatus } from '../../api/query-client.ts';
+import { ChatSkeleton } from '../../ui/chat/chat-skeleton.tsx';
+import { Chip } from '../../ui/chip.tsx';
+import { Header } from '../../ui/header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { spacing } from '../../ui/theme.ts';
+import { useProfile } from '../account/use-profile.ts';
+import { AiCoachScreen } from '../ai-coach/ai-coach-screen.tsx';
+import { ClientsScreen } from './clients/clients-screen.tsx';
+import { useCoachLinksQuery } from './link/queries.ts';
+import { QueryFallback } from './query-fallback.tsx';
+import { useThread, useUnreadMessageCount } from './thread/queries.ts';
+import { ThreadView } from './thread/thread-view.tsx';
+
+type ThreadKind = 'human' | 'ai';
+
+/** The third tab: a coach's clients, a client's thread, or a journaler's AI coach and any human thread. */
+export function CoachTabScreen() {
+  const { role } = useProfile();
+  const linksQuery = useCoachLinksQuery();
+  const latestLink = linksQuery.data?.[0];
+
+  if (role === 'coach') return <ClientsScreen />;
+  if (role === 'journaler') return latestLink ? <BothThreads link={latestLink} /> : <AiCoachScreen />;
+  if (latestLink) return <HumanThread key={latestLink.id} link={latestLink} />;
+  return (
+    <Screen hasTabBar isScrollable={false} header={<Header title="Coach" />}>
+      <QueryFallback status={getLoadStatus(linksQuery)} subject="your messages" skeleton={<ChatSkeleton />} onRetry={linksQuery.refetch} />
+    </Screen>
+  );
+}
+
+function BothThreads({ link }: { link: CoachLink }) {
+  const { question } = useLocalSearchParams<{ question?: string }>();
+  const unreadCount = useUnreadMessageCount();
+  const [selectedThread, setSelectedThread] = useState<ThreadKind>(link.status === 'active' ? 'human' : 'ai');
+  // "Ask the coach" in Insights sets this parameter, and the AI thread consumes it.
+  if (question && selectedThread !== 'ai') setSelectedThread('ai');
+
+  const threadSwitcher = (
+    <View style={styles.switcher}>
+      <SegmentedControl<ThreadKind>
+        role="tablist"
+        label="Conversation"
+        options={[
+          { value: 'human', label: unreadCount > 0 ? `Your coach · ${unreadCount} new` : 'Your coach' },
+          { value: 'ai', label: 'AI coach' },
+        ]}
+        value={selectedThread}
+        onChange={setSelectedThread}
+      />
+    </View>
+  );
+  if (selectedThread === 'ai') return <AiCoachScreen threadSwitcher={threadSwitcher} />;
+  return <HumanThread key={link.id} link={link} threadSwitcher={threadSwitcher} />;
+}
+
+function HumanThread({ link, threadSwitcher }: { link: CoachLink; threadSwitcher?: ReactNode }) {
+  const router = useRouter();
+  const thread = useThread(link.id);
+  const header = (
+    <>
+      <Header title="Coach">
+        <Chip
+          label={link.coachName}
+          icon={UserRound}
+          variant="accent"
+          onPress={() => router.push('/my-coach')}
+          style={styles.coachChip}
+        />
+      </Header>
+      {threadSwitcher}
+    </>
+  );
+  return <ThreadView hasTabBar thread={thread} header={header} />;
+}
+
+const styles = StyleSheet.create({
+  switcher: { paddingHorizontal: spacing.screenMargin, paddingVertical: spacing.xs },
+  coachChip: { maxWidth: '55%' },
+});

@@ -1,0 +1,28 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { StyleSheet } from 'react-native';
+import { getErrorText } from '../../../api/error-text.ts';
+import { Button } from '../../../ui/button.tsx';
+import { spacing } from '../../../ui/theme.ts';
+import { useShowToast } from '../../../ui/toast.tsx';
+import { useNotificationPermission, useRequestNotificationPermission } from '../../reminders/queries.ts';
+
+/** Offers notifications where their use is evident, until the user has answered the system's prompt. */
+export function PushPrompt() {
+  const permission = useNotificationPermission();
+  const request = useRequestNotificationPermission();
+  const showToast = useShowToast();
+  if (permission !== 'undetermined') return null;
+
+  return (
+    <Button
+      label="Notify me of new messages"
+      icon={Bell}
+      variant="plain"
+      size="small"
+      onPress={() => request.mutate(undefined, { onError: (error) => showToast({ message: getErrorText(error) }) })}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ button: { marginHorizontal: spacing.screenMargin } });

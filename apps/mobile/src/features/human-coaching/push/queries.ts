@@ -1,0 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useDependencies } from '../../../dependencies/app-dependencies.ts';
+import { useAccount } from '../../account/scope/account-provider.tsx';
+import { useNotificationPermission } from '../../reminders/queries.ts';
+import { useHasCoaching } from '../link/queries.ts';
+
+/** Binds this phone's push token to the session. As a query, it runs again on foreground and on reconnect. */
+export function usePushRegistration(): void {
+  const { api } = useAccount();
+  const { notifications } = useDependencies();
+  const permission = useNotificationPermission();
+  const hasCoaching = useHasCoaching();
+  useQuery({
+    queryKey: ['push-registration'],
+    async queryFn() {
+      await api.callEndpoint('registerPushToken', { token: await notifications.getPushToken() });
+      return null;
+    },
+    enabled: hasCoaching && permission === 'granted',
+  });
+}
+
+/** Shows `badgeCount` on the app icon until the account signs out. */
+export function useAppIconBadge(badgeCount: number): void {
+  const { notifications } = useDependencies();
+  useEffect(() => void notifications.setBadgeCount(badgeCount), [notifications, badgeCount]);
+  useEffect(() => () => void notifications.setBadgeCount(0), [notifications]);
+}

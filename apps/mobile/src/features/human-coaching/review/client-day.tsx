@@ -1,0 +1,56 @@
+import { computeMealResponses, filterEntriesByType, type ClientSummary, type Entry, type LocalDate, type MealEntry } from '@food-journal/core';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import { EmptyState } from '../../../ui/empty-state.tsx';
+import { useProfile } from '../../account/use-profile.ts';
+import { GlucoseCard } from '../../glucose/glucose-card.tsx';
+import { MealResponseBadge } from '../../glucose/meal-response-badge.tsx';
+import { useJournalWeek } from '../../journal/data/queries.ts';
+import { DayTiles } from '../../journal/timeline/day-tiles.tsx';
+import { NutritionSummary } from '../../journal/timeline/nutrition-summary.tsx';
+import { TimelineSkeleton } from '../../journal/timeline/timeline-skeleton.tsx';
+import { Timeline } from '../../journal/timeline/timeline.tsx';
+import { QueryFallback } from '../query-fallback.tsx';
+import { FeedbackControls } from './feedback-controls.tsx';
+
+interface ClientDayProps {
+  client: ClientSummary;
+  date: LocalDate;
+  newEntryIds: string[];
+}
+
+/** One read-only day of a client's journal, in the coach's own units and macros setting. */
+export function ClientDay({ client, date, newEntryIds }: ClientDayProps) {
+  const { volumeUnit, showMacros } = useProfile();
+  const week = useJournalWeek(date, client.userId);
+  if (week.status !== 'ready') {
+    return <QueryFallback status={week.status} subject="this day" skeleton={<TimelineSkeleton />} onRetry={week.refetch} />;
+  }
+
+  const entries = week.entries.filter((entry) => entry.localDate === date);
+  const meals = filterEntriesByType(entries, 'meal');
+  const mealResponses = computeMealResponses(week.glucoseReadings, meals);
+
+  function renderMealBadges(meal: MealEntry) {
+    const response = mealResponses.get(meal.id);
+    return response && <MealResponseBadge response={response} />;
+  }
+
+  function renderFooter(entry: Entry) {
+    // Controls on each of a day's many drinks would lengthen a review without adding to it.
+    if (entry.type === 'water') return null;
+    return <FeedbackControls client={client} entry={entry} isNew={newEntryIds.includes(entry.id)} />;
+  }
+
+  return (
+    <>
+      <DayTiles entries={entries} volumeUnit={volumeUnit} />
+      {showMacros && <NutritionSummary entries={entries} />}
+      {entries.length === 0 ? (
+        <EmptyState icon={NotebookText} tone="neutral" title="No entries on this day" />
+      ) : (
+        <Timeline entries={entries} volumeUnit={volumeUnit} showMacros={showMacros} renderMealBadges={renderMealBadges} renderFooter={renderFooter} />
+      )}
+      <GlucoseCard date={date} readings={week.glucoseReadings} meals={meals} />
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { addDays, type ClientReview, type ClientSummary, type LocalDate } from '@food-journal/core';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Fragment, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount, joinDetails } from '../../../format/text.ts';
+import { useFormatter } from '../../../format/use-formatter.ts';
+import { Button } from '../../../ui/button.tsx';
+import { IconButton } from '../../../ui/icon-button.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { spacing } from '../../../ui/theme.ts';
+import { useCurrentDate } from '../../journal/data/use-current-date.ts';
+import { ClientDay } from './client-day.tsx';
+
+const DAYS_PER_PAGE = 5;
+
+interface ClientDaysProps {
+  client: ClientSummary;
+  review: ClientReview;
+  /** Without it, the view shows every day with new entries, or else the day of the last entry. */
+  selectedDate: LocalDate | undefined;
+  onSelectDate: (date: LocalDate | undefined) => void;
+}
+
+export function ClientDays({ client, review, selectedDate, onSelectDate }: ClientDaysProps) {
+  const currentDate = useCurrentDate();
+  const [visibleDayCount, setVisibleDayCount] = useState(DAYS_PER_PAGE);
+  const hasNewEntries = review.days.length > 0;
+  const lastEntryDate = client.lastEntry?.localDate ?? currentDate;
+  const dates = selectedDate === undefined && hasNewEntries ? review.days.map((day) => day.localDate) : [selectedDate ?? lastEntryDate];
+  // A client in a later time zone can have entries on the coach's tomorrow.
+  const latestDate = lastEntryDate > currentDate ? lastEntryDate : currentDate;
+
+  return (
+    <>
+      {dates.slice(0, visibleDayCount).map((date) => {
+        const newEntryIds = review.days.find((day) => day.localDate === date)?.newEntryIds ?? [];
+        return (
+          <Fragment key={date}>
+            <DayHeading
+              date={date}
+              newEntryCount={newEntryIds.length}
+              hasPreviousDay={client.sharedFrom === null || date > client.sharedFrom}
+              hasNextDay={date < latestDate}
+              onSelectDate={onSelectDate}
+            />
+            <ClientDay client={client} date={date} newEntryIds={newEntryIds} />
+          </Fragment>
+        );
+      })}
+      {dates.length > visibleDayCount && (
+        <Button
+          label={`${formatCount(dates.length - visibleDayCount, 'more day')} with new entries`}
+          variant="secondary"
+          onPress={() => setVisibleDayCount(visibleDayCount + DAYS_PER_PAGE)}
+        />
+      )}
+      {selectedDate !== undefined && hasNewEntries && (
+        <Button label="Show everything new" variant="secondary" onPress={() => onSelectDate(undefined)} />
+      )}
+    </>
+  );
+}
+
+interface DayHeadingProps {
+  date: LocalDate;
+  newEntryCount: number;
+  hasPreviousDay: boolean;
+  hasNextDay: boolean;
+  onSelectDate: (date: LocalDate) => void;
+}
+
+function DayHeading({ date, newEntryCount, hasPreviousDay, hasNextDay, onSelectDate }: DayHeadingProps) {
+  const { formatRelativeDate } = useFormatter();
+  const dateText = formatRelativeDate(date, useCurrentDate(), 'weekdayDayMonth');
+  return (
+    <View style={styles.heading}>
+      <IconButton icon={ChevronLeft} label="Previous day" variant="plain" isDisabled={!hasPreviousDay} onPress={() => onSelectDate(addDays(date, -1))} />
+      <Text variant="bodyStrong" role="heading" align="center" style={styles.date}>
+        {joinDetails([dateText, newEntryCount > 0 && `${newEntryCount} new`])}
+      </Text>
+      <IconButton icon={ChevronRight} label="Next day" variant="plain" isDisabled={!hasNextDay} onPress={() => onSelectDate(addDays(date, 1))} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.md, marginVertical: -spacing.sm },
+  date: { flex: 1 },
+});

@@ -1,0 +1,116 @@
+import type { ClientSummary, Entry } from '@food-journal/core';
+import { useRouter } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../../format/text.ts';
+import { useFormatter } from '../../../format/use-formatter.ts';
+import { Badge } from '../../../ui/badge.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { iconSizes, radius, sizes, spacing, useColors } from '../../../ui/theme.ts';
+import { useShowToast } from '../../../ui/toast.tsx';
+import { Touchable } from '../../../ui/touchable.tsx';
+import { useAccount, useQueuedMutations } from '../../account/scope/account-provider.tsx';
+import { useProfile } from '../../account/use-profile.ts';
+import { describeEntry } from '../../journal/describe-entry.ts';
+import { STORAGE_ERROR_MESSAGE } from '../../journal/use-undo-toasts.ts';
+import { setReaction } from '../data/actions.ts';
+import { findQueuedReaction, listQueuedMessages, type ThreadMessage } from '../data/apply-pending-mutations.ts';
+import { CommentBubble } from '../feedback/comment-bubble.tsx';
+import { useCoachFeedback } from '../feedback/queries.ts';
+import { useFormatCommentTime } from '../feedback/use-format-comment-time.ts';
+import { useDeliveryLabel } from '../thread/use-delivery-label.ts';
+
+interface FeedbackControlsProps {
+  client: ClientSummary;
+  entry: Entry;
+  isNew: boolean;
+}
+
+/** The footer of a client's entry: the coach's comments, the reaction and the way to comment. */
+export function FeedbackControls({ client, entry, isNew }: FeedbackControlsProps) {
+  const router = useRouter();
+  const colors = useColors();
+  const scope = useAccount();
+  const showToast = useShowToast();
+  const mutations = useQueuedMutations();
+  const feedback = useCoachFeedback(entry.localDate, client.userId);
+  const { title } = describeEntry(entry, useFormatter(), useProfile().volumeUnit);
+  const target = { linkId: client.linkId, entryId: entry.id };
+
+  const queuedComments = listQueuedMessages(mutations, scope.userId, feedback.comments);
+  const comments = [...feedback.comments, ...queuedComments].filter(({ entryId }) => entryId === entry.id);
+  const hasReaction = findQueuedReaction(mutations, entry.id) ?? feedback.reactions.some(({ entryId }) => entryId === entry.id);
+
+  function handleToggleReaction() {
+    setReaction(scope, { ...target, hasReaction: !hasReaction }).catch(() => showToast({ message: STORAGE_ERROR_MESSAGE }));
+  }
+
+  function handleAddComment() {
+    router.push({ pathname: '/comment', params: { ...target, clientId: client.userId, date: entry.localDate } });
+  }
+
+  return (
+    <View style={styles.footer}>
+      {comments.map((comment) => (
+        <OwnComment key={comment.id} comment={comment} />
+      ))}
+      <View style={styles.controls}>
+        <ReactionButton label={`Like ${title}`} isOn={hasReaction} onPress={handleToggleReaction} />
+        <Touchable
+          aria-label={`Add a comment on ${title}`}
+          onPress={handleAddComment}
+          style={[styles.commentButton, { backgroundColor: colors.surfaceMuted }]}
+        >
+          <Text variant="label" color="textSecondary">
+            Add a comment
+          </Text>
+        </Touchable>
+        {isNew && <Badge label="New" tone="accent" />}
+      </View>
+    </View>
+  );
+}
+
+function OwnComment({ comment }: { comment: ThreadMessage }) {
+  const formatCommentTime = useFormatCommentTime();
+  const deliveryLabel = useDeliveryLabel(comment);
+  const heading = joinDetails(['You', comment.mutation ? deliveryLabel : formatCommentTime(comment.createdAt)]);
+  return <CommentBubble heading={heading} body={comment.body} />;
+}
+
+function ReactionButton({ label, isOn, onPress }: { label: string; isOn: boolean; onPress: () => void }) {
+  const colors = useColors();
+  const foreground = isOn ? colors.onAccent : colors.accent;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isOn}
+      hasSelectionHaptic
+      onPress={onPress}
+      style={[styles.reactionButton, { backgroundColor: isOn ? colors.accent : colors.accentMuted }]}
+    >
+      <Heart size={iconSizes.md} color={foreground} fill={isOn ? foreground : 'none'} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  reactionButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radius.full,
+  },
+  commentButton: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.sheet,
+  },
+});

@@ -1,0 +1,38 @@
+import { MessageComposer } from '../../../ui/chat/message-composer.tsx';
+import { FieldError } from '../../../ui/field-error.tsx';
+import { Notice } from '../../../ui/notice.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { useIsOnline } from '../../account/scope/use-is-online.ts';
+import { STORAGE_ERROR_MESSAGE } from '../../journal/use-undo-toasts.ts';
+import { useMessageDraft } from './use-message-draft.ts';
+import { useSendMessage } from './use-send-message.ts';
+
+interface ThreadFooterProps {
+  linkId: string;
+  hasEnded: boolean;
+}
+
+export function ThreadFooter({ linkId, hasEnded }: ThreadFooterProps) {
+  const isOnline = useIsOnline();
+  const [draft, changeDraft] = useMessageDraft(linkId);
+  const sending = useSendMessage();
+
+  if (hasEnded) return <Notice tone="neutral" message="This coaching has ended. Your messages stay here for you to read." />;
+  return (
+    <>
+      {sending.isError && <FieldError message={STORAGE_ERROR_MESSAGE} />}
+      {!isOnline && <Notice tone="neutral" message="Offline — your message will send when connected" />}
+      <MessageComposer
+        label="Message"
+        placeholder="Write a message"
+        value={draft}
+        onChangeText={changeDraft}
+        isSendDisabled={sending.isPending}
+        onSend={(body) => sending.mutate({ linkId, body }, { onSuccess: () => changeDraft('') })}
+      />
+      <Text variant="caption" color="textSecondary" align="center">
+        Not for emergencies · replies can take a while
+      </Text>
+    </>
+  );
+}
