@@ -18,6 +18,7 @@ import { loadPhotoFiles } from './adapters/photo-files.ts';
 import { photoPicker } from './adapters/photo-picker.ts';
 import { sheetPresentation } from './adapters/sheet-presentation.tsx';
 import { openSystemSettings } from './adapters/system-settings.ts';
+import { textSharing } from './adapters/text-sharing.ts';
 import { tokenStore } from './adapters/token-store.ts';
 
 export async function createPreviewDependencies(apiUrl: string): Promise<AppDependencies> {
@@ -47,6 +48,7 @@ export async function createPreviewDependencies(apiUrl: string): Promise<AppDepe
     photoPicker,
     sheetPresentation,
     storage: AsyncStorage,
+    textSharing,
     tokenStore,
   };
 }

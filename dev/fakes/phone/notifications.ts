@@ -7,6 +7,7 @@ import type {
 
 export interface FakeNotifications extends Notifications {
   permission: NotificationPermission;
+  badgeCount: number;
   schedule: readonly LocalNotification[];
   tapNotification(path: string): void;
 }
@@ -24,6 +25,7 @@ export function createFakeNotifications(dialogs: Dialogs): FakeNotifications {
 
   const fake: FakeNotifications = {
     permission: 'undetermined',
+    badgeCount: 0,
     schedule: [],
 
     async getPermission() {
@@ -35,6 +37,14 @@ export function createFakeNotifications(dialogs: Dialogs): FakeNotifications {
         fake.permission = (await dialogs.requestConfirmation(PERMISSION_PROMPT)) ? 'granted' : 'denied';
       }
       return fake.permission;
+    },
+
+    async getPushToken() {
+      return 'ExponentPushToken[fake-phone]';
+    },
+
+    async setBadgeCount(badgeCount) {
+      fake.badgeCount = badgeCount;
     },
 
     async replaceSchedule(notifications) {

@@ -53,6 +53,10 @@ export function createTestDependencies() {
     photoPicker: createFakePhotoPicker(MEAL_PHOTO_PATH),
     sheetPresentation,
     storage: createMemoryStorage(),
+    textSharing: {
+      copyText: jest.fn(async (_text: string) => {}),
+      shareText: jest.fn(async (_text: string) => {}),
+    },
     tokenStore: createMemoryTokenStore(),
   } satisfies AppDependencies;
 }

@@ -20,6 +20,7 @@ import { openWebPage } from './open-web-page.ts';
 import { createPhotoFiles } from './photo-files.ts';
 import { photoPicker } from './photo-picker.ts';
 import { sheetPresentation } from './sheet-presentation.ts';
+import { textSharing } from './text-sharing.ts';
 import { tokenStore } from './token-store.ts';
 
 export function createDeviceDependencies(apiUrl: string): AppDependencies {
@@ -44,6 +45,7 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     photoPicker,
     sheetPresentation,
     storage: AsyncStorage,
+    textSharing,
     tokenStore,
   };
 }

@@ -1,3 +1,4 @@
+import { COACHING_PUSH_CHANNEL_ID } from '@food-journal/core';
 import * as ExpoNotifications from 'expo-notifications';
 import type {
   LocalNotification,
@@ -31,6 +32,15 @@ export function createNotifications(): Notifications {
       return convertPermission(await ExpoNotifications.requestPermissionsAsync());
     },
 
+    async getPushToken() {
+      await createChannels();
+      return (await ExpoNotifications.getExpoPushTokenAsync()).data;
+    },
+
+    async setBadgeCount(badgeCount) {
+      await ExpoNotifications.setBadgeCountAsync(badgeCount);
+    },
+
     replaceSchedule(notifications) {
       // Calls run in sequence, because interleaved ones could leave a notification of the older schedule.
       const replace = () => replaceSchedule(notifications);
@@ -46,6 +56,10 @@ async function createChannels(): Promise<void> {
   await ExpoNotifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
     name: 'Reminders',
     importance: ExpoNotifications.AndroidImportance.DEFAULT,
+  });
+  await ExpoNotifications.setNotificationChannelAsync(COACHING_PUSH_CHANNEL_ID, {
+    name: 'Coaching messages',
+    importance: ExpoNotifications.AndroidImportance.HIGH,
   });
 }
 

@@ -14,6 +14,7 @@ import type { Notifications } from './notifications.ts';
 import type { PhotoFiles } from './photo-files.ts';
 import type { PhotoPicker } from './photo-picker.ts';
 import type { SheetPresentation } from './sheet-presentation.ts';
+import type { TextSharing } from './text-sharing.ts';
 import type { TokenStore } from './token-store.ts';
 
 /** Everything that differs between the phone, the preview and tests. An entry point supplies it. */
@@ -40,6 +41,7 @@ export interface AppDependencies {
   photoPicker: PhotoPicker;
   sheetPresentation: SheetPresentation;
   storage: KeyValueStorage;
+  textSharing: TextSharing;
   tokenStore: TokenStore;
 }
 

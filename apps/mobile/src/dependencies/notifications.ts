@@ -17,6 +17,9 @@ export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   /** Shows the system prompt while the permission is `undetermined`. */
   requestPermission(): Promise<NotificationPermission>;
+  /** Resolves to this phone's Expo push token. It needs a connection. */
+  getPushToken(): Promise<string>;
+  setBadgeCount(badgeCount: number): Promise<void>;
   /** Makes `notifications` the only scheduled ones. */
   replaceSchedule(notifications: readonly LocalNotification[]): Promise<void>;
   /**

@@ -3,6 +3,9 @@ import { AccountProvider } from '../features/account/scope/account-provider.tsx'
 import { useProfile, useProfileQuery } from '../features/account/use-profile.ts';
 import { useEntitlementQuery, usePlanAccess } from '../features/billing/queries.ts';
 import { useBillingSync } from '../features/billing/use-billing-sync.ts';
+import { PendingInviteGate } from '../features/human-coaching/join/pending-invite-gate.tsx';
+import { useCoachLinksQuery } from '../features/human-coaching/link/queries.ts';
+import { useCoachingSync } from '../features/human-coaching/use-coaching-sync.ts';
 import { useIntegrationSync } from '../features/integrations/use-integration-sync.ts';
 import { AccountLoadingScreen } from './account-loading-screen.tsx';
 import { AppStack } from './app-stack.tsx';
@@ -18,9 +21,15 @@ export function SignedInLayout() {
 function AccountLoader() {
   const profileQuery = useProfileQuery();
   const entitlementQuery = useEntitlementQuery();
+  const coachLinksQuery = useCoachLinksQuery();
   if (profileQuery.data === undefined) return <AccountLoadingScreen query={profileQuery} />;
   if (entitlementQuery.data === undefined) return <AccountLoadingScreen query={entitlementQuery} />;
-  return <SignedInStack />;
+  if (coachLinksQuery.data === undefined) return <AccountLoadingScreen query={coachLinksQuery} />;
+  return (
+    <PendingInviteGate>
+      <SignedInStack />
+    </PendingInviteGate>
+  );
 }
 
 /** When a guard removes the current route, the stack shows the first one that is allowed. */
@@ -28,6 +37,7 @@ function SignedInStack() {
   const isOnboarded = useProfile().onboardingStep === 'complete';
   const hasPlanAccess = usePlanAccess() === 'granted';
   useBillingSync();
+  useCoachingSync();
   useIntegrationSync();
 
   return (

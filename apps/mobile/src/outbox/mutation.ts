@@ -18,6 +18,9 @@ export interface MutationInputs {
   createAiCoachMessage: { message: EndpointInput<'createAiCoachMessage'>; createdAt: string };
   startChallenge: EndpointInput<'startChallenge'>;
   stopChallenge: EndpointInput<'stopChallenge'>;
+  createCoachMessage: { newMessage: EndpointInput<'createCoachMessage'>; queuedAt: string };
+  setReaction: EndpointInput<'addReaction'> & { hasReaction: boolean };
+  markClientReviewed: EndpointInput<'markClientReviewed'>;
   updateProfile: EndpointInput<'updateProfile'>;
   /** Represents a stored record that cannot be parsed, so that the user is told about it. */
   unreadableRecord: Record<string, never>;

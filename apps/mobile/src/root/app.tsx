@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DependenciesContext, type AppDependencies } from '../dependencies/app-dependencies.ts';
 import { SessionProvider } from '../features/auth/session-provider.tsx';
+import { PendingInviteCodeProvider } from '../features/human-coaching/join/pending-invite-code.tsx';
 import { fonts } from '../ui/fonts.ts';
 import { ToastProvider } from '../ui/toast.tsx';
 import { ErrorBoundary } from './error-boundary.tsx';
@@ -41,7 +42,9 @@ export function App({ dependencies, routeContext, initialPath }: AppProps) {
               <ErrorBoundary onReset={() => setStartPath('/')}>
                 <ToastProvider>
                   <SessionProvider>
-                    <ExpoRoot context={routeContext} location={startPath} />
+                    <PendingInviteCodeProvider>
+                      <ExpoRoot context={routeContext} location={startPath} />
+                    </PendingInviteCodeProvider>
                   </SessionProvider>
                 </ToastProvider>
               </ErrorBoundary>

@@ -3,18 +3,14 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getLoadStatus } from '../../api/query-client.ts';
-import { ChatSkeleton } from '../../ui/chat/chat-skeleton.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { Header } from '../../ui/header.tsx';
-import { Screen } from '../../ui/screen.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { useProfile } from '../account/use-profile.ts';
 import { AiCoachScreen } from '../ai-coach/ai-coach-screen.tsx';
 import { ClientsScreen } from './clients/clients-screen.tsx';
 import { useCoachLinksQuery } from './link/queries.ts';
-import { QueryFallback } from './query-fallback.tsx';
 import { useThread, useUnreadMessageCount } from './thread/queries.ts';
 import { ThreadView } from './thread/thread-view.tsx';
 
@@ -23,16 +19,14 @@ type ThreadKind = 'human' | 'ai';
 /** The third tab: a coach's clients, a client's thread, or a journaler's AI coach and any human thread. */
 export function CoachTabScreen() {
   const { role } = useProfile();
-  const linksQuery = useCoachLinksQuery();
-  const latestLink = linksQuery.data?.[0];
+  const latestLink = useCoachLinksQuery().data?.[0];
 
   if (role === 'coach') return <ClientsScreen />;
-  if (role === 'journaler') return latestLink ? <BothThreads link={latestLink} /> : <AiCoachScreen />;
-  if (latestLink) return <HumanThread key={latestLink.id} link={latestLink} />;
-  return (
-    <Screen hasTabBar isScrollable={false} header={<Header title="Coach" />}>
-      <QueryFallback status={getLoadStatus(linksQuery)} subject="your messages" skeleton={<ChatSkeleton />} onRetry={linksQuery.refetch} />
-    </Screen>
+  if (latestLink === undefined) return <AiCoachScreen />;
+  return role === 'client' ? (
+    <HumanThread key={latestLink.id} link={latestLink} />
+  ) : (
+    <BothThreads link={latestLink} />
   );
 }
 

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import Utensils from 'lucide-react-native/icons/utensils';
+import { createContext, use } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies.ts';
 import { Icon } from '../../ui/icon.tsx';
@@ -12,6 +13,9 @@ export interface MealPhotoSource extends Pick<SyncState, 'queuedPhoto'> {
   photoUrl?: string | null;
   thumbnailUrl: string | null;
 }
+
+/** A screen with a client's photos provides `memory`, so that none is stored on the coach's phone. */
+export const PhotoCachePolicyContext = createContext<'disk' | 'memory'>('disk');
 
 export function hasPhoto(meal: MealPhotoSource): boolean {
   return meal.photoId !== null || meal.queuedPhoto !== undefined;
@@ -29,6 +33,7 @@ interface MealPhotoProps {
 /** Shows a placeholder while the photo loads, when it cannot load, and for a meal without one. */
 export function MealPhoto({ meal, size, label, style }: MealPhotoProps) {
   const colors = useColors();
+  const cachePolicy = use(PhotoCachePolicyContext);
   const { photoFiles } = useDependencies();
   const refreshPhotoUrls = useRefreshPhotoUrls();
   const remoteUri = size === 'full' ? meal.photoUrl : meal.thumbnailUrl;
@@ -46,6 +51,7 @@ export function MealPhoto({ meal, size, label, style }: MealPhotoProps) {
         <Image
           source={source}
           accessibilityLabel={label}
+          cachePolicy={cachePolicy}
           contentFit="cover"
           onError={refreshPhotoUrls}
           transition={TRANSITION_MS}

@@ -2,7 +2,12 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useDependencies } from '../../dependencies/app-dependencies.ts';
 import { parseStoredJson } from '../../storage/parse-stored-json.ts';
 import { useAccount } from '../account/scope/account-provider.tsx';
-import { countEnabledReminders, DEFAULT_REMINDER_SETTINGS, reminderSettingsSchema, type ReminderSettings } from './reminder-settings.ts';
+import {
+  countEnabledReminders,
+  DEFAULT_REMINDER_SETTINGS,
+  reminderSettingsSchema,
+  type ReminderSettings,
+} from './reminder-settings.ts';
 
 const STORAGE_KEY = 'reminder-settings';
 const SETTINGS_QUERY_KEY = ['reminder-settings'];
@@ -13,7 +18,9 @@ export function useReminderSettings() {
   const { storage } = useAccount();
   return useQuery({
     queryKey: SETTINGS_QUERY_KEY,
-    queryFn: async () => parseStoredJson(await storage.getItem(STORAGE_KEY), reminderSettingsSchema) ?? DEFAULT_REMINDER_SETTINGS,
+    queryFn: async () =>
+      parseStoredJson(await storage.getItem(STORAGE_KEY), reminderSettingsSchema) ??
+      DEFAULT_REMINDER_SETTINGS,
     networkMode: 'always',
     staleTime: Infinity,
   });
@@ -28,6 +35,15 @@ export function useNotificationPermission() {
     networkMode: 'always',
     staleTime: 0,
   }).data;
+}
+
+export function useRequestNotificationPermission() {
+  const { queryClient } = useAccount();
+  const { notifications } = useDependencies();
+  return useMutation({
+    mutationFn: () => notifications.requestPermission(),
+    onSuccess: (permission) => queryClient.setQueryData(PERMISSION_QUERY_KEY, permission),
+  });
 }
 
 /** Stores the settings, and asks for the notification permission once a reminder needs it. */

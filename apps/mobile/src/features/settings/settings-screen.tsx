@@ -16,6 +16,7 @@ import { useProfile } from '../account/use-profile.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
 import { PlanRow } from '../billing/plan-row.tsx';
 import { HealthStoreRow } from '../glucose/settings/health-store-row.tsx';
+import { CoachLinkRow } from '../human-coaching/link/coach-link-row.tsx';
 import { StrapRow } from '../strap/strap-row.tsx';
 import { JournalSection } from './journal-section.tsx';
 import { useOpenLegalPage } from './legal-links.tsx';
@@ -23,7 +24,7 @@ import { UnitsSection } from './units-section.tsx';
 
 export function SettingsScreen() {
   const router = useRouter();
-  const { displayName, email } = useProfile();
+  const { displayName, email, role } = useProfile();
   const openLegalPage = useOpenLegalPage();
   const signOut = useSignOut();
 
@@ -43,6 +44,7 @@ export function SettingsScreen() {
       <ListSection title="Connections">
         <HealthStoreRow />
         <StrapRow />
+        {role !== 'coach' && <CoachLinkRow />}
       </ListSection>
       <UnitsSection />
       <ListSection title="Your data">

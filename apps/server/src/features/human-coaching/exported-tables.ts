@@ -1,13 +1,24 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import { exportChildRows, type TableExport } from '../account/export/table-export.ts';
+import { entries } from '../journal/tables.ts';
+import { buildReadableLinkCondition, buildSharedEntryCondition } from './access.ts';
 import { coachInvites, coachLinks, coachMessages, coachReactions } from './tables.ts';
 
-/** A former client keeps the thread; a former coach has lost access to it. */
-const readableLinks: TableExport = {
-  table: coachLinks,
-  buildFilter: (userId) =>
-    or(eq(coachLinks.clientId, userId), and(eq(coachLinks.coachId, userId), eq(coachLinks.status, 'active'))),
-  omittedColumns: [],
+/** The messages that the thread shows: a coach gets none of an ended link, and no comment on a private entry. */
+const readableMessages: TableExport = {
+  table: coachMessages,
+  buildFilter(userId) {
+    const isEntryShared = sql`exists (
+      select from ${entries} where ${entries.id} = ${coachMessages.entryId} and ${buildSharedEntryCondition()})`;
+    const isMessageReadable = or(
+      eq(coachLinks.clientId, userId),
+      isNull(coachMessages.entryId),
+      isEntryShared,
+    );
+    const linkCondition = and(eq(coachLinks.id, coachMessages.linkId), buildReadableLinkCondition(userId));
+    return sql`exists (select from ${coachLinks} where ${linkCondition} and ${isMessageReadable})`;
+  },
+  omittedColumns: [coachMessages.sequence],
 };
 
 const linksAsClient: TableExport = {
@@ -28,6 +39,6 @@ export const humanCoachingExports: Record<string, TableExport> = {
     buildFilter: (userId) => eq(coachLinks.coachId, userId),
     omittedColumns: [],
   },
-  coachMessages: exportChildRows(readableLinks, coachMessages.linkId),
+  coachMessages: readableMessages,
   coachReactions: exportChildRows(linksAsClient, coachReactions.linkId),
 };

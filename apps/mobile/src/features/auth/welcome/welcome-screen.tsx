@@ -10,6 +10,7 @@ import { Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { sizes, spacing } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
+import { InviteCodeLink } from '../../human-coaching/join/invite-code-link.tsx';
 import { EmailField } from '../fields/email-field.tsx';
 import { PasswordField } from '../fields/password-field.tsx';
 import { RequestFailure } from '../fields/request-failure.tsx';
@@ -43,10 +44,17 @@ export function WelcomeScreen() {
   return (
     <Screen contentStyle={styles.content}>
       <PhotoFan />
-      <Introduction title="Notice how food makes you feel" message="One photo a meal. No rules, no guilt, no ads." align="center" />
+      <Introduction
+        title="Notice how food makes you feel"
+        message="One photo a meal. No rules, no guilt, no ads."
+        align="center"
+      />
       <View style={styles.form}>
         {hasExpired && (
-          <Notice title="Please sign in again" message="Your session has ended. Anything waiting to sync is safe on this phone." />
+          <Notice
+            title="Please sign in again"
+            message="Your session has ended. Anything waiting to sync is safe on this phone."
+          />
         )}
         <EmailField
           control={control}
@@ -57,10 +65,22 @@ export function WelcomeScreen() {
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('password')}
         />
-        <PasswordField control={control} name="password" label="Password" purpose="current" isLabelHidden onSubmitEditing={() => void handleSignIn()} />
+        <PasswordField
+          control={control}
+          name="password"
+          label="Password"
+          purpose="current"
+          isLabelHidden
+          onSubmitEditing={() => void handleSignIn()}
+        />
         <RequestFailure error={signIn.error ?? mailRequest.error} />
         <Button label="Sign in" isLoading={signIn.isPending} onPress={handleSignIn} />
-        <Button label="E-mail me a sign-in link" variant="secondary" isLoading={mailRequest.isPending} onPress={handleMailRequest} />
+        <Button
+          label="E-mail me a sign-in link"
+          variant="secondary"
+          isLoading={mailRequest.isPending}
+          onPress={handleMailRequest}
+        />
         <Touchable onPress={() => router.push('/create-account')} style={styles.createAccount}>
           <Text variant="label" color="textSecondary" align="center">
             New here?{' '}
@@ -70,6 +90,7 @@ export function WelcomeScreen() {
           </Text>
         </Touchable>
       </View>
+      <InviteCodeLink />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { Screen } from '../../../ui/screen.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { useProfile } from '../../account/use-profile.ts';
 import { GlucoseCard } from '../../glucose/glucose-card.tsx';
+import { ReceivedFeedback } from '../../human-coaching/feedback/received-feedback.tsx';
 import { useJournalWeek, type JournalWeek } from '../../journal/data/queries.ts';
 import { useCurrentDate } from '../../journal/data/use-current-date.ts';
 import { convertToDeviceTime, createDeviceDate, getWallClock } from '../../journal/entry-time.ts';
@@ -77,7 +78,12 @@ function Day({ date, week }: { date: LocalDate; week: JournalWeek }) {
         readings={week.glucoseReadings}
         meals={entries.filter((entry) => entry.type === 'meal')}
       />
-      <Timeline entries={entries} volumeUnit={volumeUnit} showMacros={showMacros} />
+      <Timeline
+        entries={entries}
+        volumeUnit={volumeUnit}
+        showMacros={showMacros}
+        renderFooter={(entry) => <ReceivedFeedback entry={entry} isInset />}
+      />
     </>
   );
 }

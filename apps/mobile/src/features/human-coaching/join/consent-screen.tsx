@@ -12,6 +12,7 @@ import { Skeleton, SkeletonGroup } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { radius, spacing } from '../../../ui/theme.ts';
 import { useShowToast } from '../../../ui/toast.tsx';
+import { useTimeZoneSync } from '../../account/use-time-zone-sync.ts';
 import { StoreBillingNotice } from '../../billing/store-billing-notice.tsx';
 import { CoachHeading } from '../link/coach-heading.tsx';
 import { useCreateCoachLink } from '../link/queries.ts';
@@ -33,9 +34,16 @@ export function ConsentScreen({ code, ...callbacks }: ConsentCallbacks & { code:
   if (preview.data) return <ConsentForm invite={preview.data} {...callbacks} />;
 
   return (
-    <Screen contentStyle={styles.content} footer={<Button label="Not now" variant="plain" onPress={callbacks.onDecline} />}>
+    <Screen
+      contentStyle={styles.content}
+      footer={<Button label="Not now" variant="plain" onPress={callbacks.onDecline} />}
+    >
       {preview.isError ? (
-        <ErrorState title="We couldn’t open that invite" message={getErrorText(preview.error)} onRetry={() => void preview.refetch()} />
+        <ErrorState
+          title="We couldn’t open that invite"
+          message={getErrorText(preview.error)}
+          onRetry={() => void preview.refetch()}
+        />
       ) : (
         <SkeletonGroup style={styles.skeleton}>
           <Skeleton width={72} height={72} borderRadius={radius.full} />
@@ -52,6 +60,8 @@ function ConsentForm({ invite, onLinked, onDecline }: ConsentCallbacks & { invit
   const [sharingScope, setSharingScope] = useState<SharingScope>('from_today');
   const createLink = useCreateCoachLink();
   const showToast = useShowToast();
+  // The server resolves "From today" in the profile's time zone, which a new account has not sent yet.
+  useTimeZoneSync();
 
   function handleLinked() {
     showToast({ message: `You’re connected with ${coachName}` });
@@ -66,7 +76,13 @@ function ConsentForm({ invite, onLinked, onDecline }: ConsentCallbacks & { invit
         isLoading={createLink.isPending}
         onPress={() => createLink.mutate({ code, sharingScope }, { onSuccess: handleLinked })}
       />
-      <Button label="Not now" variant="plain" size="small" isDisabled={createLink.isPending} onPress={onDecline} />
+      <Button
+        label="Not now"
+        variant="plain"
+        size="small"
+        isDisabled={createLink.isPending}
+        onPress={onDecline}
+      />
     </>
   );
 
@@ -75,7 +91,11 @@ function ConsentForm({ invite, onLinked, onDecline }: ConsentCallbacks & { invit
       <CoachHeading
         coachName={coachName}
         title={`Share your journal with ${coachName}?`}
-        message={coversBilling ? 'Your coach pays for your plan and takes the place of the AI coach.' : 'You pay for your own plan and keep the AI coach.'}
+        message={
+          coversBilling
+            ? 'Your coach pays for your plan and takes the place of the AI coach.'
+            : 'You pay for your own plan and keep the AI coach.'
+        }
       />
       <SharingSummary />
       <View style={styles.field}>

@@ -13,10 +13,12 @@ function findActiveLink(links: CoachLink[] = []): CoachLink | undefined {
 /** The role and the plan derive from the link, so the layouts must not read them from before a change. */
 export async function refetchAfterLinkChange(queryClient: QueryClient): Promise<void> {
   const queryKeys = [COACH_LINKS_KEY, PROFILE_QUERY_KEY, entitlementQueryKey, CLIENTS_KEY, UNREAD_COUNT_KEY];
-  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey, refetchType: 'all' })));
+  await Promise.all(
+    queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey, refetchType: 'all' })),
+  );
 }
 
-/** The user's links to coaches: the active one first, then the ended ones. */
+/** The user's links to coaches: the active one first, then the ended ones. The signed-in layout waits for them. */
 export function useCoachLinksQuery() {
   const { api } = useAccount();
   return useQuery({

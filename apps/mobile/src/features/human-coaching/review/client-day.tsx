@@ -1,7 +1,15 @@
-import { computeMealResponses, filterEntriesByType, type ClientSummary, type Entry, type LocalDate, type MealEntry } from '@food-journal/core';
+import {
+  computeMealResponses,
+  filterEntriesByType,
+  type ClientSummary,
+  type Entry,
+  type LocalDate,
+  type MealEntry,
+} from '@food-journal/core';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { useProfile } from '../../account/use-profile.ts';
+import { ChallengeMarkBadges } from '../../challenges/challenge-mark-badges.tsx';
 import { GlucoseCard } from '../../glucose/glucose-card.tsx';
 import { MealResponseBadge } from '../../glucose/meal-response-badge.tsx';
 import { useJournalWeek } from '../../journal/data/queries.ts';
@@ -23,7 +31,14 @@ export function ClientDay({ client, date, newEntryIds }: ClientDayProps) {
   const { volumeUnit, showMacros } = useProfile();
   const week = useJournalWeek(date, client.userId);
   if (week.status !== 'ready') {
-    return <QueryFallback status={week.status} subject="this day" skeleton={<TimelineSkeleton />} onRetry={week.refetch} />;
+    return (
+      <QueryFallback
+        status={week.status}
+        subject="this day"
+        skeleton={<TimelineSkeleton />}
+        onRetry={week.refetch}
+      />
+    );
   }
 
   const entries = week.entries.filter((entry) => entry.localDate === date);
@@ -31,8 +46,12 @@ export function ClientDay({ client, date, newEntryIds }: ClientDayProps) {
   const mealResponses = computeMealResponses(week.glucoseReadings, meals);
 
   function renderMealBadges(meal: MealEntry) {
-    const response = mealResponses.get(meal.id);
-    return response && <MealResponseBadge response={response} />;
+    return (
+      <>
+        <MealResponseBadge response={mealResponses.get(meal.id)} />
+        <ChallengeMarkBadges meal={meal} clientId={client.userId} />
+      </>
+    );
   }
 
   function renderFooter(entry: Entry) {
@@ -48,7 +67,13 @@ export function ClientDay({ client, date, newEntryIds }: ClientDayProps) {
       {entries.length === 0 ? (
         <EmptyState icon={NotebookText} tone="neutral" title="No entries on this day" />
       ) : (
-        <Timeline entries={entries} volumeUnit={volumeUnit} showMacros={showMacros} renderMealBadges={renderMealBadges} renderFooter={renderFooter} />
+        <Timeline
+          entries={entries}
+          volumeUnit={volumeUnit}
+          showMacros={showMacros}
+          renderMealBadges={renderMealBadges}
+          renderFooter={renderFooter}
+        />
       )}
       <GlucoseCard date={date} readings={week.glucoseReadings} meals={meals} />
     </>

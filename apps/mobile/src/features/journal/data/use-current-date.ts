@@ -6,6 +6,6 @@ export function useCurrentDate(): LocalDate {
   return useTimeSelector(getDeviceDate);
 }
 
-function getDeviceDate(time: Date): LocalDate {
+export function getDeviceDate(time: Date): LocalDate {
   return getLocalDate(time.toISOString(), -time.getTimezoneOffset());
 }

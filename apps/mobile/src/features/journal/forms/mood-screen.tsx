@@ -1,5 +1,6 @@
 import { DEFAULT_ENERGY_RATING, moodFieldsSchema } from '@food-journal/core';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { MultipleChoiceChips } from '../../../ui/chip-group.tsx';
@@ -7,6 +8,7 @@ import { FormTextField } from '../../../ui/form-text-field.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
+import { SharingSwitch } from '../../human-coaching/sharing/sharing-switch.tsx';
 import { createTextOptions, ENERGY_OPTIONS } from '../labels.ts';
 import { EntryFormLoader, type EntryFormProps } from './entry-form-loader.tsx';
 import { EntrySheet } from './entry-sheet.tsx';
@@ -34,9 +36,11 @@ function MoodForm({ entry, pastDate }: EntryFormProps<'mood'>) {
       note: entry?.note ?? '',
     },
   });
-  const editor = useEntryEditor(entry, formState.isDirty || isTimeEdited);
+  const wasPrivate = entry?.isPrivate ?? false;
+  const [isPrivate, setIsPrivate] = useState(wasPrivate);
+  const editor = useEntryEditor(entry, formState.isDirty || isTimeEdited || isPrivate !== wasPrivate);
   const handleSave = handleSubmit((fields) =>
-    editor.saveEntry({ type: 'mood', ...resolveTime(), ...fields, note: fields.note || null }),
+    editor.saveEntry({ type: 'mood', ...resolveTime(), ...fields, note: fields.note || null, isPrivate }),
   );
 
   return (
@@ -85,6 +89,7 @@ function MoodForm({ entry, pastDate }: EntryFormProps<'mood'>) {
         {...NOTE_FIELD_PROPS}
         invalidMessage="This note has a character that can’t be saved."
       />
+      <SharingSwitch isPrivate={isPrivate} onChange={setIsPrivate} />
     </EntrySheet>
   );
 }

@@ -10,6 +10,8 @@ import { spacing } from '../../../ui/theme.ts';
 import { useProfile } from '../../account/use-profile.ts';
 import { ChallengeMarkFields } from '../../challenges/challenge-mark-fields.tsx';
 import { OwnMealResponseCard } from '../../glucose/own-meal-response-card.tsx';
+import { ReceivedFeedback } from '../../human-coaching/feedback/received-feedback.tsx';
+import { MealSharingSwitch } from '../../human-coaching/sharing/meal-sharing-switch.tsx';
 import type { JournalMeal } from '../data/apply-pending-mutations.ts';
 import { EntryFormLoader, type EntryFormProps } from '../forms/entry-form-loader.tsx';
 import { TimeChip } from '../forms/time-chip.tsx';
@@ -79,6 +81,12 @@ function MealForm({ entry, pastDate }: EntryFormProps<'meal'>) {
       {entry && (
         <RecognitionPrompt meal={entry} state={recognitionState} hasEditedItems={draft.items !== undefined} />
       )}
+      {entry && <ReceivedFeedback entry={entry} />}
+      <MealSharingSwitch
+        entry={entry}
+        isPrivate={meal.isPrivate}
+        onChange={(isPrivate) => changeDraft({ isPrivate })}
+      />
       <MealItems
         items={meal.items}
         isRecognizing={isRecognizing}

@@ -15,9 +15,7 @@ export function QuickAddScreen() {
   const { formatDate } = useFormatter();
   const pastDate = usePastDateParam();
   // Each form replaces this sheet, so that saving returns to Today.
-  const { importPhoto, isImporting, failure } = usePhotoMeal(pastDate, (id) =>
-    router.replace({ pathname: '/meal', params: { id } }),
-  );
+  const { importPhoto, isImporting, failure } = usePhotoMeal(pastDate, (href) => router.replace(href));
 
   return (
     <Sheet title={`Add to ${pastDate ? formatDate(pastDate, 'weekdayDayMonth') : 'today'}`}>

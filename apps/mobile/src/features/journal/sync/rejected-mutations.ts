@@ -28,6 +28,8 @@ export function describeMutation(mutation: Mutation): string {
       return `Your challenge “${mutation.input.title}”`;
     case 'stopChallenge':
       return 'The end of a challenge';
+    case 'createCoachMessage':
+      return `Your message “${mutation.input.newMessage.body}”`;
     case 'updateProfile':
       return 'A change to your settings';
     default:

@@ -1,4 +1,5 @@
 import type { LocalDate } from '@food-journal/core';
+import { useRouter } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { LoadStatus } from '../../../api/query-client.ts';
@@ -6,7 +7,6 @@ import { ErrorState, OfflineState } from '../../../ui/error-state.tsx';
 import { Notice } from '../../../ui/notice.tsx';
 import { useIsOnline } from '../../account/scope/use-is-online.ts';
 import { TimelineSkeleton } from '../timeline/timeline-skeleton.tsx';
-import { useOpenEntry } from '../use-open-entry.ts';
 import { PhotoFailureNotice } from '../use-photo-import.tsx';
 import { usePhotoMeal } from '../use-photo-meal.ts';
 import { EmptyDay } from './empty-day.tsx';
@@ -23,8 +23,8 @@ interface DayStatusProps {
 /** The loading, empty, offline and error states of a day. */
 export function DayStatus({ status, hasEntries, pastDate, onRetry, onAddEntry }: DayStatusProps) {
   const isOnline = useIsOnline();
-  const openEntry = useOpenEntry();
-  const { importPhoto, failure } = usePhotoMeal(pastDate, (id) => openEntry({ id, type: 'meal' }));
+  const router = useRouter();
+  const { importPhoto, failure } = usePhotoMeal(pastDate, (href) => router.push(href));
 
   if (hasEntries) {
     if (status === 'ready' && !isOnline)

@@ -9,6 +9,7 @@ import { useProfile } from '../../account/use-profile.ts';
 import { ChallengeMarkBadges } from '../../challenges/challenge-mark-badges.tsx';
 import { GlucoseCard } from '../../glucose/glucose-card.tsx';
 import { MealResponseBadge } from '../../glucose/meal-response-badge.tsx';
+import { ReceivedFeedback } from '../../human-coaching/feedback/received-feedback.tsx';
 import { StrapReconnectNotice } from '../../strap/strap-reconnect-notice.tsx';
 import { useJournalWeek } from '../data/queries.ts';
 import { useCurrentDate } from '../data/use-current-date.ts';
@@ -102,6 +103,7 @@ export function TodayScreen() {
             volumeUnit={volumeUnit}
             showMacros={showMacros}
             onOpenEntry={openEntry}
+            renderFooter={(entry) => <ReceivedFeedback entry={entry} isInset canReply />}
             renderMealBadges={(meal) => (
               <>
                 <ChallengeMarkBadges meal={meal} />
