@@ -16,8 +16,8 @@ interface SheetProps {
 }
 
 /**
- * The content of a route that is presented as a `fitToContents` form sheet. The system moves the sheet
- * above the keyboard; this limits its height to the remaining space.
+ * The content of a route in a `(sheets)` group. Its presentation fits the content and moves it above the
+ * keyboard; this limits its height to the remaining space.
  */
 export function Sheet({ title, accessory, footer, children }: SheetProps) {
   const colors = useColors();
