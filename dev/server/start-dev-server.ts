@@ -50,7 +50,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     mailer: createSmtpMailer({ url: smtpServer.url, fromAddress: 'support@example.com' }),
     ...options.overrides,
   };
-  const worker = await startWorker(dependencies, pool);
+  const worker = startWorker(dependencies, pool);
   const server = createServer(dependencies);
   allowPreviewOrigin(server);
   await server.listen({ host, port });

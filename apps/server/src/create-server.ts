@@ -37,12 +37,26 @@ export function createServer(dependencies: ServerDependencies): FastifyInstance 
     reply.header('cache-control', 'no-store');
     done();
   });
+  closeConnectionsOnShutdown(server);
   server.register(helmet);
   server.register((scope, _options, done) => {
     registerRoutes(scope, dependencies);
     done();
   });
   return server;
+}
+
+/** Otherwise a keep-alive connection whose request was in progress delays the shutdown by its idle timeout. */
+function closeConnectionsOnShutdown(server: FastifyInstance): void {
+  let isClosing = false;
+  server.addHook('preClose', (done) => {
+    isClosing = true;
+    done();
+  });
+  server.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) reply.header('connection', 'close');
+    done();
+  });
 }
 
 function registerRoutes(server: FastifyInstance, dependencies: ServerDependencies): void {

@@ -56,7 +56,7 @@ async function runServer(settings: Settings): Promise<void> {
   const dependencies = createDependencies(settings, pool, logger);
   await migrateDatabase(pool);
 
-  const worker = await startWorker(dependencies, pool);
+  const worker = startWorker(dependencies, pool);
   const server = createServer(dependencies);
   await server.listen({ host: settings.HOST, port: settings.PORT });
 

@@ -26,6 +26,10 @@ function convertToApiError(error: FastifyError | ApiError, request: FastifyReque
       'Content-Type must be application/json, or image/jpeg for a photo',
     );
   }
+  // The router's own messages repeat the whole URL.
+  if (error.code === 'FST_ERR_BAD_URL' || error.code === 'FST_ERR_MAX_PARAM_LENGTH') {
+    return new ApiError('invalid_input', 'path has a malformed or overlong parameter');
+  }
   // Fastify sets a 4xx statusCode on each request that it cannot parse.
   if (error.statusCode !== undefined && error.statusCode < 500)
     return new ApiError('invalid_input', error.message);

@@ -1,4 +1,5 @@
 import { and, eq, gt } from 'drizzle-orm';
+import { runInTransaction } from '../../../database/database.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { sessions } from '../../auth/tables.ts';
 import { pushTokens } from '../tables.ts';
@@ -18,13 +19,13 @@ export async function readPushTokens(
 
 /** Replaces the session's token, and takes `token` from any session that used the same device before. */
 export async function replacePushToken(
-  { database }: ServerDependencies,
+  dependencies: ServerDependencies,
   sessionTokenHash: string,
   token: string,
 ): Promise<void> {
-  await database.transaction(async (transaction) => {
-    await transaction.delete(pushTokens).where(eq(pushTokens.sessionTokenHash, sessionTokenHash));
-    await transaction
+  await runInTransaction(dependencies, async ({ database }) => {
+    await database.delete(pushTokens).where(eq(pushTokens.sessionTokenHash, sessionTokenHash));
+    await database
       .insert(pushTokens)
       .values({ token, sessionTokenHash })
       .onConflictDoUpdate({ target: pushTokens.token, set: { sessionTokenHash } });
