@@ -44,6 +44,7 @@ function MealForm({ entry, pastDate }: EntryFormProps<'meal'>) {
   const isRecognizing = recognitionState === 'recognizing';
   const changes = draft.items ? { ...draft, items: removeBlankItems(draft.items) } : draft;
   const isValid = mealFieldsSchema.isValidSync(changes);
+  const errorMessage = isValid ? editor.errorMessage : 'Check what you typed above before saving.';
 
   function changeDraft(newChanges: EntryChanges) {
     setDraft((currentDraft) => ({ ...currentDraft, ...newChanges }));
@@ -66,7 +67,7 @@ function MealForm({ entry, pastDate }: EntryFormProps<'meal'>) {
       }
       footer={
         <>
-          {editor.errorMessage !== null && <FieldError message={editor.errorMessage} />}
+          {errorMessage !== null && <FieldError message={errorMessage} />}
           <Button label="Save" isDisabled={!isValid} isLoading={editor.isWriting} onPress={handleSave} />
         </>
       }
