@@ -1,0 +1,178 @@
+import type { Page } from '@playwright/test';
+import { signUpInBrowser, waitForMail } from '../support/browser/account.ts';
+import { signUp } from '../support/server/accounts.ts';
+import { expect, test } from './fixtures.ts';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).click();
+}
+
+function waitForText(page: Page, text: string | RegExp) {
+  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}
+
+test('welcome', async ({ page, openApp, captureScreen }) => {
+  await openApp({ user: null });
+  await waitForText(page, 'Notice how food');
+  await captureScreen('welcome', { hasVariants: true });
+
+  await pressButton(page, /^Sign in$/);
+  await waitForText(page, 'Enter your password.');
+  await captureScreen('welcome-invalid');
+
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('alex@example.com');
+  await page.getByRole('textbox', { name: 'Password' }).fill('incorrect');
+  await pressButton(page, /^Sign in$/);
+  await waitForText(page, 'don’t match');
+  await captureScreen('welcome-refused');
+
+  await pressButton(page, 'Create an account');
+  await waitForText(page, 'Start your journal');
+  await captureScreen('create-account', { hasVariants: true });
+});
+
+test('expired session and link', async ({ page, server, openApp, captureScreen }) => {
+  const user = await server.createUser();
+  await user.callEndpoint('deleteSession');
+  await openApp({ user });
+  await waitForText(page, 'Please sign in again');
+  await captureScreen('welcome-expired');
+
+  await page.goto('/sign-in?token=used');
+  await waitForText(page, 'This link has expired');
+  await captureScreen('link-expired');
+
+  await page.route('**/v1/mail-sessions', () => {});
+  await page.reload();
+  await waitForText(page, 'Signing you in');
+  await captureScreen('link-loading');
+});
+
+test('sign-in by code', async ({ page, server, openApp, captureScreen }) => {
+  const { email } = await signUp(server, 'sam@example.com');
+  const { code } = await waitForMail(server, email);
+  await openApp({ user: null, path: `/check-email?email=${email}` });
+  await waitForText(page, 'Check your e-mail');
+  await captureScreen('check-email', { hasVariants: true });
+
+  await page.getByLabel('6-digit code').fill(code === '123456' ? '654321' : '123456');
+  await waitForText(page, 'isn’t right');
+  await captureScreen('check-email-refused');
+
+  await page.getByLabel('6-digit code').fill(code);
+  await waitForText(page, 'Is this your journal?');
+  await captureScreen('unconfirmed-account', { hasVariants: true });
+});
+
+test('onboarding', async ({ page, openApp, captureScreen }) => {
+  await openApp({ user: null });
+  await signUpInBrowser(page, 'alex.k@example.com');
+  await captureScreen('onboarding-preferences', { hasVariants: true });
+
+  await pressButton(page, 'Correct it');
+  await waitForText(page, 'Save and send code');
+  await captureScreen('email');
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('alex.kim@example.com');
+  await pressButton(page, 'Save and send code');
+  await waitForText(page, 'Confirm it’s you');
+  await captureScreen('confirm-email');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Continue');
+  for (const name of ['Steadier energy', 'Eating more mindfully', 'Cooking at home']) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await captureScreen('onboarding-goals', { hasVariants: true });
+
+  await pressButton(page, 'Continue');
+  await waitForText(page, 'See the whole picture');
+  await captureScreen('onboarding-connections', { hasVariants: true });
+});
+
+test('settings', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('journaler@example.com', '/settings');
+  await waitForText(page, 'Smart Features');
+  await captureScreen('settings', { hasVariants: true });
+
+  await page.getByRole('button', { name: 'Sign out' }).scrollIntoViewIfNeeded();
+  await captureScreen('settings-end', { hasVariants: true });
+
+  await pressButton(page, /Alex K/);
+  await waitForText(page, 'Change password');
+  await captureScreen('account');
+
+  await pressButton(page, 'Change password');
+  await waitForText(page, 'Current password');
+  await captureScreen('password', { hasVariants: true });
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /^Name/);
+  await waitForText(page, 'Your name');
+  await captureScreen('name');
+});
+
+test('settings of an unconfirmed account with long details', async ({ page, server, openApp, captureScreen }) => {
+  const user = await server.createUser({ displayName: 'Maximiliana Featherstonehaugh-Cholmondeley' });
+  await user.callEndpoint('changePassword', { newPassword: 'long password' });
+  const email = 'maximiliana.featherstonehaugh.cholmondeley@example.com';
+  await user.callEndpoint('changeEmail', { email, password: 'long password' });
+  await openApp({ user, path: '/settings' });
+  await waitForText(page, 'Correct it');
+  await captureScreen('settings-long', { hasVariants: true });
+});
+
+for (const [state, answer] of [
+  ['on', /^Allow$/],
+  ['denied', 'Don’t allow'],
+] as const) {
+  test(`reminders ${state}`, async ({ page, openApp, captureScreen }) => {
+    await openApp({ path: '/reminders' });
+    await page.getByRole('switch', { name: 'Evening' }).click();
+    await pressButton(page, answer);
+    await page.getByRole('switch', { name: 'How do you feel?' }).click();
+    await waitForText(page, 'Minutes after eating');
+    await captureScreen(`reminders-${state}`, { hasVariants: true });
+  });
+}
+
+test('export and deletion', async ({ page, context, openApp, captureScreen }) => {
+  await openApp({ path: '/delete-account' });
+  await waitForText(page, 'What happens');
+  await captureScreen('delete-account', { hasVariants: true });
+
+  await pressButton(page, 'Export my journal');
+  await waitForText(page, 'Journal and photos');
+  await captureScreen('export', { hasVariants: true });
+
+  await page.route('**/v1/export', (route) => route.abort());
+  await pressButton(page, 'Export JSON');
+  await waitForText(page, 'didn’t finish');
+  await captureScreen('export-failed');
+
+  await page.route('**/v1/export.zip', () => {});
+  await pressButton(page, 'Export ZIP');
+  await waitForText(page, 'Preparing');
+  await captureScreen('export-preparing');
+
+  await page.reload();
+  await waitForText(page, 'Journal and photos');
+  await context.setOffline(true);
+  await waitForText(page, 'You’re offline');
+  await captureScreen('export-offline');
+});
+
+test('web pages and mail', async ({ page, server, captureScreen }) => {
+  for (const name of ['privacy', 'terms', 'sign-in', 'delete-account']) {
+    await page.goto(`${server.url}/${name}`);
+    await captureScreen(`page-${name}`);
+  }
+  await page.getByLabel('E-mail').fill('robin@example.com');
+  await pressButton(page, 'E-mail me a code');
+  await waitForText(page, 'We’ve sent a code');
+  await captureScreen('page-delete-account-code');
+
+  await server.createClient().callEndpoint('requestSignInMail', { email: 'kim@example.com' });
+  await waitForMail(server, 'kim@example.com');
+  await page.setContent(server.mails.findLast((mail) => mail.to === 'kim@example.com').html);
+  await captureScreen('mail');
+});

@@ -1,0 +1,20 @@
+import { parseMail } from '@food-journal/dev-server/smtp-server.ts';
+import { expect, type Page } from '@playwright/test';
+import { TEST_PASSWORD } from '../server/accounts.ts';
+
+/** Returns the `code`, `link` and `token` of the latest mail to `email`, once one has arrived over SMTP. */
+export async function waitForMail(server, email: string) {
+  const findMail = () => server.mails.findLast((mail) => mail.to === email);
+  await expect.poll(findMail).toBeDefined();
+  return parseMail(findMail());
+}
+
+/** Goes from Welcome to the first onboarding step. */
+export async function signUpInBrowser(page: Page, email: string): Promise<void> {
+  await page.getByRole('button', { name: 'Create an account' }).click();
+  await expect(page.getByRole('heading', { name: 'Start your journal' })).toBeVisible();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
+  await page.getByRole('button', { name: 'Create account' }).click();
+  await expect(page.getByRole('heading', { name: 'Make it yours' })).toBeVisible();
+}
