@@ -5,8 +5,15 @@ const BRAND_COLOR = '#5C2D57';
 const LIGHT_BACKGROUND_COLOR = '#FAF7F2';
 const DARK_BACKGROUND_COLOR = '#161316';
 
+/** The host whose mailed sign-in links open the app directly. Both systems require https. */
+function getLinkHost(): string | undefined {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  return apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined;
+}
+
 /** Builds the config for an Expo project from which `assetDirectory` leads to this app's assets. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
+  const linkHost = getLinkHost();
   return {
     name: 'Food Journal',
     slug: 'food-journal',
@@ -19,6 +26,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     icon: `${assetDirectory}/icon.png`,
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         NSCameraUsageDescription: 'Food Journal uses the camera to photograph your meals.',
@@ -27,6 +35,16 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     },
     android: {
       package: APPLICATION_ID,
+      intentFilters: linkHost
+        ? [
+            {
+              action: 'VIEW',
+              autoVerify: true,
+              category: ['BROWSABLE', 'DEFAULT'],
+              data: [{ scheme: 'https', host: linkHost, path: '/sign-in' }],
+            },
+          ]
+        : [],
       adaptiveIcon: { foregroundImage: `${assetDirectory}/adaptive-icon.png`, backgroundColor: BRAND_COLOR },
       // A backup would copy the cached journal and the outbox to the user's cloud storage.
       allowBackup: false,

@@ -55,7 +55,7 @@ export function Button({
       onPress={onPress}
       style={[styles.button, styles[size], background && { backgroundColor: colors[background] }, style]}
     >
-      {isLoading && <ActivityIndicator color={colors[foreground]} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isLoading && <Icon icon={icon} size={iconSize} color={foreground} />}
       <Text
         variant={size === 'small' ? 'labelStrong' : 'bodyStrong'}

@@ -80,7 +80,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconCircle icon={icon} tone={tone} size="sm" />)}
       <View style={hasLargeText ? styles.stackedBody : styles.inlineBody}>
-        <View style={!hasLargeText && styles.texts}>
+        <View style={hasLargeText ? styles.stackedTexts : styles.texts}>
           <Text variant="bodyStrong" color={isDestructive ? 'destructive' : 'text'}>
             {title}
           </Text>
@@ -161,5 +161,6 @@ const styles = StyleSheet.create({
   inlineBody: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedTexts: { alignSelf: 'stretch' },
   texts: { flex: 1 },
 });

@@ -34,7 +34,7 @@ export function Touchable({
       style={({ pressed }) => [
         style,
         pressed && { opacity: PRESSED_OPACITY },
-        isDisabled && { opacity: DISABLED_OPACITY },
+        isDisabled && !props['aria-busy'] && { opacity: DISABLED_OPACITY },
       ]}
       {...props}
     />

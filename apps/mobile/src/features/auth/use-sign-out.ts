@@ -9,10 +9,10 @@ export function useForgetAccount(): () => Promise<void> {
   const { endSession } = useSession();
   const { fileSharing, notifications } = useDependencies();
 
-  return function forgetAccount() {
-    return Promise.all([eraseData(), fileSharing.deleteSharedFiles(), notifications.replaceSchedule([])])
-      .then(() => undefined)
-      .finally(() => endSession({ hasExpired: false }));
+  return async function forgetAccount() {
+    await eraseData().finally(() => endSession({ hasExpired: false }));
+    // After endSession, because a mounted journal would schedule its reminders again.
+    await Promise.all([notifications.replaceSchedule([]), fileSharing.deleteSharedFiles()]);
   };
 }
 

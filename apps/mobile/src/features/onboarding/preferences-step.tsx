@@ -25,26 +25,46 @@ export function PreferencesStep() {
   });
 
   const handleContinue = handleSubmit((preferences) =>
-    saveProfile({ ...preferences, hasAiConsent: preferences.smartFeaturesEnabled, onboardingStep: 'goals' }, () =>
-      router.navigate('/onboarding/goals'),
+    saveProfile(
+      { ...preferences, hasAiConsent: preferences.smartFeaturesEnabled, onboardingStep: 'goals' },
+      () => router.navigate('/onboarding/goals'),
     ),
   );
 
   return (
-    <OnboardingStepScreen step="preferences" title="Make it yours" message="You can change any of this later in Settings." onContinue={handleContinue}>
-      <NameField control={control} name="displayName" label="Your name" placeholder={role === 'coach' ? 'As your clients know you' : 'Optional'} />
-      <ListSection footer={`${AI_CONSENT_TEXT} Continuing with them on means you agree.`}>
+    <OnboardingStepScreen
+      step="preferences"
+      title="Make it yours"
+      message="You can change any of this later in Settings."
+      onContinue={handleContinue}
+    >
+      <NameField
+        control={control}
+        name="displayName"
+        label="Your name"
+        placeholder={role === 'coach' ? 'As your clients know you' : 'Optional'}
+      />
+      <ListSection footer={`${AI_CONSENT_TEXT} By continuing with Smart Features on, you agree to this.`}>
         <Controller
           control={control}
           name="smartFeaturesEnabled"
-          render={({ field }) => <SwitchRow {...SMART_FEATURES_ROW} isOn={field.value === true} onChange={field.onChange} />}
+          render={({ field }) => (
+            <SwitchRow {...SMART_FEATURES_ROW} isOn={field.value === true} onChange={field.onChange} />
+          )}
         />
       </ListSection>
       <ListSection>
         <Controller
           control={control}
           name="showMacros"
-          render={({ field }) => <SwitchRow {...MACROS_ROW} subtitle="Estimates, never targets" isOn={field.value === true} onChange={field.onChange} />}
+          render={({ field }) => (
+            <SwitchRow
+              {...MACROS_ROW}
+              subtitle="Estimates, never targets"
+              isOn={field.value === true}
+              onChange={field.onChange}
+            />
+          )}
         />
       </ListSection>
       <EmailNotice />

@@ -13,7 +13,12 @@ import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { DailyReminderRow } from './daily-reminder-row.tsx';
 import { useNotificationPermission, useReminderSettings, useSaveReminderSettings } from './queries.ts';
-import { AFTER_MEAL_DELAYS_MINUTES, countEnabledReminders, type DailyReminder, type ReminderSettings } from './reminder-settings.ts';
+import {
+  AFTER_MEAL_DELAYS_MINUTES,
+  countEnabledReminders,
+  type DailyReminder,
+  type ReminderSettings,
+} from './reminder-settings.ts';
 
 const DELAY_OPTIONS = AFTER_MEAL_DELAYS_MINUTES.map((value) => ({ value, label: String(value) }));
 
@@ -36,7 +41,10 @@ function ReminderControls({ settings }: { settings: ReminderSettings }) {
   const isRefused = permission === 'undetermined' && countEnabledReminders(settings) > 0 && !isPending;
 
   function saveDailyReminder(changed: DailyReminder) {
-    saveSettings({ afterMeal, daily: daily.map((reminder) => (reminder.id === changed.id ? changed : reminder)) });
+    saveSettings({
+      afterMeal,
+      daily: daily.map((reminder) => (reminder.id === changed.id ? changed : reminder)),
+    });
   }
 
   function saveAfterMeal(changes: Partial<ReminderSettings['afterMeal']>) {
@@ -65,7 +73,7 @@ function ReminderControls({ settings }: { settings: ReminderSettings }) {
           icon={Smile}
           tone="glucose"
           title="How do you feel?"
-          subtitle="Opens the meal, unless you’ve already said"
+          subtitle="A moment to reflect on it"
           isOn={afterMeal.isEnabled}
           onChange={(isEnabled) => saveAfterMeal({ isEnabled })}
         />

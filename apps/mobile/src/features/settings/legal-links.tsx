@@ -20,12 +20,12 @@ export function useOpenLegalPage(): (path: (typeof LEGAL_PAGES)[number]['path'])
   };
 }
 
-/** Small print, followed by links to the terms and the privacy notice. */
+/** A sentence, followed by links to the terms and the privacy notice. */
 export function LegalLinks({ message }: { message: string }) {
   const openLegalPage = useOpenLegalPage();
   return (
     <View>
-      <Text variant="caption" color="textSecondary" align="center">
+      <Text variant="label" color="textSecondary" align="center">
         {message}
       </Text>
       <View style={styles.links}>
@@ -42,8 +42,13 @@ export function LegalLinks({ message }: { message: string }) {
 }
 
 const styles = StyleSheet.create({
-  // The negative margin keeps the labels, not their touch targets, next to the message.
-  links: { flexDirection: 'row', justifyContent: 'center', marginTop: -spacing.sm },
+  // The negative margins keep the 44 pt touch targets from spreading the lines apart.
+  links: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
   link: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   label: { textDecorationLine: 'underline' },
 });

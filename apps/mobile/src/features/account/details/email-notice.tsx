@@ -23,8 +23,8 @@ export function EmailNotice() {
   return (
     <Notice
       icon={Mail}
-      title={`Is ${email} right?`}
-      message="Confirm it, so you can always get back in."
+      title="Is this address right?"
+      message={`${email}\nConfirm it, so you can always get back in.`}
       actions={[
         { label: 'Enter code', onPress: () => router.push('/confirm-email') },
         { label: 'Correct it', onPress: openEmailForm },

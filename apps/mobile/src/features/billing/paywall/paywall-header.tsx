@@ -8,12 +8,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionMenu } from '../../../ui/action-menu.tsx';
 import { sizes, spacing } from '../../../ui/theme.ts';
-import { useSession } from '../../auth/session-provider.tsx';
+import { useSignOut } from '../../auth/use-sign-out.ts';
 
 /** Its menu has everything that a user can do without a plan. */
 export function PaywallHeader({ children }: { children?: ReactNode }) {
   const router = useRouter();
-  const { endSession } = useSession();
+  const signOut = useSignOut();
   return (
     <View style={styles.header}>
       <ActionMenu
@@ -21,7 +21,7 @@ export function PaywallHeader({ children }: { children?: ReactNode }) {
           { label: 'Read my journal', icon: BookOpen, onPress: () => router.push('/read-only-journal') },
           { label: 'Export my journal', icon: Download, onPress: () => router.push('/export') },
           { label: 'I have a code from my coach', icon: Ticket, onPress: () => router.push('/join-coach') },
-          { label: 'Sign out', icon: LogOut, onPress: () => void endSession({ hasExpired: false }) },
+          { label: 'Sign out', icon: LogOut, onPress: signOut },
           {
             label: 'Delete account',
             icon: Trash,

@@ -9,6 +9,7 @@ import { Notice } from '../../../ui/notice.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { useIsOnline } from '../../account/scope/use-is-online.ts';
+import { LegalLinks } from '../../settings/legal-links.tsx';
 import { STORE_NAMES } from '../labels.ts';
 import { PaymentProblemNotice } from '../payment-problem-notice.tsx';
 import { useStoreProducts } from '../queries.ts';
@@ -16,7 +17,6 @@ import { useActiveSubscription } from '../use-active-subscription.ts';
 import { useFormatDay } from '../use-format-day.ts';
 import { useOpenStoreSubscriptions } from '../use-open-store-subscriptions.ts';
 import { describeOffer } from './describe-offer.ts';
-import { OfferTerms } from './offer-terms.tsx';
 import { ProductPicker } from './product-picker.tsx';
 import { PurchaseNotice } from './purchase-notice.tsx';
 import { StoreState } from './store-state.tsx';
@@ -126,7 +126,7 @@ function PurchaseFooter({
           onPress={() => purchase.mutate({ type: 'buy', productId: product.id })}
         />
       )}
-      <OfferTerms terms={isOnline ? offer.terms : 'You’re offline. Connect to the internet to continue.'} />
+      <LegalLinks message={isOnline ? offer.terms : 'You’re offline. Connect to the internet to continue.'} />
     </>
   );
 }
