@@ -9,9 +9,7 @@ import {
 import { runInTransaction } from '@food-journal/server/database/database.ts';
 import type { ServerDependencies } from '@food-journal/server/dependencies.ts';
 import { getCurrentDate } from '@food-journal/server/features/account/current-date.ts';
-import { entryTombstones } from '@food-journal/server/features/journal/tables.ts';
-import { insertEntries, type EntryToInsert } from '@food-journal/server/features/journal/write-entries.ts';
-import { eq } from 'drizzle-orm';
+import { insertEntries, type EntryToInsert } from '@food-journal/server/features/journal/insert-entries.ts';
 import { DEMO_TIME_ZONE } from './accounts.ts';
 import { generateDay } from './generate-day.ts';
 import type { DemoPhotos } from './photos.ts';
@@ -33,19 +31,12 @@ export async function storeJournal(
   entries: EntryToInsert[],
   photos: DemoPhotos,
 ): Promise<void> {
-  const tombstones = await dependencies.database
-    .select()
-    .from(entryTombstones)
-    .where(eq(entryTombstones.userId, userId));
-  const deletedIds = new Set(tombstones.map((tombstone) => tombstone.entryId));
-  const candidates = entries.filter((entry) => !deletedIds.has(entry.id));
-
-  for (let startIndex = 0; startIndex < candidates.length; startIndex += BATCH_SIZE) {
+  for (let startIndex = 0; startIndex < entries.length; startIndex += BATCH_SIZE) {
     await runInTransaction(dependencies, async (context) => {
       const insertedEntries = await insertEntries(
         context,
         userId,
-        candidates.slice(startIndex, startIndex + BATCH_SIZE),
+        entries.slice(startIndex, startIndex + BATCH_SIZE),
       );
       const photoWrites = filterEntriesByType(insertedEntries, 'meal').map(async ({ id, photoId }) => {
         const images = photoId === null ? undefined : photos.get(photoId);

@@ -23,13 +23,13 @@ import type { RequestContext } from '../../http/request-context.ts';
 import { enqueueJob } from '../../worker/job.ts';
 import { saveChallengeMarks } from '../challenges/marks.ts';
 import { getOwnerAccess, requireJournalAccess } from './access.ts';
+import { insertEntries } from './insert-entries.ts';
 import { deleteMealPhotoJob } from './photos/jobs.ts';
 import { copyMealPhoto } from './photos/meal-photos.ts';
 import { readEntries, readJournal, requireOwnEntry } from './read-journal.ts';
 import { readSearchPage } from './search/read-search-page.ts';
 import {
   hasTombstone,
-  insertEntries,
   lockEntry,
   replaceEntryWithTombstone,
   saveEntry,
@@ -63,23 +63,18 @@ export function getEntry(context: RequestContext, { id }: EndpointInput<'getEntr
   return requireOwnEntry(context, context.userId, id);
 }
 
-export async function createEntry(requestContext: RequestContext, newEntry: NewEntry): Promise<Entry> {
-  rejectFutureEntry(requestContext.clock, newEntry);
+export async function createEntry(context: RequestContext, newEntry: NewEntry): Promise<Entry> {
+  rejectFutureEntry(context.clock, newEntry);
+  const entry =
+    newEntry.type === 'meal' && (newEntry.photoSourceEntryId || newEntry.challengeMarks?.length)
+      ? await insertMealWithAttachments(context, newEntry)
+      : (await insertEntries(context, context.userId, [buildEntry(newEntry)]))[0];
+  if (entry !== undefined) return entry;
 
-  return runInTransaction(requestContext, async (context) => {
-    const { database, userId } = context;
-    const [entry] = await insertEntries(context, userId, [buildEntry(newEntry)]);
-    // Checked after the insert, which waits for a concurrent delete of the same id to commit.
-    if (await hasTombstone(database, userId, newEntry.id)) {
-      throw new ApiError('entry_deleted', `Entry ${newEntry.id} was deleted`);
-    }
-    if (entry === undefined) return requireOwnEntry(context, userId, newEntry.id);
-    if (newEntry.type !== 'meal' || entry.type !== 'meal') return entry;
-
-    if (newEntry.items?.length) await setHasEditedItems(database, entry.id, true);
-    const meal = entry.challengeMarks.length > 0 ? await saveChallengeMarks(database, userId, entry) : entry;
-    return newEntry.photoSourceEntryId ? copyMealPhoto(context, newEntry.photoSourceEntryId, entry.id) : meal;
-  });
+  if (await hasTombstone(context.database, context.userId, newEntry.id)) {
+    throw new ApiError('entry_deleted', `Entry ${newEntry.id} was deleted`);
+  }
+  return requireOwnEntry(context, context.userId, newEntry.id);
 }
 
 export function updateEntry(
@@ -111,6 +106,20 @@ export function deleteEntry(
     if (deletedType === undefined && !(await hasTombstone(database, userId, id)))
       throw createNotFoundError('Entry');
     if (deletedType === 'meal') await enqueueJob(database, deleteMealPhotoJob, { userId, mealId: id });
+  });
+}
+
+/** Inserts a meal together with its challenge marks and copied photo. Returns `undefined` for a known id. */
+function insertMealWithAttachments(
+  requestContext: RequestContext,
+  newMeal: Extract<NewEntry, { type: 'meal' }>,
+): Promise<Entry | undefined> {
+  return runInTransaction(requestContext, async (context) => {
+    const [entry] = await insertEntries(context, context.userId, [buildEntry(newMeal)]);
+    if (entry?.type !== 'meal') return undefined;
+
+    const meal = await saveChallengeMarks(context.database, context.userId, entry);
+    return newMeal.photoSourceEntryId ? copyMealPhoto(context, newMeal.photoSourceEntryId, meal.id) : meal;
   });
 }
 

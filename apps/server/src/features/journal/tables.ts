@@ -143,6 +143,14 @@ export const sleepEntries = pgTable(
   (table) => [createRangeCheck('sleep_quality_rating_range', table.qualityRating, RATING_RANGE)],
 );
 
+export const TABLES_BY_TYPE = {
+  meal: mealEntries,
+  mood: moodEntries,
+  water: waterEntries,
+  movement: movementEntries,
+  sleep: sleepEntries,
+};
+
 /** Deleted entries, without content, so that neither a late retry nor an import restores one. */
 export const entryTombstones = pgTable(
   'entry_tombstones',

@@ -1,64 +1,13 @@
-import { filterEntriesByType, type Entry, type MealEntry } from '@food-journal/core';
+import type { Entry, MealEntry } from '@food-journal/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { findOwnEntry } from './read-journal.ts';
 import { buildSearchVector } from './search/search-terms.ts';
-import {
-  entries,
-  entryTombstones,
-  mealEntries,
-  moodEntries,
-  movementEntries,
-  sleepEntries,
-  waterEntries,
-} from './tables.ts';
+import { entries, entryTombstones, mealEntries, TABLES_BY_TYPE } from './tables.ts';
 
-// Each function here writes several tables, so its `database` must be a transaction.
-
-const FIRST_REVISION = 1;
-
-const TABLES_BY_TYPE = {
-  meal: mealEntries,
-  mood: moodEntries,
-  water: waterEntries,
-  movement: movementEntries,
-  sleep: sleepEntries,
-};
-
-export type EntryToInsert = Entry & { externalId?: string };
-
-/** Inserts at most 1,000 entries, skips each whose id or external id exists, and returns the inserted ones. */
-export async function insertEntries(
-  { database, clock }: ServerDependencies,
-  userId: string,
-  candidates: EntryToInsert[],
-): Promise<Entry[]> {
-  if (candidates.length === 0) return [];
-  const createdAt = clock.getCurrentTime().toISOString();
-  const rows = candidates.map((entry) => ({
-    ...entry,
-    userId,
-    revision: FIRST_REVISION,
-    createdAt,
-    updatedAt: createdAt,
-    sharedAt: entry.isPrivate ? null : createdAt,
-    searchVector: buildSearchVector(userId, entry),
-  }));
-  const insertedRows = await database
-    .insert(entries)
-    .values(rows)
-    .onConflictDoNothing()
-    .returning({ id: entries.id });
-  const insertedIds = new Set(insertedRows.map((row) => row.id));
-  const insertedEntries = candidates.filter((entry) => insertedIds.has(entry.id));
-
-  for (const type of new Set(insertedEntries.map((entry) => entry.type))) {
-    await database.insert(TABLES_BY_TYPE[type]).values(filterEntriesByType(insertedEntries, type));
-  }
-  return insertedEntries.map((entry) => ({ ...entry, revision: FIRST_REVISION }));
-}
+// These functions lock a row or write several tables, so `database` must be a transaction.
 
 /** Locks the user's entry until the transaction ends, and returns it. */
 export async function lockEntry(

@@ -4,9 +4,10 @@ import { and, eq, gte, inArray, notInArray, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { getOwnerAccess } from '../journal/access.ts';
+import { insertEntries } from '../journal/insert-entries.ts';
 import { readEntriesWhere } from '../journal/read-journal.ts';
-import { entries, entryTombstones } from '../journal/tables.ts';
-import { insertEntries, saveEntry } from '../journal/write-entries.ts';
+import { entries } from '../journal/tables.ts';
+import { saveEntry } from '../journal/write-entries.ts';
 import type { StrapEntry } from './convert-records.ts';
 import { strapImports } from './tables.ts';
 
@@ -103,23 +104,8 @@ async function insertNewEntries(
   strapEntries: StrapEntry[],
 ) {
   const { database } = dependencies;
-  const tombstones = await database
-    .select({ externalId: entryTombstones.externalId })
-    .from(entryTombstones)
-    .where(
-      and(
-        eq(entryTombstones.userId, userId),
-        eq(entryTombstones.source, 'strap'),
-        inArray(
-          entryTombstones.externalId,
-          strapEntries.map((entry) => entry.externalId),
-        ),
-      ),
-    );
-  const deletedExternalIds = new Set(tombstones.map((tombstone) => tombstone.externalId));
-  const candidates = strapEntries.filter((entry) => !deletedExternalIds.has(entry.externalId));
 
-  const insertedEntries = await insertEntries(dependencies, userId, candidates);
+  const insertedEntries = await insertEntries(dependencies, userId, strapEntries);
   if (insertedEntries.length === 0) return;
   await database
     .insert(strapImports)

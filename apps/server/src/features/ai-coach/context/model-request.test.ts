@@ -10,7 +10,7 @@ import { buildNewMessage, MODEL_REPLY } from '@food-journal/test/support/server/
 import { setUpTestServer } from '@food-journal/test/support/server/test-server.ts';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { createAnthropicCoachModel } from '../../../adapters/anthropic/coach-model.ts';
-import { insertEntries } from '../../journal/write-entries.ts';
+import { insertEntries } from '../../journal/insert-entries.ts';
 
 const TODAY = '2027-01-14';
 
