@@ -2,11 +2,11 @@ import { createTestDependencies } from '@food-journal/test/support/phone/create-
 import { pickDateTime } from '@food-journal/test/support/phone/fake-date-time-picker.tsx';
 import { pressButton } from '@food-journal/test/support/phone/press-button.ts';
 import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
+import { resumeApp } from '@food-journal/test/support/phone/resume-app.ts';
 import { createUser } from '@food-journal/test/support/phone/test-api.ts';
 import { createTestClock } from '@food-journal/test/support/test-clock.ts';
-import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { expect, test } from '@jest/globals';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function openForm(name: string): Promise<void> {
   await pressButton('Add entry');
@@ -18,12 +18,6 @@ function waitForEntries(
   expectedEntries: Record<string, unknown>[],
 ) {
   return waitFor(async () => expect(await user.listEntries()).toMatchObject(expectedEntries));
-}
-
-function resumeApp(): void {
-  for (const [eventName, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-    if (eventName === 'change') act(() => listener('active'));
-  }
 }
 
 test('shows an entry from another time zone at its original date and time', async () => {
