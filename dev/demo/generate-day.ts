@@ -20,7 +20,7 @@ const MEAN_SLEEP_HOURS = 7.1;
 
 /**
  * Generates one day of a journal in this machine's time zone; the same arguments give the same entries.
- * Two effects are planted for Insights to find: energy follows sleep, and mood follows movement.
+ * Two effects are planted for Insights to find: energy follows sleep, and mood follows longer movement.
  * A meal's `photoId` is the `photoName` of its dish.
  */
 export function generateDay(userId: string, localDate: LocalDate): Entry[] {
@@ -29,7 +29,9 @@ export function generateDay(userId: string, localDate: LocalDate): Entry[] {
   const isWeekend = getWeekdayIndex(localDate) >= 5;
   const wakeHour = random.getNumber(6.3, 7.2) + (isWeekend ? 0.9 : 0);
   const sleepHours = random.getNormal(MEAN_SLEEP_HOURS, 0.75);
-  const hasMovement = random.getBoolean(0.55);
+  const hasMovement = random.getBoolean(0.65);
+  const movementMinutes = random.pickItem([20, 25, 30, 40, 45, 50]);
+  const meanMoodRating = hasMovement && movementMinutes > 30 ? 4.2 : 3.2;
 
   return [
     generateSleep(day, wakeHour, sleepHours),
@@ -40,8 +42,8 @@ export function generateDay(userId: string, localDate: LocalDate): Entry[] {
     ...[9.2, 11, 11.8, 14.8, 17]
       .filter(() => random.getBoolean(0.85))
       .map((hour) => generateWater(day, hour)),
-    ...(hasMovement ? [generateMovement(day)] : []),
-    generateMood(day, hasMovement ? 4 : 3.1, 3.2 + 0.9 * (sleepHours - MEAN_SLEEP_HOURS)),
+    ...(hasMovement ? [generateMovement(day, movementMinutes)] : []),
+    generateMood(day, meanMoodRating, 3.2 + 0.9 * (sleepHours - MEAN_SLEEP_HOURS)),
   ];
 }
 
@@ -84,12 +86,12 @@ function generateWater(day: Day, usualHour: number): Entry {
   });
 }
 
-function generateMovement(day: Day): Entry {
+function generateMovement(day: Day, durationMinutes: number): Entry {
   return buildEntry({
     ...createBase(day, 'movement', day.random.getNumber(17.1, 17.6)),
     type: 'movement',
     kind: day.random.pickItem(['Walking', 'Running', 'Cycling', 'Yoga']),
-    durationMinutes: day.random.pickItem([25, 30, 35, 45, 50]),
+    durationMinutes,
   });
 }
 

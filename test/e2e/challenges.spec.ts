@@ -15,7 +15,10 @@ async function openTab(page: Page, name: 'Today' | 'Insights'): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }
 
-test('acceptance 7: three on-track days give a streak of 3, and an off-track meal resets it', async ({ page, openApp }) => {
+test('acceptance 7: three on-track days give a streak of 3, and an off-track meal resets it', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ path: CHALLENGES_PATH });
   await page.getByRole('button', { name: 'Start Home cooking' }).click();
   await page.getByRole('button', { name: 'Start date: Today' }).click();
@@ -37,7 +40,11 @@ test('acceptance 7: three on-track days give a streak of 3, and an off-track mea
   await expect(page.getByLabel('2 longest streak')).toBeVisible();
 });
 
-test('a challenge and its mark from an offline phone count at once and reach the server', async ({ page, context, openApp }) => {
+test('a challenge and its mark from an offline phone count at once and reach the server', async ({
+  page,
+  context,
+  openApp,
+}) => {
   const user = await openApp({ path: CHALLENGES_PATH });
   await expect(page.getByText('Try one small thing')).toBeVisible();
   await context.setOffline(true);
@@ -53,4 +60,13 @@ test('a challenge and its mark from an offline phone count at once and reach the
   await expect
     .poll(() => user.callEndpoint('listChallenges', { userId: user.id }))
     .toMatchObject({ challenges: [{ days: { '2027-01-14': 'on' } }] });
+});
+
+test('only the templates that the flags enable can be started', async ({ page, server, openApp }) => {
+  server.dependencies.flags = { ...server.dependencies.flags, challengeTemplates: ['more_veg'] };
+
+  await openApp({ path: CHALLENGES_PATH });
+
+  await expect(page.getByRole('button', { name: /^Start / })).toHaveCount(1);
+  await expect(page.getByRole('button', { name: 'Start More veg' })).toBeVisible();
 });

@@ -24,7 +24,12 @@ test('a full week', async ({ page, openDemo, captureScreen }) => {
 test('three days without glucose', async ({ page, server, openApp, captureScreen }) => {
   const user = await server.createUser();
   const entries = generateJournal(server.dependencies.clock, user.id, 3);
-  await storeJournal(server.dependencies, user.id, entries, await loadDemoPhotos(DEFAULT_DEMO_PHOTO_DIRECTORY));
+  await storeJournal(
+    server.dependencies,
+    user.id,
+    entries,
+    await loadDemoPhotos(DEFAULT_DEMO_PHOTO_DIRECTORY),
+  );
   await openApp({ user, path: '/insights' });
   await expect(page.getByText('Mood and meals')).toBeVisible();
   await captureScreen('week-three-days');
@@ -81,6 +86,7 @@ test('loading, error and offline', async ({ page, context, openApp, captureScree
 
   await context.setOffline(true);
   await page.getByRole('tab', { name: 'Week' }).click();
+  await page.getByRole('button', { name: 'Previous week' }).click({ clickCount: 3 });
   await expect(page.getByText('You’re offline')).toBeVisible();
   await captureScreen('week-offline');
 });

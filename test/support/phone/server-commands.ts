@@ -1,3 +1,4 @@
+import { generateJournal, storeJournal } from '@food-journal/demo/journal.ts';
 import type { LiveServer } from '../live/live-server.ts';
 import { insertAnsweredMessage, insertUsedCount } from '../server/ai-coach.ts';
 import { insertRevokedStrapConnection } from '../server/strap-connection.ts';
@@ -9,6 +10,8 @@ export const serverCommands = {
     insertRevokedStrapConnection(server.dependencies, userId),
   insertAnsweredMessage: (server: LiveServer, input) => insertAnsweredMessage(server.dependencies, input),
   insertUsedCount: (server: LiveServer, input) => insertUsedCount(server.dependencies, input),
+  insertGeneratedJournal: ({ dependencies }: LiveServer, { userId, dayCount }) =>
+    storeJournal(dependencies, userId, generateJournal(dependencies.clock, userId, dayCount), new Map()),
   insertUser: (server: LiveServer, options) => insertTestUser(server.dependencies, options),
   listMails: (server: LiveServer, { to }) => server.mails.filter((mail) => mail.to === to),
 };

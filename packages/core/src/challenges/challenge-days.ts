@@ -10,6 +10,9 @@ import {
   type MealChallengeMark,
 } from './challenge.ts';
 
+// Entries are stored in whole millilitres, so four of 16 fl oz (1892 ml) fall short of 64 fl oz (1893 ml).
+const WATER_GOAL_TOLERANCE_ML = 5;
+
 /** The parts of a journal that decide whether a date is on track. */
 export interface ChallengeActivity {
   marks: readonly (MealChallengeMark & { localDate: LocalDate })[];
@@ -21,7 +24,8 @@ export function computeChallengeDays(challenge: Challenge, activity: ChallengeAc
   const days: ChallengeDays = {};
   if (challenge.waterGoalMl !== null) {
     for (const { localDate, waterMl = 0 } of activity.waterTotals) {
-      if (waterMl >= challenge.waterGoalMl && isDateInChallenge(localDate, challenge)) days[localDate] = 'on';
+      const isGoalReached = waterMl >= challenge.waterGoalMl - WATER_GOAL_TOLERANCE_ML;
+      if (isGoalReached && isDateInChallenge(localDate, challenge)) days[localDate] = 'on';
     }
     return days;
   }

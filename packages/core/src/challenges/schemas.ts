@@ -6,18 +6,17 @@ export const MAX_CHALLENGE_TITLE_LENGTH = 80;
 export const WATER_GOAL_RANGE_ML = { min: 250, max: 5000 };
 const MAX_MEAL_MARK_COUNT = 20;
 
-export const challengeTitleSchema = createNonBlankTextSchema(MAX_CHALLENGE_TITLE_LENGTH).required();
-export const waterGoalSchema = createIntegerSchema(WATER_GOAL_RANGE_ML);
-
 export const newChallengeSchema = object({
   id: idSchema.required(),
   template: string().oneOf(CHALLENGE_TEMPLATES).required(),
-  title: challengeTitleSchema,
-  waterGoalMl: waterGoalSchema.nullable().when('template', {
-    is: 'water_goal',
-    then: (schema) => schema.required(),
-    otherwise: (schema) => schema.oneOf([null], '${path} requires the template water_goal'),
-  }),
+  title: createNonBlankTextSchema(MAX_CHALLENGE_TITLE_LENGTH).required(),
+  waterGoalMl: createIntegerSchema(WATER_GOAL_RANGE_ML)
+    .nullable()
+    .when('template', {
+      is: 'water_goal',
+      then: (schema) => schema.required(),
+      otherwise: (schema) => schema.oneOf([null], '${path} requires the template water_goal'),
+    }),
   startedOn: localDateSchema.required(),
 });
 

@@ -1,13 +1,10 @@
 import {
   CHALLENGE_TEMPLATES,
-  convertVolumeFromMl,
-  convertVolumeToMl,
   getLocalDate,
   MAX_CHALLENGE_TITLE_LENGTH,
   newChallengeSchema,
   WATER_GOAL_RANGE_ML,
   type ChallengeTemplate,
-  type VolumeUnit,
 } from '@food-journal/core';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Redirect, useLocalSearchParams } from 'expo-router';
@@ -15,18 +12,16 @@ import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies.ts';
-import { VOLUME_UNIT_LABELS } from '../../format/formatter.ts';
 import { Button } from '../../ui/button.tsx';
 import { FormTextField } from '../../ui/form-text-field.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
-import { NumberField } from '../../ui/number-field.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/theme.ts';
-import { useProfile } from '../account/use-profile.ts';
 import { convertToDeviceTime } from '../journal/entry-time.ts';
 import { TimeChip } from '../journal/forms/time-chip.tsx';
 import { useGuardedClose } from '../journal/forms/use-guarded-close.ts';
+import { VolumeField } from '../journal/forms/volume-field.tsx';
 import { useChallengeActions } from './data/use-challenge-actions.ts';
 import { TEMPLATE_APPEARANCES } from './templates.ts';
 
@@ -44,7 +39,6 @@ export function StartChallengeScreen() {
 
 function StartChallengeForm({ template }: { template: ChallengeTemplate }) {
   const { clock } = useDependencies();
-  const { volumeUnit } = useProfile();
   const { startChallenge } = useChallengeActions();
   const { name, instructions, icon, tone } = TEMPLATE_APPEARANCES[template];
   const [startTime, setStartTime] = useState(() => convertToDeviceTime(clock.getCurrentTime()));
@@ -74,6 +68,7 @@ function StartChallengeForm({ template }: { template: ChallengeTemplate }) {
           placeholder="Lunch away from my desk"
           maxLength={MAX_CHALLENGE_TITLE_LENGTH}
           returnKeyType="done"
+          onSubmitEditing={handleStart}
           invalidMessage="Give your habit a name."
         />
       )}
@@ -82,16 +77,13 @@ function StartChallengeForm({ template }: { template: ChallengeTemplate }) {
           control={control}
           name="waterGoalMl"
           render={({ field, fieldState }) => (
-            <NumberField
+            <VolumeField
               label="Amount each day"
-              suffix={VOLUME_UNIT_LABELS[volumeUnit]}
-              conversion={{
-                toStoredUnit: (amount) => convertVolumeToMl(amount, volumeUnit),
-                fromStoredUnit: (volumeMl) => convertVolumeFromMl(volumeMl, volumeUnit),
-              }}
+              rangeMl={WATER_GOAL_RANGE_ML}
               value={field.value}
+              isInvalid={fieldState.invalid}
               onChange={field.onChange}
-              error={fieldState.error && getRangeMessage(volumeUnit)}
+              onSubmitEditing={handleStart}
             />
           )}
         />
@@ -102,13 +94,6 @@ function StartChallengeForm({ template }: { template: ChallengeTemplate }) {
       </View>
     </Sheet>
   );
-}
-
-function getRangeMessage(unit: VolumeUnit): string {
-  // Both limits are rounded inwards, so that each is itself a valid amount.
-  const min = Math.ceil(convertVolumeFromMl(WATER_GOAL_RANGE_ML.min, unit));
-  const max = Math.floor(convertVolumeFromMl(WATER_GOAL_RANGE_ML.max, unit));
-  return `Enter an amount between ${min} and ${max} ${VOLUME_UNIT_LABELS[unit]}.`;
 }
 
 const styles = StyleSheet.create({

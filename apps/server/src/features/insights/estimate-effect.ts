@@ -1,9 +1,8 @@
-import { addDays, computeMean, DAY_MS, getWeekdayIndex, type Pattern } from '@food-journal/core';
+import { computeMean } from '@food-journal/core';
 import jStat from 'jstat';
 import MultivariateLinearRegression from 'ml-regression-multivariate-linear';
-import { getOutcomeDate, type DaysByDate } from './comparison.ts';
+import type { Observation } from './observations.ts';
 
-const SATURDAY_INDEX = 5;
 const NUMERICAL_TOLERANCE = 1e-6;
 
 export interface Effect {
@@ -14,14 +13,14 @@ export interface Effect {
 }
 
 /**
- * Fits the outcome by least squares on the group, a weekend indicator, a linear trend and the previous
- * day's outcome and group. Returns `null` when the data cannot separate the group from those covariates.
+ * Fits the outcome by least squares on the group, a weekend indicator, a linear trend, and the previous day's
+ * outcome and group. Returns `null` when the outcome is constant or the covariates determine the group.
  */
-export function estimateEffect(comparison: Pattern, daysByDate: DaysByDate): Effect | null {
-  const rows = buildRows(comparison, daysByDate);
+export function estimateEffect(observations: Observation[], threshold: number): Effect | null {
+  const rows = buildRows(observations, threshold);
   if (new Set(rows.map((row) => row.outcomeValue)).size === 1) return null;
 
-  // The library uses a pseudo-inverse, which would divide a weekend effect between two identical columns.
+  // The library's pseudo-inverse would credit half of a weekend effect to a group that equals the weekends.
   const groupFit = new MultivariateLinearRegression(
     rows.map((row) => row.covariates),
     rows.map((row) => [row.groupIndicator]),
@@ -39,27 +38,22 @@ export function estimateEffect(comparison: Pattern, daysByDate: DaysByDate): Eff
   return { adjustedDifference, pValue: 2 * jStat.studentt.cdf(-Math.abs(tStatistic), degreesOfFreedom) };
 }
 
-function buildRows(comparison: Pattern, daysByDate: DaysByDate) {
-  const { factor, outcome, threshold, aboveThreshold, atOrBelowThreshold } = comparison;
-  const days = [...aboveThreshold.days, ...atOrBelowThreshold.days];
-  const outcomeMean = computeMean(days.map((day) => day.outcomeValue));
-  const groupIndicatorMean = aboveThreshold.days.length / days.length;
-  const firstDateMs = Math.min(...days.map((day) => Date.parse(day.localDate)));
-
-  return days.map(({ localDate, factorValue, outcomeValue }) => {
-    const outcomeDate = getOutcomeDate(localDate, outcome);
-    const previousOutcomeValue = daysByDate.get(addDays(outcomeDate, -1))?.[outcome];
-    const previousFactorValue = daysByDate.get(addDays(localDate, -1))?.[factor];
-    return {
+function buildRows(observations: Observation[], threshold: number) {
+  const outcomeMean = computeMean(observations.map(({ outcomeValue }) => outcomeValue));
+  const groupIndicatorMean = computeMean(
+    observations.map(({ factorValue }) => Number(factorValue > threshold)),
+  );
+  return observations.map(
+    ({ factorValue, outcomeValue, dayIndex, isWeekend, previousFactorValue, previousOutcomeValue }) => ({
       outcomeValue,
       groupIndicator: Number(factorValue > threshold),
       covariates: [
-        Number(getWeekdayIndex(outcomeDate) >= SATURDAY_INDEX),
-        (Date.parse(localDate) - firstDateMs) / DAY_MS,
+        Number(isWeekend),
+        dayIndex,
         // Substituting the means keeps a day that follows a gap in the sample.
         (previousOutcomeValue ?? outcomeMean) - outcomeMean,
         previousFactorValue === undefined ? groupIndicatorMean : Number(previousFactorValue > threshold),
       ],
-    };
-  });
+    }),
+  );
 }

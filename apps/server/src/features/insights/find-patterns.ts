@@ -1,53 +1,76 @@
 import {
+  computeMean,
   groupBy,
   PATTERN_FACTORS,
   PATTERN_OUTCOMES,
   type DailySummary,
   type Pattern,
+  type PatternFactor,
+  type PatternGroup,
   type PatternOutcome,
 } from '@food-journal/core';
-import { buildComparisons, type DaysByDate } from './comparison.ts';
 import { estimateEffect, type Effect } from './estimate-effect.ts';
+import { indexDays, listObservations, type DaysByIndex, type Observation } from './observations.ts';
+import { findThresholds } from './thresholds.ts';
 
 /** The intended probability that a journal without any real effect gets a card. */
 const FAMILY_WISE_ERROR_RATE = 0.04;
 
+// About half of the usual day-to-day standard deviation of each outcome.
 const MIN_DIFFERENCES: Record<PatternOutcome, number> = {
   moodRating: 0.4,
   energyRating: 0.4,
-  sleepMinutes: 20,
+  sleepMinutes: 30,
 };
 
-interface TestedComparison extends Effect {
-  comparison: Pattern;
+/** The share of days dropped from each end, such as a night that a strap recorded only in part. */
+const TRIMMED_SHARE = 0.1;
+
+interface Comparison extends Effect {
+  pattern: Pattern;
 }
 
-/** Returns the comparisons that the evidence in `days` supports, the strongest first. */
+/** Returns the patterns that the evidence in `days` supports, the strongest first. */
 export function findPatterns(days: DailySummary[]): Pattern[] {
-  const sortedDays = days.toSorted((first, second) => first.localDate.localeCompare(second.localDate));
-  const daysByDate = new Map(sortedDays.map((day) => [day.localDate, day]));
-  const testedComparisons = listComparisons(daysByDate).flatMap((comparison) => {
-    const effect = estimateEffect(comparison, daysByDate);
-    return effect === null ? [] : { comparison, ...effect };
-  });
-  const patterns = applyHolmCorrection(testedComparisons)
+  const daysByIndex = indexDays(days);
+  const comparisons = PATTERN_FACTORS.flatMap((factor) =>
+    PATTERN_OUTCOMES.filter((outcome) => outcome !== factor).flatMap((outcome) =>
+      compareGroups(daysByIndex, factor, outcome),
+    ),
+  );
+  const patterns = applyHolmCorrection(comparisons)
     .filter(hasMinimumEffect)
-    .map(({ comparison }) => comparison);
+    .map(({ pattern }) => pattern);
   const patternsByPair = groupBy(patterns, ({ factor, outcome }) => `${factor} ${outcome}`);
   return [...patternsByPair.values()].map(([strongestPattern]) => strongestPattern);
 }
 
-/** Returns every comparison that has enough days, whatever its evidence. */
-function listComparisons(daysByDate: DaysByDate): Pattern[] {
-  return PATTERN_FACTORS.flatMap((factor) =>
-    PATTERN_OUTCOMES.filter((outcome) => outcome !== factor).flatMap((outcome) =>
-      buildComparisons(daysByDate, factor, outcome),
-    ),
-  );
+/** Returns one comparison for each threshold of `factor` that can be tested. */
+function compareGroups(days: DaysByIndex, factor: PatternFactor, outcome: PatternOutcome): Comparison[] {
+  const observations = listObservations(days, factor, outcome);
+  const factorValues = observations.map(({ factorValue }) => factorValue);
+  return findThresholds(factor, factorValues).flatMap((threshold) => {
+    const effect = estimateEffect(observations, threshold);
+    if (effect === null) return [];
+    const aboveThreshold = buildGroup(observations.filter(({ factorValue }) => factorValue > threshold));
+    const atOrBelowThreshold = buildGroup(observations.filter(({ factorValue }) => factorValue <= threshold));
+    return { ...effect, pattern: { factor, outcome, threshold, aboveThreshold, atOrBelowThreshold } };
+  });
 }
 
-/** Holm's step-down procedure (1979): returns the significant comparisons, by ascending p-value. */
-function applyHolmCorrection(comparisons: TestedComparison[]): TestedComparison[] {
+function buildGroup(observations: Observation[]): PatternGroup {
+  return {
+    outcomeMean: computeMean(observations.map(({ outcomeValue }) => outcomeValue)),
+    days: observations.map(({ localDate, factorValue, outcomeValue }) => ({
+      localDate,
+      factorValue,
+      outcomeValue,
+    })),
+  };
+}
+
+/** Holm's step-down procedure: returns the significant comparisons, by ascending p-value. */
+function applyHolmCorrection(comparisons: Comparison[]): Comparison[] {
   const sortedComparisons = comparisons.toSorted((first, second) => first.pValue - second.pValue);
   const firstFailureIndex = sortedComparisons.findIndex(
     ({ pValue }, index) => pValue > FAMILY_WISE_ERROR_RATE / (comparisons.length - index),
@@ -55,11 +78,21 @@ function applyHolmCorrection(comparisons: TestedComparison[]): TestedComparison[
   return firstFailureIndex === -1 ? sortedComparisons : sortedComparisons.slice(0, firstFailureIndex);
 }
 
-// The card shows the unadjusted means, so they must differ enough too, and in the same direction.
-function hasMinimumEffect({ comparison, adjustedDifference }: TestedComparison): boolean {
-  const shownDifference = comparison.aboveThreshold.outcomeMean - comparison.atOrBelowThreshold.outcomeMean;
-  return (
-    Math.sign(shownDifference) === Math.sign(adjustedDifference) &&
-    Math.min(Math.abs(shownDifference), Math.abs(adjustedDifference)) >= MIN_DIFFERENCES[comparison.outcome]
+/** Whether the difference is large enough, in one direction, when adjusted, as shown, and without extreme days. */
+function hasMinimumEffect({ pattern, adjustedDifference }: Comparison): boolean {
+  const { outcome, aboveThreshold, atOrBelowThreshold } = pattern;
+  const differences = [
+    adjustedDifference,
+    aboveThreshold.outcomeMean - atOrBelowThreshold.outcomeMean,
+    computeTrimmedMean(aboveThreshold) - computeTrimmedMean(atOrBelowThreshold),
+  ];
+  return differences.every(
+    (difference) => difference * Math.sign(adjustedDifference) >= MIN_DIFFERENCES[outcome],
   );
+}
+
+function computeTrimmedMean({ days }: PatternGroup): number {
+  const sortedValues = days.map((day) => day.outcomeValue).toSorted((first, second) => first - second);
+  const trimmedCount = Math.floor(days.length * TRIMMED_SHARE);
+  return computeMean(sortedValues.slice(trimmedCount, days.length - trimmedCount));
 }

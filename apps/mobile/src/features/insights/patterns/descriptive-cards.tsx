@@ -19,6 +19,8 @@ import { FavouriteMeals, GlucoseRise } from './meal-group-cards.tsx';
 import { PatternCard } from './pattern-card.tsx';
 import { ValueBar } from './value-bar.tsx';
 
+const SPAN_STEP_MINUTES = 15;
+
 const REASON_PHRASES: Record<MealReason, string> = {
   hungry: 'Hunger is the most common reason',
   bored: 'Boredom is the most common reason',
@@ -74,8 +76,8 @@ function MealTiming({ card }: { card: MealTimingCard }) {
       icon={Clock}
       tone="movement"
       topic="Meal times"
-      title={`Meals span about ${formatDuration(lastMinute - firstMinute)}`}
-      note={`Typical times, from ${formatCount(dayCount, 'day')} with two or more meals`}
+      title={`Meals span about ${formatDuration(Math.round((lastMinute - firstMinute) / SPAN_STEP_MINUTES) * SPAN_STEP_MINUTES)}`}
+      note={`Typical times on ${formatCount(dayCount, 'day')}`}
     >
       <FigureRow
         figures={[
@@ -95,8 +97,8 @@ function Water({ card: { waterMl } }: { card: WaterCard }) {
       icon={Droplet}
       tone="water"
       topic="Water"
-      title={`About ${formatVolumeTotal(waterMl.mean, volumeUnit)} a day`}
-      note={`The average of ${formatCount(waterMl.dayCount, 'day')} with water logged, up to yesterday`}
+      title={`${formatVolumeTotal(waterMl.mean, volumeUnit)} a day, on average`}
+      note={`From ${formatCount(waterMl.dayCount, 'day')} with water logged before today`}
     />
   );
 }

@@ -54,7 +54,10 @@ function describeFavourites(
   }
   return {
     title: `${possessive} favourite meals were ${locationPhrase}`,
-    note: `${majorityLocation.mealCount} of the ${ratedMealsText}`,
+    note:
+      majorityLocation.mealCount === mealCount
+        ? `All ${ratedMealsText}`
+        : `${majorityLocation.mealCount} of the ${ratedMealsText}`,
   };
 }
 

@@ -1,5 +1,4 @@
 import type { DailySummary, EntryType, LocalDate } from '@food-journal/core';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../format/use-formatter.ts';
@@ -83,8 +82,8 @@ export function WeekChartCard(props: WeekChartCardProps) {
             </Text>
           </View>
           <Button
-            label="Open day"
-            trailingIcon={ChevronRight}
+            label="Open"
+            aria-label="Open this day"
             variant="secondary"
             size="small"
             onPress={() => onOpenDay(selectedDay.localDate)}

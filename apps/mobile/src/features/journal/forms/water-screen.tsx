@@ -1,21 +1,13 @@
-import {
-  convertVolumeFromMl,
-  convertVolumeToMl,
-  WATER_RANGE_ML,
-  waterFieldsSchema,
-  type VolumeUnit,
-} from '@food-journal/core';
+import { convertVolumeToMl, WATER_RANGE_ML, waterFieldsSchema } from '@food-journal/core';
 import { yupResolver } from '@hookform/resolvers/yup';
 import CupSoda from 'lucide-react-native/icons/cup-soda';
 import GlassWater from 'lucide-react-native/icons/glass-water';
 import Milk from 'lucide-react-native/icons/milk';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { VOLUME_UNIT_LABELS, type Formatter } from '../../../format/formatter.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { TouchableCard } from '../../../ui/card.tsx';
 import { Icon } from '../../../ui/icon.tsx';
-import { NumberField } from '../../../ui/number-field.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { useProfile } from '../../account/use-profile.ts';
@@ -24,6 +16,7 @@ import { EntrySheet } from './entry-sheet.tsx';
 import { TimeChip } from './time-chip.tsx';
 import { useEntryEditor } from './use-entry-editor.ts';
 import { useEntryTime } from './use-entry-time.ts';
+import { VolumeField } from './volume-field.tsx';
 
 const PRESETS = [
   { icon: CupSoda, amounts: { ml: 150, fl_oz: 5 } },
@@ -84,29 +77,18 @@ function WaterForm({ entry, pastDate }: EntryFormProps<'water'>) {
         control={control}
         name="volumeMl"
         render={({ field, fieldState }) => (
-          <NumberField
+          <VolumeField
             label="Or another amount"
-            suffix={VOLUME_UNIT_LABELS[volumeUnit]}
-            conversion={{
-              toStoredUnit: (amount) => convertVolumeToMl(amount, volumeUnit),
-              fromStoredUnit: (volumeMl) => convertVolumeFromMl(volumeMl, volumeUnit),
-            }}
+            rangeMl={WATER_RANGE_ML}
             value={field.value}
+            isInvalid={fieldState.invalid}
             onChange={field.onChange}
             onSubmitEditing={handleSave}
-            error={fieldState.error && getRangeMessage(volumeUnit, formatter)}
           />
         )}
       />
     </EntrySheet>
   );
-}
-
-function getRangeMessage(unit: VolumeUnit, { formatNumberInput }: Formatter): string {
-  // Both limits are rounded inwards, so that each is itself a valid amount.
-  const min = unit === 'ml' ? WATER_RANGE_ML.min : 0.1;
-  const max = Math.floor(convertVolumeFromMl(WATER_RANGE_ML.max, unit));
-  return `Enter an amount between ${formatNumberInput(min)} and ${formatNumberInput(max)} ${VOLUME_UNIT_LABELS[unit]}.`;
 }
 
 const styles = StyleSheet.create({
