@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { fillDemo } from '@food-journal/demo/fill-demo.ts';
 import { startSession } from '@food-journal/server/features/auth/sessions.ts';
@@ -11,6 +12,7 @@ import { waitForStableLayout } from '../support/browser/wait-for-stable-layout.t
 import type { LiveServer } from '../support/live/live-server.ts';
 
 const OUTPUT_DIRECTORY = 'screenshots';
+const SYSTEM_BARS_CSS = readFileSync(new URL('system-bars.css', import.meta.url), 'utf8');
 
 interface CaptureOptions {
   /** Also captures the state at 320 pt width, and at that width with 200% text. */
@@ -26,7 +28,7 @@ interface TestFixtures {
 
 async function writeScreenshot(page: Page, filePath: string): Promise<void> {
   await waitForStableLayout(page);
-  await page.screenshot({ path: filePath, animations: 'disabled' });
+  await page.screenshot({ path: filePath, animations: 'disabled', style: SYSTEM_BARS_CSS });
 }
 
 async function captureThemes(page: Page, pathPrefix: string): Promise<void> {

@@ -1,9 +1,25 @@
-import { encodePhoto } from '@food-journal/mobile/adapters/encode-photo.ts';
+import { getPhotoSize } from '@food-journal/mobile/adapters/get-photo-size.ts';
 import type { PhotoFiles } from '@food-journal/mobile/dependencies/photo-files.ts';
 
 interface LoadedPhoto {
   blob: Blob;
   uri: string;
+}
+
+async function encodePhoto(sourceUri: string): Promise<Blob> {
+  const response = await fetch(sourceUri);
+  const image = await createImageBitmap(await response.blob());
+  const { width, height } = getPhotoSize(image);
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d');
+  if (context === null) throw new Error('The browser has no 2D canvas context');
+
+  // JPEG has no alpha channel, and transparent pixels would become black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(image, 0, 0, width, height);
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 });
 }
 
 /** Keeps photos in the Cache API, which survives a reload, and in memory for the synchronous `getPhotoUri`. */
@@ -27,8 +43,7 @@ export async function loadPhotoFiles(): Promise<PhotoFiles> {
 
   return {
     async importPhoto(sourceUri, fileName) {
-      const response = await fetch(await encodePhoto(sourceUri));
-      await writePhoto(fileName, await response.blob());
+      await writePhoto(fileName, await encodePhoto(sourceUri));
     },
     async copyPhoto(sourceFileName, fileName) {
       const photo = photosByFileName.get(sourceFileName);

@@ -1,6 +1,27 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { PhotoFiles } from '../dependencies/photo-files.ts';
-import { encodePhoto } from './encode-photo.ts';
+import { getPhotoSize } from './get-photo-size.ts';
+
+const JPEG_QUALITY = 0.8;
+
+/** Writes the image at `sourceUri` to a temporary, upright JPEG without metadata, and returns its URI. */
+async function encodePhoto(sourceUri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  // A decoded photo holds about 50 MB of native memory, which the garbage collector does not see.
+  const nativeObjects: { release(): void }[] = [context];
+  try {
+    // Decoding applies the EXIF orientation, so these dimensions are the upright ones.
+    const original = await context.renderAsync();
+    nativeObjects.push(original);
+    const resized = await context.resize(getPhotoSize(original)).renderAsync();
+    nativeObjects.push(resized);
+    const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return uri;
+  } finally {
+    for (const nativeObject of nativeObjects) nativeObject.release();
+  }
+}
 
 export function createPhotoFiles(): PhotoFiles {
   // The system may purge the cache directory, and a photo can wait days for a connection.

@@ -3,7 +3,7 @@
  * document directory when the app updates.
  */
 export interface PhotoFiles {
-  /** Stores the image at `sourceUri` as an upright sRGB JPEG of at most `PHOTO_LONG_SIDE_PX`. */
+  /** Stores the image at `sourceUri` as an upright JPEG of at most `PHOTO_LONG_SIDE_PX`. */
   importPhoto(sourceUri: string, fileName: string): Promise<void>;
   copyPhoto(sourceFileName: string, fileName: string): Promise<void>;
   /** Resolves to `null` when the file does not exist. */

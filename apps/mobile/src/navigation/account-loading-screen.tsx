@@ -8,17 +8,17 @@ import { ErrorState, OfflineState } from '../ui/error-state.tsx';
 import { Screen } from '../ui/screen.tsx';
 import { useColors } from '../ui/theme.ts';
 
-/** Shown until `query`, on which the guards depend, has data. Once it is cached, a launch skips this. */
-export function AccountLoadingScreen({ query }: { query: UseQueryResult }) {
+/** Shown until `queries`, on which the guards depend, have data. Once it is cached, a launch skips this. */
+export function AccountLoadingScreen({ queries }: { queries: UseQueryResult[] }) {
   const colors = useColors();
   const { endSession } = useSession();
-  const status = getLoadStatus(query);
+  const failedQuery = queries.find((query) => getLoadStatus(query) !== 'loading');
 
   function handleRetry() {
-    void query.refetch();
+    for (const query of queries) void query.refetch();
   }
 
-  if (status === 'loading') {
+  if (failedQuery === undefined) {
     return (
       <Screen contentStyle={styles.centered}>
         <ActivityIndicator aria-label="Opening your journal" size="large" color={colors.accent} />
@@ -32,7 +32,7 @@ export function AccountLoadingScreen({ query }: { query: UseQueryResult }) {
         <Button label="Sign out" variant="plain" onPress={() => void endSession({ hasExpired: false })} />
       }
     >
-      {status === 'offline' ? (
+      {getLoadStatus(failedQuery) === 'offline' ? (
         <OfflineState
           message="Opening your journal on this phone needs a connection the first time."
           onRetry={handleRetry}
@@ -40,7 +40,7 @@ export function AccountLoadingScreen({ query }: { query: UseQueryResult }) {
       ) : (
         <ErrorState
           title="Your journal didn’t open"
-          message={getErrorText(query.error)}
+          message={getErrorText(failedQuery.error)}
           onRetry={handleRetry}
         />
       )}

@@ -19,12 +19,9 @@ export function SignedInLayout() {
 }
 
 function AccountLoader() {
-  const profileQuery = useProfileQuery();
-  const entitlementQuery = useEntitlementQuery();
-  const coachLinksQuery = useCoachLinksQuery();
-  if (profileQuery.data === undefined) return <AccountLoadingScreen query={profileQuery} />;
-  if (entitlementQuery.data === undefined) return <AccountLoadingScreen query={entitlementQuery} />;
-  if (coachLinksQuery.data === undefined) return <AccountLoadingScreen query={coachLinksQuery} />;
+  const queries = [useProfileQuery(), useEntitlementQuery(), useCoachLinksQuery()];
+  const pendingQueries = queries.filter((query) => query.data === undefined);
+  if (pendingQueries.length > 0) return <AccountLoadingScreen queries={pendingQueries} />;
   return (
     <PendingInviteGate>
       <SignedInStack />
