@@ -1,0 +1,168 @@
+import { createFakeHealthStore } from '@food-journal/fakes/phone/health-store.ts';
+import { MEAL_RESPONSE_SAMPLES } from '@food-journal/test/support/glucose.ts';
+import { createTestDependencies } from '@food-journal/test/support/phone/create-test-dependencies.ts';
+import { createMemoryStorage } from '@food-journal/test/support/phone/memory-storage.ts';
+import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
+import { createUser, runServerCommand } from '@food-journal/test/support/phone/test-api.ts';
+import { describe, expect, jest, test } from '@jest/globals';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { HealthStoreProvider } from '../../dependencies/health-store.ts';
+
+const TODAY = { from: '2027-01-14', to: '2027-01-14' };
+
+async function pressButton(name: string): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+function createPhone(samples = MEAL_RESPONSE_SAMPLES, provider?: HealthStoreProvider) {
+  const dependencies = createTestDependencies();
+  const storeOptions = {
+    ...dependencies,
+    storage: createMemoryStorage(),
+    provider,
+    listSamples: () => samples,
+  };
+  return { ...dependencies, healthStore: createFakeHealthStore(storeOptions) };
+}
+
+async function countReadings(user): Promise<number> {
+  return (await user.callEndpoint('getJournal', { userId: user.id, ...TODAY })).glucoseReadings.length;
+}
+
+async function createUserWithMeal(readings = MEAL_RESPONSE_SAMPLES) {
+  const user = await createUser();
+  await user.callEndpoint('importGlucoseReadings', { readings });
+  return { user, meal: await user.createEntry('meal') };
+}
+
+describe('glucose in the journal', () => {
+  test('a meal card shows its response in the unit of the region', async () => {
+    const { user } = await createUserWithMeal();
+
+    await renderApp({ user });
+
+    expect(await screen.findByText('5.1 → 6.6 mmol/L')).toBeOnTheScreen();
+  });
+
+  test('Today explains a line that stops short', async () => {
+    const { user } = await createUserWithMeal();
+
+    await renderApp({ user });
+
+    expect(await screen.findByText('Readings can take up to 3 hours to arrive.')).toBeOnTheScreen();
+  });
+
+  test('Meal Entry notes another meal inside the window', async () => {
+    const { user, meal } = await createUserWithMeal();
+    await user.createEntry('meal', { occurredAt: '2027-01-14T13:30:00Z' });
+
+    await renderApp({ user, path: `/meal?id=${meal.id}` });
+
+    expect(await screen.findByText(/Another meal falls within these 3 hours/)).toBeOnTheScreen();
+  });
+
+  test('Meal Entry shows no peak while the readings end 30 minutes after the meal', async () => {
+    const { user, meal } = await createUserWithMeal(MEAL_RESPONSE_SAMPLES.slice(0, 5));
+
+    await renderApp({ user, path: `/meal?id=${meal.id}` });
+
+    await screen.findByText(/Too few readings around this meal/);
+    expect(screen.queryByText('Peak')).toBeNull();
+  });
+});
+
+describe('the health store', () => {
+  test('an explicit denial on Android shows off with a settings link', async () => {
+    const dependencies = createPhone(MEAL_RESPONSE_SAMPLES, 'health_connect');
+    dependencies.dialogs.shouldConfirm = false;
+    await renderApp({ dependencies, path: '/health-store' });
+
+    await pressButton('Connect Health Connect');
+
+    expect(await screen.findByText('Off · access not allowed')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+
+  test('resuming the app imports the first readings of an empty store', async () => {
+    const samples = [];
+    const { user } = await renderApp({ dependencies: createPhone(samples), path: '/health-store' });
+    await pressButton('Connect Apple Health');
+    await screen.findByText('Off · no readings found');
+    samples.push(...MEAL_RESPONSE_SAMPLES);
+
+    act(() => {
+      focusManager.setFocused(false);
+      focusManager.setFocused(true);
+    });
+
+    await screen.findByText(/Connected · synced/);
+    expect(await countReadings(user)).toBe(MEAL_RESPONSE_SAMPLES.length);
+  });
+
+  test('another account on the same phone starts with sync off', async () => {
+    const dependencies = createPhone();
+    await renderApp({ dependencies, path: '/health-store' });
+    await pressButton('Connect Apple Health');
+    await screen.findByText(/Connected · synced/);
+    screen.unmount();
+    const getAccess = jest.spyOn(dependencies.healthStore, 'getAccess');
+
+    await renderApp({ dependencies, path: '/health-store' });
+
+    await screen.findByRole('button', { name: 'Connect Apple Health' });
+    expect(getAccess).not.toHaveBeenCalled();
+  });
+
+  test('a failed sync can be tried again', async () => {
+    const dependencies = createPhone();
+    const readChanges = jest
+      .spyOn(dependencies.healthStore, 'readChanges')
+      .mockRejectedValue(new Error('Quota exceeded'));
+    await renderApp({ dependencies, path: '/health-store' });
+    await pressButton('Connect Apple Health');
+    await screen.findByText('Couldn’t sync');
+    readChanges.mockRestore();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText(/Connected · synced/)).toBeOnTheScreen();
+  });
+
+  test('disconnecting can remove the imported readings', async () => {
+    const { user } = await renderApp({ dependencies: createPhone(), path: '/health-store' });
+    await pressButton('Connect Apple Health');
+    await screen.findByText(/Connected · synced/);
+
+    await pressButton('Disconnect');
+
+    await screen.findByRole('button', { name: 'Connect Apple Health' });
+    expect(await countReadings(user)).toBe(0);
+  });
+});
+
+describe('the strap', () => {
+  test('a redirect without a code reports the failure', async () => {
+    const dependencies = createTestDependencies();
+    jest
+      .spyOn(dependencies.authorizationBrowser, 'openAuthorization')
+      .mockResolvedValue('foodjournal://strap?error=server_error');
+    await renderApp({ dependencies, path: '/strap' });
+
+    await pressButton('Agree and connect');
+
+    expect(await screen.findByText(/WHOOP didn’t complete the connection/)).toBeOnTheScreen();
+  });
+
+  test('Today asks for a reconnection after the grant was revoked', async () => {
+    const user = await createUser();
+    await runServerCommand('insertRevokedStrapConnection', { userId: user.id });
+    await renderApp({ user });
+    await pressButton('Reconnect');
+    await screen.findByText('Needs reconnecting');
+
+    await pressButton('Reconnect');
+
+    expect(await screen.findByText(/Connected · synced/)).toBeOnTheScreen();
+  });
+});
