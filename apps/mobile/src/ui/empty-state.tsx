@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     gap: spacing.xxl,
     paddingVertical: spacing.xxl,
   },
-  texts: { gap: spacing.sm, maxWidth: 280 },
+  texts: { gap: spacing.sm, maxWidth: 270 },
   action: { minWidth: 230 },
 });

@@ -4,7 +4,7 @@ import { createContext, use } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies.ts';
 import { Icon } from '../../ui/icon.tsx';
-import { TRANSITION_MS, useColors } from '../../ui/theme.ts';
+import { useColors } from '../../ui/theme.ts';
 import type { SyncState } from './data/apply-pending-mutations.ts';
 import { useRefreshPhotoUrls } from './data/queries.ts';
 
@@ -54,7 +54,7 @@ export function MealPhoto({ meal, size, label, style }: MealPhotoProps) {
           cachePolicy={cachePolicy}
           contentFit="cover"
           onError={refreshPhotoUrls}
-          transition={TRANSITION_MS}
+
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -13,8 +13,8 @@ import { Touchable } from '../../../ui/touchable.tsx';
 import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { ENTRY_APPEARANCES } from '../labels.ts';
 
-// At the default font scale; a narrower window has no room for the tiles' icons.
-const MIN_WINDOW_WIDTH_WITH_ICONS = 360;
+// At the default font scale; a narrower window has no room for icons or the larger text.
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 export type TileType = 'sleep' | 'water' | 'movement';
 
@@ -71,7 +71,7 @@ interface TileProps {
 function Tile({ type, total, onPress, children }: TileProps) {
   const { width, fontScale } = useWindowDimensions();
   const hasLargeText = useHasLargeText();
-  const hasIcon = hasLargeText || width / fontScale >= MIN_WINDOW_WIDTH_WITH_ICONS;
+  const isCompact = !hasLargeText && width / fontScale < MIN_REGULAR_WINDOW_WIDTH;
   const { label, icon } = ENTRY_APPEARANCES[type];
   const cardProps = {
     tone: type,
@@ -81,12 +81,12 @@ function Tile({ type, total, onPress, children }: TileProps) {
   const content = (
     <>
       <View style={styles.heading}>
-        {hasIcon && <Icon icon={icon} size="sm" color={type} />}
+        {!isCompact && <Icon icon={icon} size="sm" color={type} />}
         <Text variant="captionStrong" color={type}>
           {label}
         </Text>
       </View>
-      <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant={isCompact ? 'labelStrong' : 'bodyStrong'} numberOfLines={1} adjustsFontSizeToFit>
         {total ?? '–'}
       </Text>
     </>
