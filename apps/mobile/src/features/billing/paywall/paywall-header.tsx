@@ -21,7 +21,7 @@ export function PaywallHeader({ children }: { children?: ReactNode }) {
           { label: 'Read my journal', icon: BookOpen, onPress: () => router.push('/read-only-journal') },
           { label: 'Export my journal', icon: Download, onPress: () => router.push('/export') },
           { label: 'I have a code from my coach', icon: Ticket, onPress: () => router.push('/join-coach') },
-          { label: 'Sign out', icon: LogOut, onPress: signOut },
+          { label: 'Sign out', icon: LogOut, onPress: () => void signOut() },
           {
             label: 'Delete account',
             icon: Trash,

@@ -46,7 +46,7 @@ function LapsedIntro() {
         {'Your journal\nis still here'}
       </Text>
       <Text color="textSecondary">
-        Your plan has ended. Everything you logged stays yours. Choose a plan when you’d like to add to it.
+        Your plan has ended, so you can’t add to it for now. Everything you logged stays yours.
       </Text>
       <ChipGroup>
         <Button
@@ -76,8 +76,8 @@ function UnverifiedPlanScreen() {
       <EmptyState
         icon={WifiOff}
         tone="neutral"
-        title="Connect to confirm your plan"
-        message="We haven’t been able to check it for more than 3 days. Everything you logged is safe and will sync."
+        title="Confirm your plan"
+        message="We haven’t been able to check it for 3 days. Connect to the internet to carry on. Everything you logged is safe."
       >
         <View style={styles.actions}>
           <Button label="Try again" icon={RotateCw} isLoading={isFetching} onPress={() => void refetch()} />

@@ -35,13 +35,13 @@ export function describeOffer(
     return {
       action: 'manage',
       label: 'Manage subscription',
-      terms: `Your next payment is on ${renewalDay}.`,
+      terms: current.status === 'grace_period' ? RENEWAL_TERMS : `Your next payment is on ${renewalDay}.`,
     };
   }
   if (id === current.productId) {
     return { action: 'manage', label: `Keep ${name}`, terms: `Otherwise it ends on ${renewalDay}.` };
   }
   return compareProductTiers(id, current.productId) > 0
-    ? { action: 'buy', label: `Upgrade to ${name}`, terms: `${price}, starting now. ${RENEWAL_TERMS}` }
+    ? { action: 'buy', label: `Upgrade to ${name}`, terms: `${price} from today. ${RENEWAL_TERMS}` }
     : { action: 'buy', label: `Switch to ${name}`, terms: `${price} from ${renewalDay}. ${RENEWAL_TERMS}` };
 }

@@ -59,7 +59,7 @@ function ProductCard({ product, isSelected, isCurrent, onPress }: ProductCardPro
   const hasLargeText = useHasLargeText();
   const radioColors = isSelected
     ? { borderColor: colors.accent, backgroundColor: colors.accent }
-    : { borderColor: colors.border };
+    : { borderColor: colors.textSecondary };
 
   return (
     <TouchableCard
@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     height: iconSizes.lg,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: BORDER_WIDTH,
+    borderWidth: 1,
     borderRadius: radius.full,
   },
   body: { flex: 1, gap: spacing.sm },

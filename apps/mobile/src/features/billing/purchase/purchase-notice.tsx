@@ -4,9 +4,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import { getErrorText } from '../../../api/error-text.ts';
-import { isPermanentFailure, RequestError } from '../../../api/request-error.ts';
+import { RequestError } from '../../../api/request-error.ts';
 import { Notice } from '../../../ui/notice.tsx';
-import type { PurchaseMutation, PurchaseOutcome } from './use-purchase.ts';
+import { isPurchaseUnconfirmed, type PurchaseMutation, type PurchaseOutcome } from './use-purchase.ts';
 
 const OUTCOME_NOTICES: Record<
   Exclude<PurchaseOutcome, 'cancelled'>,
@@ -27,28 +27,24 @@ const OUTCOME_NOTICES: Record<
 };
 
 /** The outcome of the last purchase or restore. */
-export function PurchaseNotice({
-  purchase: { data: outcome, error, mutate },
-}: {
-  purchase: PurchaseMutation;
-}) {
-  if (error === null) {
-    if (outcome === undefined || outcome === 'cancelled') return null;
-    return <Notice role="alert" {...OUTCOME_NOTICES[outcome]} />;
-  }
-  if (!(error instanceof RequestError)) {
+export function PurchaseNotice({ purchase }: { purchase: PurchaseMutation }) {
+  const { data: outcome, error } = purchase;
+  if (isPurchaseUnconfirmed(purchase)) {
     return (
-      <Notice role="alert" icon={CircleAlert} message="We couldn’t reach the store. Please try again." />
+      <Notice
+        role="alert"
+        icon={Hourglass}
+        message="The store has your purchase, but we couldn’t confirm it yet. There’s no need to pay again."
+        actions={[{ label: 'Try again', onPress: () => purchase.mutate({ type: 'restore' }) }]}
+      />
     );
   }
-  if (isPermanentFailure(error))
-    return <Notice role="alert" icon={CircleAlert} message={getErrorText(error)} />;
-  return (
-    <Notice
-      role="alert"
-      icon={Hourglass}
-      message="The store has your purchase, but we couldn’t confirm it yet. There’s no need to pay again."
-      actions={[{ label: 'Try again', onPress: () => mutate({ type: 'restore' }) }]}
-    />
+  if (error !== null) {
+    const message =
+      error instanceof RequestError ? getErrorText(error) : 'We couldn’t reach the store. Please try again.';
+    return <Notice role="alert" icon={CircleAlert} message={message} />;
+  }
+  return outcome === undefined || outcome === 'cancelled' ? null : (
+    <Notice role="alert" {...OUTCOME_NOTICES[outcome]} />
   );
 }

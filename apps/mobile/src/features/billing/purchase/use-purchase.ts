@@ -1,5 +1,6 @@
 import { isSubscriptionActive, type ProductId } from '@food-journal/core';
 import { useMutation } from '@tanstack/react-query';
+import { isPermanentFailure, RequestError } from '../../../api/request-error.ts';
 import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import type { IncompletePurchaseStatus, StorePurchase } from '../../../dependencies/billing-provider.ts';
 import { useAccount } from '../../account/scope/account-provider.tsx';
@@ -52,3 +53,8 @@ export function usePurchase() {
 }
 
 export type PurchaseMutation = ReturnType<typeof usePurchase>;
+
+/** Whether the store has a purchase that the server has not been able to verify yet. */
+export function isPurchaseUnconfirmed({ error }: PurchaseMutation): boolean {
+  return error instanceof RequestError && !isPermanentFailure(error);
+}

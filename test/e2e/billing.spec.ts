@@ -1,0 +1,47 @@
+import { expect, test } from './fixtures.ts';
+
+const ENDED = { status: 'expired', expiresAt: '2027-01-10T12:00:00.000Z', renewalProductId: null };
+
+test('a trial bought on the Paywall leads to Today and is stored on the server', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const user = await openApp({ user: await server.createUser({ productId: null }) });
+
+  await page.getByRole('radio', { name: 'Coach Plus' }).click();
+  await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
+  await page.getByRole('button', { name: 'Confirm' }).click();
+
+  await expect(page.getByRole('button', { name: 'Add entry' })).toBeVisible();
+  expect(await user.callEndpoint('getEntitlement')).toMatchObject({
+    plan: 'coach_plus',
+    subscription: { status: 'trial' },
+  });
+});
+
+test('a pending purchase that the store approves starts the plan at the next launch', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  await openApp({ user: await server.createUser({ productId: null }), path: '/?store=pending' });
+  await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
+  await page.getByRole('button', { name: 'Confirm' }).click();
+  await expect(page.getByText('Your purchase is waiting for approval')).toBeVisible();
+
+  await page.goto('/');
+
+  await expect(page.getByRole('button', { name: 'Add entry' })).toBeVisible();
+});
+
+test('a user with a lapsed plan can read the journal', async ({ page, server, openApp }) => {
+  const user = await server.createUser({ subscription: ENDED });
+  await user.createEntry('meal', { items: [{ name: 'Lentil soup', portion: '1 bowl' }] });
+  await openApp({ user });
+
+  await page.getByRole('button', { name: 'Read my journal' }).click();
+
+  await expect(page.getByText('Lentil soup')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add entry' })).toBeHidden();
+});
