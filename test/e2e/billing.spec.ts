@@ -1,3 +1,4 @@
+import { linkClient } from '../support/server/coaching.ts';
 import { expect, test } from './fixtures.ts';
 
 const ENDED = { status: 'expired', expiresAt: '2027-01-10T12:00:00.000Z', renewalProductId: null };
@@ -44,4 +45,33 @@ test('a user with a lapsed plan can read the journal', async ({ page, server, op
 
   await expect(page.getByText('Lentil soup')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Add entry' })).toBeHidden();
+});
+
+test('a user with a lapsed plan can export the journal', async ({ page, server, openApp }) => {
+  await openApp({ user: await server.createUser({ subscription: ENDED }) });
+  await page.getByRole('button', { name: 'Export' }).click();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Export ZIP' }).click(),
+  ]);
+
+  expect(download.suggestedFilename()).toMatch(/\.zip$/);
+});
+
+test('a linked user without a plan reaches the coach link from the Paywall', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser({ productId: null });
+  await linkClient(await server.createUser({ isCoach: true, displayName: 'Dana' }), user, {
+    coversBilling: false,
+  });
+  await openApp({ user });
+
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('menuitem', { name: 'My coach and messages' }).click();
+
+  await expect(page.getByRole('button', { name: 'End coaching' })).toBeVisible();
 });

@@ -80,6 +80,23 @@ test('Paywall of a lapsed plan, and its read-only journal', async ({
   await captureScreen('read-only-journal-empty');
 });
 
+test('Paywall of a former client', async ({ page, server, openApp, captureScreen }) => {
+  const user = await server.createUser({ productId: null });
+  const link = await linkClient(await server.createUser({ isCoach: true, displayName: 'Dana' }), user);
+  await user.callEndpoint('endCoachLink', { linkId: link.id });
+  await openApp({ user });
+  await expect(page.getByText('Dana no longer covers your plan')).toBeVisible();
+  await captureScreen('paywall-former-client');
+});
+
+test('Paywall offline', async ({ page, context, server, openApp, captureScreen }) => {
+  await openApp({ user: await server.createUser({ productId: null }) });
+  await expect(page.getByText('$9.99', { exact: true })).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await captureScreen('paywall-offline');
+});
+
 test('Paywall after a failed payment', async ({ page, server, openApp, captureScreen }) => {
   const user = await server.createUser({
     subscription: { ...ENDED, status: 'on_hold', renewalProductId: 'coach' },
@@ -152,4 +169,15 @@ test('seats before the trial, during it and after a purchase', async ({
   await page.getByRole('button', { name: 'Confirm' }).click();
   await expect(page.getByText('1 of 5 in use')).toBeVisible();
   await captureScreen('seats-subscribed');
+});
+
+test('seats that have ended', async ({ page, server, openApp, captureScreen }) => {
+  const coach = await server.createUser({ isCoach: true, displayName: 'Dana', subscription: ENDED });
+  await startSeatTrial(server.dependencies.database, coach.id, new Date('2026-12-01T12:00:00.000Z'));
+  await openApp({ user: coach, path: '/coach' });
+  await expect(page.getByText('Your seats have ended')).toBeVisible();
+  await captureScreen('seats-ended-notice');
+
+  await page.getByRole('button', { name: 'Choose seats' }).click();
+  await captureScreen('seats-ended');
 });

@@ -171,4 +171,12 @@ describe('plan management', () => {
 
     expect(await screen.findByText('0 of 20 in use')).toBeOnTheScreen();
   });
+
+  test('warns a coach whose seats end within 3 days', async () => {
+    const subscription = { expiresAt: '2027-01-16T12:00:00.000Z', renewalProductId: null };
+
+    await renderApp({ user: await createUser({ isCoach: true, subscription }), path: '/coach' });
+
+    expect(await screen.findByText('Your seats end on 16 January')).toBeOnTheScreen();
+  });
 });

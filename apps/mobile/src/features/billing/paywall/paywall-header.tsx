@@ -4,23 +4,38 @@ import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionMenu } from '../../../ui/action-menu.tsx';
 import { sizes, spacing } from '../../../ui/theme.ts';
 import { useSignOut } from '../../auth/use-sign-out.ts';
+import { useCoachLinksQuery } from '../../human-coaching/link/queries.ts';
 
 /** Its menu has everything that a user can do without a plan. */
 export function PaywallHeader({ children }: { children?: ReactNode }) {
   const router = useRouter();
   const signOut = useSignOut();
+  const latestLink = useCoachLinksQuery().data?.[0];
+  const joinAction = {
+    label: 'I have a code from my coach',
+    icon: Ticket,
+    onPress: () => router.push('/join-coach'),
+  };
+  const coachAction = {
+    label: 'My coach and messages',
+    icon: UserRound,
+    onPress: () => router.push('/my-coach'),
+  };
+
   return (
     <View style={styles.header}>
       <ActionMenu
         actions={[
           { label: 'Read my journal', icon: BookOpen, onPress: () => router.push('/read-only-journal') },
           { label: 'Export my journal', icon: Download, onPress: () => router.push('/export') },
-          { label: 'I have a code from my coach', icon: Ticket, onPress: () => router.push('/join-coach') },
+          ...(latestLink?.status === 'active' ? [] : [joinAction]),
+          ...(latestLink === undefined ? [] : [coachAction]),
           { label: 'Sign out', icon: LogOut, onPress: () => void signOut() },
           {
             label: 'Delete account',

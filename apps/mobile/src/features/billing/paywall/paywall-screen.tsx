@@ -1,4 +1,4 @@
-import { STORE_PLANS } from '@food-journal/core';
+import { STORE_PLANS, type CoachLink, type Subscription } from '@food-journal/core';
 import { useRouter } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Download from 'lucide-react-native/icons/download';
@@ -11,6 +11,7 @@ import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
+import { useCoachLinksQuery } from '../../human-coaching/link/queries.ts';
 import { PurchaseScreen } from '../purchase/purchase-screen.tsx';
 import { useEntitlement, useEntitlementQuery, usePlanAccess, useStoreProducts } from '../queries.ts';
 import { PaywallHeader } from './paywall-header.tsx';
@@ -20,25 +21,35 @@ export function PaywallScreen() {
   return usePlanAccess() === 'unverified' ? <UnverifiedPlanScreen /> : <PlanOfferScreen />;
 }
 
+/** Returns why the user no longer has a plan, or `null` for a user who never had one. */
+function describeLapse(subscription: Subscription | null, latestLink: CoachLink | undefined): string | null {
+  if (latestLink?.coversBilling && latestLink.status === 'active') {
+    return `${latestLink.coachName} has no seat for you at the moment.`;
+  }
+  if (subscription !== null) return 'Your plan has ended.';
+  return latestLink?.coversBilling ? `${latestLink.coachName} no longer covers your plan.` : null;
+}
+
 function PlanOfferScreen() {
   const { subscription } = useEntitlement();
   const { data: products = [] } = useStoreProducts(STORE_PLANS);
+  const lapseReason = describeLapse(subscription, useCoachLinksQuery().data?.[0]);
   return (
     <PurchaseScreen
       productIds={STORE_PLANS}
       initialProductId={subscription?.productId ?? 'coach'}
       renderHeader={(restoreButton) => <PaywallHeader>{restoreButton}</PaywallHeader>}
     >
-      {subscription === null ? (
+      {lapseReason === null ? (
         <PaywallIntro hasFreeTrial={products.every((product) => product.hasFreeTrial)} />
       ) : (
-        <LapsedIntro />
+        <LapsedIntro reason={lapseReason} />
       )}
     </PurchaseScreen>
   );
 }
 
-function LapsedIntro() {
+function LapsedIntro({ reason }: { reason: string }) {
   const router = useRouter();
   return (
     <View style={styles.intro}>
@@ -46,7 +57,7 @@ function LapsedIntro() {
         {'Your journal\nis still here'}
       </Text>
       <Text color="textSecondary">
-        Your plan has ended, so you can’t add to it for now. Everything you logged stays yours.
+        {reason} Everything you logged stays yours, and a plan lets you add to it.
       </Text>
       <ChipGroup>
         <Button
