@@ -87,6 +87,10 @@ describe('library', () => {
     expect(await pickCaptureTime(Buffer.from('not an image'))).toBeNull();
   });
 
+  test('has no capture time when the metadata points past the end of the file', async () => {
+    expect(await pickCaptureTime(Buffer.from('Exif\0\0MM\0*\x7f\0\0\0'))).toBeNull();
+  });
+
   test('asks for no permission', async () => {
     await pickCaptureTime(await createTestImage({}));
 

@@ -1,17 +1,8 @@
 import type { ZonedInstant } from '@food-journal/core';
-import { load } from 'exifreader';
+import { readExifTimes } from './read-exif-times.ts';
 
 const EXIF_TIME_PATTERN = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)$/;
 const EXIF_OFFSET_PATTERN = /^([+-])(0\d|1[0-4]):([0-5]\d)$/;
-
-function readExifTags(image: ArrayBuffer) {
-  try {
-    return load(image, { includeTags: { exif: ['DateTimeOriginal', 'OffsetTimeOriginal'] } });
-  } catch {
-    // The reader throws for an image without metadata and for a format that it does not know.
-    return null;
-  }
-}
 
 function parseUtcOffsetMinutes(text: string): number | null {
   const match = EXIF_OFFSET_PATTERN.exec(text);
@@ -25,11 +16,11 @@ function parseUtcOffsetMinutes(text: string): number | null {
  * a UTC offset is read in the device's time zone.
  */
 export function readCaptureTime(image: ArrayBuffer): ZonedInstant | null {
-  const tags = readExifTags(image);
-  const timeText = tags?.DateTimeOriginal?.description ?? '';
+  const { dateTimeOriginal: timeText = '', offsetTimeOriginal: offsetText = '' } = readExifTimes(
+    new Uint8Array(image),
+  );
   if (!EXIF_TIME_PATTERN.test(timeText)) return null;
 
-  const offsetText = tags?.OffsetTimeOriginal?.description ?? '';
   const utcOffsetMinutes = parseUtcOffsetMinutes(offsetText);
   const wallClockText = timeText.replace(EXIF_TIME_PATTERN, '$1-$2-$3T$4');
   const time = new Date(utcOffsetMinutes === null ? wallClockText : wallClockText + offsetText);
@@ -37,6 +28,7 @@ export function readCaptureTime(image: ArrayBuffer): ZonedInstant | null {
 
   return {
     occurredAt: time.toISOString(),
+    // Unary minus would give -0 in UTC.
     utcOffsetMinutes: utcOffsetMinutes ?? 0 - time.getTimezoneOffset(),
   };
 }
