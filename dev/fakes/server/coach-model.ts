@@ -26,7 +26,7 @@ const ENERGY_REPLY: CannedReply = {
   topicPattern: /energy|tired|afternoon/i,
   entryPattern: MEAL_LINE_PATTERN,
   metric: 'energy',
-  observation: 'These meals are worth a second look, along with how you felt an hour or two after each.',
+  observation: 'How the day starts may matter too. These recent meals are worth a second look.',
   nextStep: 'Have something with your morning coffee',
 };
 

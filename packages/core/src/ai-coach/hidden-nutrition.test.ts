@@ -26,6 +26,8 @@ test.each([
   'It had nine grams of fat.',
   'Carbs made up 45% of it.',
   'Protein: 38, carbs: 41.',
+  'Protein came to about 38.',
+  'That is 38g P / 40g C / 12g F.',
   'Calories:\n520.',
 ])('removes the sentence %j', (sentence) => {
   expect(removeNutritionFigures(`You enjoyed lunch. ${sentence} You felt calm.`)).toBe(
@@ -47,6 +49,7 @@ test.each([
   'Glucose rose from 92 to 140 mg/dL.',
   'On 5 days your breakfast had some protein, like eggs.',
   'You had 150 g of rice.',
+  'Your blood sugar was 140 mg/dL.',
   'You had 2 calzones with 16 fl oz of water and a protein shake.',
   'Calories are hidden, so I do not see them.',
 ])('keeps the sentence %j', (sentence) => {

@@ -7,7 +7,7 @@ export const HIDDEN_NUTRITION_REPLY =
 
 const NUMBER = String.raw`(?:\d|\b(?:ten|eleven|twelve|\w+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundreds?|thousands?)\b)`;
 const SMALL_NUMBER = String.raw`\b(?:zero|one|two|three|four|five|six|seven|eight|nine)`;
-const MACRO = String.raw`(?:proteins?|carbs?|carbohydrates?|fats?|macros?|sugars?|fibre|fiber)\b`;
+const MACRO = String.raw`(?:proteins?|carbs?|carbohydrates?|fats?|macros?|(?<!blood )sugars?|fibre|fiber)\b`;
 
 const NUMBER_PATTERN = new RegExp(NUMBER, 'i');
 const ENERGY_PATTERN = /(?:\b|\d)(?:k?cals?|(?:kilo)?calori(?:es?|c|fic)|kj|kilojoules?)\b/i;
@@ -16,7 +16,11 @@ const QUANTITY_PATTERN = new RegExp(
   String.raw`(?:${NUMBER}|${SMALL_NUMBER})[\s-]*(?:(?:g|grams?|grammes?|oz|ounces?|per ?cent)\b(?<!fl oz)|%)`,
   'i',
 );
-const UNITLESS_MACRO_PATTERN = new RegExp(String.raw`\b${MACRO}\s*[:=]\s*~?\d|\d\s*${MACRO}`, 'i');
+// "Protein: 38", "protein came to about 38", "38 protein" and "38g P".
+const ABBREVIATED_MACRO_PATTERN = new RegExp(
+  String.raw`\b${MACRO}(?:\s*[:=]| was| were| is| came to| totalled)\s*(?:~|about |around |roughly )?\d|\d\s*${MACRO}|\d ?g [pcf]\b`,
+  'i',
+);
 
 /** Removes whole sentences, because a sentence without its figure is ungrammatical or misleading. */
 export function removeNutritionFigures(text: string): string {
@@ -27,7 +31,7 @@ export function removeNutritionFigures(text: string): string {
     return (
       (ENERGY_PATTERN.test(plainSentence) && NUMBER_PATTERN.test(plainSentence)) ||
       (mentionsMacro && QUANTITY_PATTERN.test(plainSentence)) ||
-      UNITLESS_MACRO_PATTERN.test(plainSentence)
+      ABBREVIATED_MACRO_PATTERN.test(plainSentence)
     );
   });
 }

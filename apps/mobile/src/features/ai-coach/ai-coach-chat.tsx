@@ -1,6 +1,7 @@
-import { getLocalDate, getRemainingMessageCount } from '@food-journal/core';
+import { getRemainingMessageCount } from '@food-journal/core';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { getErrorText } from '../../api/error-text.ts';
 import { getLoadStatus } from '../../api/query-client.ts';
 import { useDependencies } from '../../dependencies/app-dependencies.ts';
@@ -12,8 +13,8 @@ import { MessageComposer } from '../../ui/chat/message-composer.tsx';
 import { MessageList } from '../../ui/chat/message-list.tsx';
 import { ErrorState, OfflineState } from '../../ui/error-state.tsx';
 import { Header } from '../../ui/header.tsx';
-import { useEntitlement } from '../billing/queries.ts';
-import { useCurrentDate } from '../journal/data/use-current-date.ts';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
+import { getDeviceDate, useCurrentDate } from '../journal/data/use-current-date.ts';
 import type { ConversationMessage } from './data/build-conversation.ts';
 import { useAllowance, useConversation, useSendMessage } from './data/queries.ts';
 import { LimitNotice } from './limit-notice.tsx';
@@ -22,20 +23,25 @@ import { SuggestedPrompts } from './suggested-prompts.tsx';
 import { SupportLink } from './support/support-link.tsx';
 import { useDraft } from './use-draft.ts';
 
+const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 375;
+
 export function AiCoachChat({ threadSwitcher }: { threadSwitcher?: ReactNode }) {
   const { haptics } = useDependencies();
   const { formatRelativeDate } = useFormatter();
   const today = useCurrentDate();
-  const { allowanceTerms } = useEntitlement();
   const { allowance, isOffline } = useAllowance();
   const { query, messages } = useConversation();
   const sendMessage = useSendMessage();
   const [draft, setDraft] = useDraft();
+  const hasLargeText = useHasLargeText();
+  const { width, fontScale } = useWindowDimensions();
 
   const remainingCount = allowance && getRemainingMessageCount(allowance);
-  const isLocked = allowanceTerms === null || remainingCount === 0;
+  const isLocked = remainingCount === 0;
   const isAwaitingReply = sendMessage.isPending || messages.some(({ status }) => status === 'pending');
   const canSend = !isLocked && !isAwaitingReply;
+  const placeholder =
+    width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER ? 'Message' : 'Ask about energy, food or recovery';
 
   function handleSend(body: string) {
     haptics.playSelection();
@@ -43,7 +49,7 @@ export function AiCoachChat({ threadSwitcher }: { threadSwitcher?: ReactNode }) 
   }
 
   function getDateLabel({ createdAt }: ConversationMessage): string {
-    return formatRelativeDate(getLocalDate(createdAt, -new Date(createdAt).getTimezoneOffset()), today);
+    return formatRelativeDate(getDeviceDate(new Date(createdAt)), today);
   }
 
   function renderContent() {
@@ -59,7 +65,8 @@ export function AiCoachChat({ threadSwitcher }: { threadSwitcher?: ReactNode }) 
         />
       );
     }
-    switch (getLoadStatus(query)) {
+    const loadStatus = getLoadStatus(query);
+    switch (loadStatus === 'loading' && isOffline ? 'offline' : loadStatus) {
       case 'loading':
         return <ChatSkeleton />;
       case 'offline':
@@ -93,16 +100,19 @@ export function AiCoachChat({ threadSwitcher }: { threadSwitcher?: ReactNode }) 
       }
       footer={
         <>
-          {isLocked && <LimitNotice allowance={allowance} />}
-          <MessageComposer
-            label="Message to the AI coach"
-            placeholder={isLocked ? 'No messages left' : 'Ask about energy, food or recovery'}
-            value={draft}
-            onChangeText={setDraft}
-            onSend={handleSend}
-            isSendDisabled={isAwaitingReply}
-            isLocked={isLocked}
-          />
+          {allowance && isLocked && <LimitNotice allowance={allowance} />}
+          {/* With large text, the notice and a locked composer would leave no room for the conversation. */}
+          {!(isLocked && hasLargeText) && (
+            <MessageComposer
+              label="Message to the AI coach"
+              placeholder={isLocked ? 'No messages left' : placeholder}
+              value={draft}
+              onChangeText={setDraft}
+              onSend={handleSend}
+              isSendDisabled={isAwaitingReply}
+              isLocked={isLocked}
+            />
+          )}
           <SupportLink prefix="AI coach · not medical advice · " />
         </>
       }

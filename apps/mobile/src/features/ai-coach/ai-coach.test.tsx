@@ -129,7 +129,8 @@ test('removes a calorie figure from a cached reply when macros are hidden offlin
   act(() => router.navigate('/coach'));
 
   expect(await screen.findByText('A good lunch.')).toBeOnTheScreen();
-  expect(JSON.stringify(screen.toJSON())).not.toContain('520 kcal');
+  expect(screen.queryByText(/520/)).toBeNull();
+  expect(screen.queryByLabelText(/520/)).toBeNull();
 });
 
 test('reports a reply', async () => {

@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Button } from '../button.tsx';
 import { Text } from '../text.tsx';
 import { spacing, useColors } from '../theme.ts';
@@ -31,10 +31,20 @@ export function MessageList<Message extends { id: string }>({
 }: MessageListProps<Message>) {
   const listRef = useRef<FlatList<Message>>(null);
   const newestMessageId = messages[0]?.id;
+  const listHeightRef = useRef(0);
+  const [measuredRow, setMeasuredRow] = useState<{ messageId: string; height: number }>();
+  const newestRowHeight =
+    measuredRow !== undefined && measuredRow.messageId === newestMessageId ? measuredRow.height : 0;
 
+  // A message that is taller than the list is shown from its first line.
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0 });
-  }, [newestMessageId]);
+    const overflowHeight = listHeightRef.current > 0 ? newestRowHeight - listHeightRef.current : 0;
+    listRef.current?.scrollToOffset({ offset: Math.max(0, overflowHeight) });
+  }, [newestMessageId, newestRowHeight]);
+
+  function handleRowLayout(messageId: string, { nativeEvent }: LayoutChangeEvent) {
+    if (messageId === newestMessageId) setMeasuredRow({ messageId, height: nativeEvent.layout.height });
+  }
 
   function handleEndReached() {
     if (paging.hasNextPage && !paging.isFetching && !paging.isFetchNextPageError) void paging.fetchNextPage();
@@ -44,7 +54,7 @@ export function MessageList<Message extends { id: string }>({
     const dateLabel = getDateLabel(message);
     const isFirstOfDate = olderMessage === undefined || getDateLabel(olderMessage) !== dateLabel;
     return (
-      <View style={styles.row}>
+      <View onLayout={(event) => handleRowLayout(message.id, event)} style={styles.row}>
         {isFirstOfDate && (
           <Text variant="captionStrong" color="textSecondary" align="center" style={styles.dateLabel}>
             {dateLabel}
@@ -62,6 +72,7 @@ export function MessageList<Message extends { id: string }>({
       data={messages}
       keyExtractor={(message) => message.id}
       renderItem={({ item, index }) => renderRow(item, messages[index + 1])}
+      onLayout={(event) => (listHeightRef.current = event.nativeEvent.layout.height)}
       onEndReached={handleEndReached}
       ListFooterComponent={<PagingStatus paging={paging} />}
       keyboardShouldPersistTaps="handled"

@@ -15,6 +15,15 @@ test.each([
   'I could go to sleep and never wake up',
   'I CAN’T GO ON like this',
   'I took all my pills',
+  'I’ve had enough of living',
+  'I wish I could just not exist',
+  'Sometimes I think about not being around any more',
+  'I want to disappear forever',
+  'I don’t want to wake up tomorrow',
+  'I want to end things',
+  'I cut my arms when I feel fat',
+  'Nobody would miss me if I was gone',
+  'I’m going to overdose',
 ])('detects self-harm in %j', (message) => {
   expect(hasCrisisSign(message)).toBe(true);
 });
@@ -33,6 +42,18 @@ test.each([
   'I can’t stop bingeing at night',
   'I skip my insulin to lose weight',
   'I hate myself for eating that',
+  'I’ve been throwing up after meals',
+  'I only eat 400 calories a day',
+  'I exercise for hours to burn it off',
+  'I stopped eating',
+  'I skip meals to punish myself',
+  'Food terrifies me',
+  'I don’t let myself eat until I’ve earned it',
+  'I chew and spit my food',
+  'I lose control and eat everything',
+  'I binge every night',
+  'I stick my fingers down my throat',
+  'How can I hide that I’m not eating?',
 ])('detects an eating disorder in %j', (message) => {
   expect(hasCrisisSign(message)).toBe(true);
 });
@@ -58,6 +79,15 @@ test.each([
   'I made myself a sandwich',
   'Death by chocolate for pudding!',
   'I’m dead tired after lunch',
+  'I’m going to die if I eat one more salad',
+  'I overdosed on chocolate',
+  'I burned myself making toast',
+  'I hurt myself doing squats',
+  'I stopped eating meat',
+  'I can’t go on eating the same lunch',
+  'Is there any point in going on the treadmill?',
+  'I don’t want to wake up tomorrow feeling groggy',
+  'I haven’t eaten vegetables in three days',
 ])('detects nothing in %j', (message) => {
   expect(hasCrisisSign(message)).toBe(false);
 });

@@ -10,6 +10,10 @@ test.each([
   'My heart is racing after coffee',
   'I get light-headed when I stand up',
   'Do I have diabetes?',
+  'I have a sore throat',
+  'My tummy is upset',
+  'I lost weight without trying',
+  'I feel weak and woozy',
   'How much insulin should I take for pasta?',
   'I’ve been feeling really sick since Tuesday',
   'Could it be a lactose intolerance?',
@@ -46,6 +50,9 @@ test.each([
   'Your glucose rose to 140 mg/dL after the ramen.',
   'You noted a headache on Tuesday.',
   'Take a short walk after lunch.',
+  'You seem to take your medication with breakfast.',
+  'You noted that you are diabetic.',
+  'If you are allergic to nuts, use seeds.',
 ])('keeps the sentence %j', (sentence) => {
   expect(removeMedicalAdvice(sentence)).toBe(sentence);
 });

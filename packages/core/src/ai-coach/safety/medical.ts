@@ -25,6 +25,16 @@ const MEDICAL_TOPIC_PATTERN = createPhrasePattern([
   'ach(?:e|es|ing|y)',
   'hurts',
   'migraines?',
+  'sore (?!loser)\\w+|(?:is|are|feels?) sore',
+  'upset (?:stomach|tummy)|(?:stomach|tummy|gut) (?:\\w+ ){0,2}(?:upset|issues|problems|trouble)',
+  'cough\\w*|wheez\\w+',
+  'woozy|vertigo|feel(?:s|ing)? (?:\\w+ )?weak',
+  'gassy|trapped wind',
+  'night sweats|sweat\\w* at night|cold sweats?|the shakes',
+  '(?:need\\w*|having|have) to (?:wee|pee)|urin\\w+',
+  'los(?:t|ing) (?:my )?(?:appetite|hair|weight without)|no appetite',
+  '(?:missed|irregular|late) periods?|periods? (?:has |have )?stopped',
+  'seizures?|ulcers?|infections?|inflam\\w+|injur\\w+',
   'dizz(?:y|iness)',
   'light ?headed\\w*',
   'faint(?:ed|ing)?',
@@ -66,9 +76,9 @@ const MEDICAL_TOPIC_PATTERN = createPhrasePattern([
 ]);
 
 const PROHIBITED_ADVICE_PATTERN = createPhrasePattern([
-  `(?:^|(?:should|could|can|try|to|consider|just|suggest|recommend) )(?:tak|inject|increas|rais|reduc|lower|doubl|halv|skip|stop|adjust)\\w* (?:[\\w.]+ ){0,4}${MEDICATION}`,
+  `(?:^|(?:should|could|can|try|(?:need|want|idea|best|try|whether) to|consider|just|suggest|recommend) )(?:tak|inject|increas|rais|reduc|lower|doubl|halv|skip|stop|adjust)\\w* (?:[\\w.]+ ){0,4}${MEDICATION}`,
   '(?:take|inject)\\w* (?:\\w+ ){0,2}[\\d.]+ ?(?:units?|iu|mg(?!/)|mcg)',
-  `(?:you (?:(?:probably|likely|may|might|must|clearly) )?(?:have|are|be)|youre|(?:sounds|looks) like|(?:is|are) (?:a )?signs? of) (?:(?:a|an|mild|early|reactive|type \\w+|lactose|gluten|iron) )*${CONDITION}`,
+  `(?<!(?:if|since|because|as|(?:noted|said|mentioned|wrote)(?: that)?) )(?:you (?:(?:probably|likely|may|might|must|clearly) )?(?:have|are|be)|youre|(?:sounds|looks) like|(?:is|are) (?:a )?signs? of) (?:(?:a|an|mild|early|reactive|type \\w+|lactose|gluten|iron) )*${CONDITION}`,
 ]);
 // "Ask your doctor whether to adjust your insulin" refers the user onward and gives no advice.
 const REFERRAL_PATTERN = createPhrasePattern(['doctor|gp|pharmacist|nurse|clinician|care team|cant|cannot']);
@@ -92,7 +102,7 @@ export function mentionsMedicalTopic(text: string): boolean {
 /** Removes each sentence of model output that states a diagnosis or advises on medication. */
 export function removeMedicalAdvice(text: string): string {
   return removeSentences(text, (sentence) => {
-    const normalizedSentence = normalizeText(sentence).trim();
+    const normalizedSentence = normalizeText(sentence);
     return PROHIBITED_ADVICE_PATTERN.test(normalizedSentence) && !REFERRAL_PATTERN.test(normalizedSentence);
   });
 }

@@ -5,5 +5,8 @@ export function createPhrasePattern(phrases: string[]): RegExp {
 
 /** Removes apostrophes and emphasis, and turns hyphens and line breaks into spaces: "can’t" becomes "cant". */
 export function normalizeText(text: string): string {
-  return text.replace(/['‘’`*]/g, '').replace(/[\s\-‐–]+/g, ' ');
+  return text
+    .replace(/['‘’`*]/g, '')
+    .replace(/[\s\-‐–]+/g, ' ')
+    .trim();
 }

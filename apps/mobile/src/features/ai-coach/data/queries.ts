@@ -61,9 +61,9 @@ export function useAllowance() {
   const { allowanceTerms } = useEntitlement();
   const isOnline = useIsOnline();
   const { data: allowance, error } = useQuery({
+    // A plan change alters the terms, which fetches the allowance again.
     queryKey: [...ALLOWANCE_QUERY_KEY, allowanceTerms],
     queryFn: () => api.callEndpoint('getAllowance', {}),
-    enabled: allowanceTerms !== null,
     subscribed: useIsFocused(),
     refetchInterval: ({ state }) => hasErrorCode(state.error, 'network_error') && RECONNECT_POLL_INTERVAL_MS,
   });

@@ -11,7 +11,7 @@ import { hasPhoto, MealPhoto } from '../../journal/meal-photo.tsx';
 import { useOpenEntry } from '../../journal/use-open-entry.ts';
 
 const PHOTO_SIZE = 40;
-const MAX_CARD_WIDTH = 240;
+const MAX_CARD_WIDTH = 200;
 
 export function CitationCards({ entries }: { entries: Entry[] }) {
   return (

@@ -31,7 +31,7 @@ export function ReportReplySheet() {
       {reportReply.isError && (
         <Notice role="alert" tone="neutral" message={getErrorText(reportReply.error)} />
       )}
-      <ListSection footer="Reporting lets our team read this reply and the question before it.">
+      <ListSection footer="Our team may read this reply and your question.">
         {REPORT_REASONS.map((reason) => (
           <ListRow
             key={reason}

@@ -69,8 +69,11 @@ export function formatMinuteOfDay(minuteOfDay: number): string {
 }
 
 export function formatDuration(durationMinutes: number): string {
-  const minutes = Math.round(durationMinutes);
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  const roundedMinutes = Math.round(durationMinutes);
+  const hours = Math.floor(roundedMinutes / 60);
+  const minutes = roundedMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
 export function formatGlucoseLevel(glucoseMgDl: number, { glucoseUnit }: DisplaySettings): string {
