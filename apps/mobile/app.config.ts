@@ -29,6 +29,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
       config: { usesNonExemptEncryption: false },
       infoPlist: {
+        // Plain HTTP reaches only the local network, where the dev API runs.
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
         NSCameraUsageDescription: 'Food Journal uses the camera to photograph your meals.',
         NSPhotoLibraryUsageDescription: 'Food Journal adds the meal photos you choose to your journal.',
       },

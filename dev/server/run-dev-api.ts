@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 import { DEFAULT_FLAGS } from '@food-journal/core';
 import { DEMO_PASSWORD } from '@food-journal/demo/accounts.ts';
 import { DEMO_EMAILS, fillDemo } from '@food-journal/demo/fill-demo.ts';
@@ -7,13 +6,13 @@ import { createAnthropicModels } from '@food-journal/server/adapters/anthropic/m
 import { llmSettingsSchema, parseSettings } from '@food-journal/server/config.ts';
 import { createLogger } from '@food-journal/server/logger.ts';
 import pretty from 'pino-pretty';
+import { prepareDevData } from './dev-data.ts';
 import { findFreePort } from './find-free-port.ts';
 import { DatabaseUnreachableError } from './local-database.ts';
 import { startDevServer, type DevServer, type DevServerOptions } from './start-dev-server.ts';
 
 const DEFAULT_PORT = 3000;
 const MODEL_DELAY_MS = 2000;
-const PHOTO_DIRECTORY = fileURLToPath(new URL('../../.data/photos', import.meta.url));
 
 type DevApiOptions = Pick<DevServerOptions, 'host' | 'previewUrl'>;
 
@@ -21,8 +20,7 @@ async function startDevApi({ host, previewUrl }: DevApiOptions): Promise<DevServ
   const server = await startDevServer({
     host,
     port: process.env.PORT ? Number(process.env.PORT) : await findFreePort(DEFAULT_PORT),
-    databaseName: process.env.DEV_DATABASE_NAME ?? 'food_journal_dev',
-    photoDirectory: PHOTO_DIRECTORY,
+    ...prepareDevData(),
     logger: createLogger(process.env.LOG_LEVEL ?? 'warn', pretty({ ignore: 'pid,hostname', sync: true })),
     previewUrl,
     modelDelayMs: MODEL_DELAY_MS,
