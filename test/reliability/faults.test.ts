@@ -14,9 +14,9 @@ import { respondWithOutput, startAnthropicMock } from '../mocks/anthropic.ts';
 import { createHttpClient } from '../support/live/http-client.ts';
 import { createHeadlessPhone } from '../support/phone/headless-phone.ts';
 import { buildNewMessage, MODEL_REPLY } from '../support/server/ai-coach.ts';
+import { PROCESS_APPLICATION_NAME, startProductionProcess } from '../support/server/production-process.ts';
 import { MEAL_PHOTO_PATH } from '../support/server/test-client.ts';
 import { setUpTestServer } from '../support/server/test-server.ts';
-import { PROCESS_APPLICATION_NAME, startServerProcess } from './server-process.ts';
 
 const ACCOUNT_COUNT = 20;
 const LOST_RESPONSE_PROBABILITY = 0.15;
@@ -35,6 +35,12 @@ beforeEach(async () => {
   anthropicMock.setResponders(respondWithModelOutput);
   return () => anthropicMock.close();
 });
+
+async function startServerProcess() {
+  const serverProcess = await startProductionProcess(server, anthropicMock);
+  onTestFinished(() => serverProcess.stop('SIGKILL'));
+  return serverProcess;
+}
 
 /** Sends each request to a random one of `processes`, and loses some responses. Counts the server's answers. */
 function installLossyLoadBalancer(processes) {
@@ -97,9 +103,7 @@ test.each([1, 2])(
   { timeout: TIMEOUT_MS },
   async (processCount) => {
     const date = getLocalDate(server.clock.getCurrentTime().toISOString(), 0);
-    const processes = await Promise.all(
-      Array.from({ length: processCount }, () => startServerProcess(server, anthropicMock)),
-    );
+    const processes = await Promise.all(Array.from({ length: processCount }, startServerProcess));
     const accounts = await Promise.all(
       Array.from({ length: ACCOUNT_COUNT }, () => createAccount(processes[0].url)),
     );
@@ -141,7 +145,7 @@ test.each([1, 2])(
 test('shutdown finishes the request and the job that are in progress', { timeout: TIMEOUT_MS }, async () => {
   const stalledResponses = [];
   anthropicMock.setResponders((response) => stalledResponses.push(response));
-  const serverProcess = await startServerProcess(server, anthropicMock);
+  const serverProcess = await startServerProcess();
   const user = await server.createUser();
   const httpUser = createHttpClient(serverProcess.url, { token: user.token, userId: user.id });
   const meal = await httpUser.createPhotoMeal({

@@ -2,15 +2,14 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { findFreePort } from '@food-journal/dev-server/find-free-port.ts';
-import { onTestFinished } from 'vitest';
 
 export const PROCESS_APPLICATION_NAME = 'server-process';
 
 /** Runs the production entry point on the test server's database and photo directory, with a mock model provider. */
-export async function startServerProcess(server, anthropicMock) {
+export async function startProductionProcess(server, anthropicMock) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const databaseUrl = new URL(server.pool.options.connectionString);
+  const databaseUrl = new URL(server.dependencies.database.$client.options.connectionString);
   databaseUrl.searchParams.set('application_name', PROCESS_APPLICATION_NAME);
   const env = {
     DATABASE_URL: databaseUrl.href,
@@ -58,6 +57,5 @@ export async function startServerProcess(server, anthropicMock) {
   }
 
   await start();
-  onTestFinished(() => stop('SIGKILL'));
-  return { url, start, stop, waitForLog };
+  return { url, getPid: () => child.pid, start, stop, waitForLog };
 }
