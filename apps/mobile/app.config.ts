@@ -75,6 +75,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ],
       ['react-native-permissions', { iosPermissions: ['Camera'] }],
       'expo-localization',
+      ['expo-notifications', { color: BRAND_COLOR }],
       'expo-iap',
       [
         '@kingstinct/react-native-healthkit',

@@ -16,6 +16,7 @@ export interface DemoClient {
   /** The age at which the journal stops. */
   inactiveHours?: number;
   hasGlucose?: boolean;
+  hasChallenges?: boolean;
   /** Oldest first. */
   messages?: DemoMessage[];
 }
@@ -26,6 +27,7 @@ export const DEMO_CLIENT: DemoClient = {
   dayCount: 60,
   reviewAgeHours: 14,
   hasGlucose: true,
+  hasChallenges: true,
   messages: [
     {
       sender: 'coach',

@@ -10,6 +10,7 @@ import { entries } from '@food-journal/server/features/journal/tables.ts';
 import { eq } from 'drizzle-orm';
 import { ensureDemoAccount } from './accounts.ts';
 import { ensureDemoSubscription } from './billing.ts';
+import { storeDemoChallenges } from './challenges.ts';
 import { DEMO_CLIENT, OTHER_DEMO_CLIENTS, type DemoClient, type DemoMessage } from './coaching-clients.ts';
 import { storeDemoGlucose } from './glucose.ts';
 import { generateJournal, storeJournal } from './journal.ts';
@@ -51,6 +52,7 @@ async function fillClient(
   );
   await storeJournal(dependencies, clientId, journal, photos);
   if (client.hasGlucose) await storeDemoGlucose(dependencies, clientId, journal);
+  if (client.hasChallenges) await storeDemoChallenges(dependencies, clientId);
 
   const link: LinkRow = {
     id: deriveId(`link:${email}`),

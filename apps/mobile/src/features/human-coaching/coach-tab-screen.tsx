@@ -5,8 +5,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/chip.tsx';
 import { Header } from '../../ui/header.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 import { useProfile } from '../account/use-profile.ts';
 import { AiCoachScreen } from '../ai-coach/ai-coach-screen.tsx';
 import { ClientsScreen } from './clients/clients-screen.tsx';
@@ -58,16 +60,16 @@ function BothThreads({ link }: { link: CoachLink }) {
 function HumanThread({ link, threadSwitcher }: { link: CoachLink; threadSwitcher?: ReactNode }) {
   const router = useRouter();
   const thread = useThread(link.id);
+  const hasLargeText = useHasLargeText();
+  const coachAction = { label: link.coachName, icon: UserRound, onPress: () => router.push('/my-coach') };
   const header = (
     <>
       <Header title="Coach">
-        <Chip
-          label={link.coachName}
-          icon={UserRound}
-          variant="accent"
-          onPress={() => router.push('/my-coach')}
-          style={styles.coachChip}
-        />
+        {hasLargeText ? (
+          <IconButton {...coachAction} variant="secondary" />
+        ) : (
+          <Chip {...coachAction} variant="accent" style={styles.coachChip} />
+        )}
       </Header>
       {threadSwitcher}
     </>

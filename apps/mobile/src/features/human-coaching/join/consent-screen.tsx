@@ -1,5 +1,5 @@
 import type { InvitePreview, SharingScope } from '@food-journal/core';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getErrorText } from '../../../api/error-text.ts';
 import { Button } from '../../../ui/button.tsx';
@@ -63,31 +63,17 @@ function ConsentForm({ invite, onLinked, onDecline }: ConsentCallbacks & { invit
   // The server resolves "From today" in the profile's time zone, which a new account has not sent yet.
   useTimeZoneSync();
 
-  function handleLinked() {
+  const handleLinked = useEffectEvent(() => {
     showToast({ message: `You’re connected with ${coachName}` });
     onLinked();
-  }
-
-  const footer = (
-    <>
-      {createLink.isError && <Notice role="alert" message={getErrorText(createLink.error)} />}
-      <Button
-        label="Agree and connect"
-        isLoading={createLink.isPending}
-        onPress={() => createLink.mutate({ code, sharingScope }, { onSuccess: handleLinked })}
-      />
-      <Button
-        label="Not now"
-        variant="plain"
-        size="small"
-        isDisabled={createLink.isPending}
-        onPress={onDecline}
-      />
-    </>
-  );
+  });
+  // An effect, because `onLinked` can navigate only after the layout's guards have rendered the new plan.
+  useEffect(() => {
+    if (createLink.isSuccess) handleLinked();
+  }, [createLink.isSuccess]);
 
   return (
-    <Screen contentStyle={styles.content} footer={footer}>
+    <Screen contentStyle={styles.content}>
       <CoachHeading
         coachName={coachName}
         title={`Share your journal with ${coachName}?`}
@@ -112,6 +98,22 @@ function ConsentForm({ invite, onLinked, onDecline }: ConsentCallbacks & { invit
         </Text>
       </View>
       {coversBilling && <StoreBillingNotice />}
+      {/* These scroll with the content, so that agreeing comes after all of it on any screen. */}
+      <View style={styles.actions}>
+        {createLink.isError && <Notice role="alert" message={getErrorText(createLink.error)} />}
+        <Button
+          label="Agree and connect"
+          isLoading={createLink.isPending}
+          onPress={() => createLink.mutate({ code, sharingScope })}
+        />
+        <Button
+          label="Not now"
+          variant="plain"
+          size="small"
+          isDisabled={createLink.isPending}
+          onPress={onDecline}
+        />
+      </View>
     </Screen>
   );
 }
@@ -119,5 +121,6 @@ function ConsentForm({ invite, onLinked, onDecline }: ConsentCallbacks & { invit
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.xxl },
   skeleton: { alignItems: 'center', gap: spacing.lg },
+  actions: { gap: spacing.sm, marginTop: 'auto' },
   field: { gap: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { getErrorText } from '../../../api/error-text.ts';
 import { Button } from '../../../ui/button.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { useShowToast } from '../../../ui/toast.tsx';
+import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { useNotificationPermission, useRequestNotificationPermission } from '../../reminders/queries.ts';
 
 /** Offers notifications where their use is evident, until the user has answered the system's prompt. */
@@ -11,15 +12,18 @@ export function PushPrompt() {
   const permission = useNotificationPermission();
   const request = useRequestNotificationPermission();
   const showToast = useShowToast();
+  const hasLargeText = useHasLargeText();
   if (permission !== 'undetermined') return null;
 
   return (
     <Button
-      label="Notify me of new messages"
+      label={hasLargeText ? 'Notify me' : 'Notify me of new messages'}
       icon={Bell}
       variant="plain"
       size="small"
-      onPress={() => request.mutate(undefined, { onError: (error) => showToast({ message: getErrorText(error) }) })}
+      onPress={() =>
+        request.mutate(undefined, { onError: (error) => showToast({ message: getErrorText(error) }) })
+      }
       style={styles.button}
     />
   );

@@ -19,9 +19,12 @@ export function ClientHeader({ client }: { client: ClientSummary }) {
   const confirmEndLink = useConfirmEndLink();
   const hasUnreadMessages = unreadMessageCount > 0;
   const sharedPeriod = sharedFrom && `from ${formatDate(sharedFrom, 'shortDayMonth')}`;
+  const detail = hasUnreadMessages ? `${unreadMessageCount} unread` : sharedPeriod;
 
   function handleEndLink() {
-    const seatText = coversBilling ? ' Their seat becomes free, and they’ll need their own plan to keep logging.' : '';
+    const seatText = coversBilling
+      ? ' Their seat becomes free, and they’ll need their own plan to keep logging.'
+      : '';
     const consequences = `You lose access to their journal and your messages straight away.${seatText}`;
     void confirmEndLink({ linkId, peerName: name, consequences });
   }
@@ -29,7 +32,7 @@ export function ClientHeader({ client }: { client: ClientSummary }) {
   return (
     <BackHeader
       title={name}
-      subtitle={joinDetails(['Read-only', hasUnreadMessages ? `${unreadMessageCount} unread` : sharedPeriod])}
+      subtitle={joinDetails(['Read-only', !hasLargeText && detail])}
       leading={!hasLargeText && <Avatar name={name} />}
     >
       <IconButton
@@ -38,7 +41,9 @@ export function ClientHeader({ client }: { client: ClientSummary }) {
         variant={hasUnreadMessages ? 'primary' : 'muted'}
         onPress={() => router.push(getThreadPath(linkId))}
       />
-      <ActionMenu actions={[{ label: 'End coaching', icon: UserX, isDestructive: true, onPress: handleEndLink }]} />
+      <ActionMenu
+        actions={[{ label: 'End coaching', icon: UserX, isDestructive: true, onPress: handleEndLink }]}
+      />
     </BackHeader>
   );
 }

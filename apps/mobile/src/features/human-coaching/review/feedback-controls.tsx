@@ -4,7 +4,6 @@ import Heart from 'lucide-react-native/icons/heart';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../../format/text.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
-import { Badge } from '../../../ui/badge.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { iconSizes, radius, sizes, spacing, useColors } from '../../../ui/theme.ts';
 import { useShowToast } from '../../../ui/toast.tsx';
@@ -14,7 +13,11 @@ import { useProfile } from '../../account/use-profile.ts';
 import { describeEntry } from '../../journal/describe-entry.ts';
 import { STORAGE_ERROR_MESSAGE } from '../../journal/use-undo-toasts.ts';
 import { setReaction } from '../data/actions.ts';
-import { findQueuedReaction, listQueuedMessages, type ThreadMessage } from '../data/apply-pending-mutations.ts';
+import {
+  findQueuedReaction,
+  listQueuedMessages,
+  type ThreadMessage,
+} from '../data/apply-pending-mutations.ts';
 import { CommentBubble } from '../feedback/comment-bubble.tsx';
 import { useCoachFeedback } from '../feedback/queries.ts';
 import { useFormatCommentTime } from '../feedback/use-format-comment-time.ts';
@@ -39,14 +42,20 @@ export function FeedbackControls({ client, entry, isNew }: FeedbackControlsProps
 
   const queuedComments = listQueuedMessages(mutations, scope.userId, feedback.comments);
   const comments = [...feedback.comments, ...queuedComments].filter(({ entryId }) => entryId === entry.id);
-  const hasReaction = findQueuedReaction(mutations, entry.id) ?? feedback.reactions.some(({ entryId }) => entryId === entry.id);
+  const hasReaction =
+    findQueuedReaction(mutations, entry.id) ?? feedback.reactions.some(({ entryId }) => entryId === entry.id);
 
   function handleToggleReaction() {
-    setReaction(scope, { ...target, hasReaction: !hasReaction }).catch(() => showToast({ message: STORAGE_ERROR_MESSAGE }));
+    setReaction(scope, { ...target, hasReaction: !hasReaction }).catch(() =>
+      showToast({ message: STORAGE_ERROR_MESSAGE }),
+    );
   }
 
   function handleAddComment() {
-    router.push({ pathname: '/comment', params: { ...target, clientId: client.userId, date: entry.localDate } });
+    router.push({
+      pathname: '/comment',
+      params: { ...target, clientId: client.userId, date: entry.localDate },
+    });
   }
 
   return (
@@ -65,7 +74,11 @@ export function FeedbackControls({ client, entry, isNew }: FeedbackControlsProps
             Add a comment
           </Text>
         </Touchable>
-        {isNew && <Badge label="New" tone="accent" />}
+        {isNew && (
+          <Text variant="captionStrong" color="accent">
+            New
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -74,7 +87,10 @@ export function FeedbackControls({ client, entry, isNew }: FeedbackControlsProps
 function OwnComment({ comment }: { comment: ThreadMessage }) {
   const formatCommentTime = useFormatCommentTime();
   const deliveryLabel = useDeliveryLabel(comment);
-  const heading = joinDetails(['You', comment.mutation ? deliveryLabel : formatCommentTime(comment.createdAt)]);
+  const heading = joinDetails([
+    'You',
+    comment.mutation ? deliveryLabel : formatCommentTime(comment.createdAt),
+  ]);
   return <CommentBubble heading={heading} body={comment.body} />;
 }
 

@@ -17,7 +17,9 @@ export function signMealPhoto(
   { id, photoId }: { id: string; photoId: string | null },
 ): MealPhoto {
   if (photoId === null) return EMPTY_MEAL_PHOTO;
-  const expires = String(clock.getCurrentTime().getTime() + URL_LIFETIME_MS);
+  // The URL is constant within a minute, so that a polled response does not reload its images.
+  const minuteStartMs = Math.floor(clock.getCurrentTime().getTime() / MINUTE_MS) * MINUTE_MS;
+  const expires = String(minuteStartMs + URL_LIFETIME_MS);
   const baseUrl = `${config.publicUrl}/v1/photos/${id}`;
   const signature = createPhotoSignature(config.secretKey, { id, viewerId, expires });
   const query = `viewerId=${viewerId}&expires=${expires}&signature=${signature}`;
