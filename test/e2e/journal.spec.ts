@@ -208,3 +208,24 @@ test('with the API down, a cold start accepts every kind of write and later sync
     ]);
   await expect(getCard(page, 'Pending')).toHaveCount(0);
 });
+
+for (const { screenName, path, searchText, expectedText } of [
+  {
+    screenName: 'an uncached week',
+    path: '/?date=2026-11-04',
+    expectedText: 'This week needs a connection.',
+  },
+  { screenName: 'search', path: '/search', searchText: 'soup', expectedText: 'Search needs a connection.' },
+  { screenName: 'the calendar', path: '/calendar', expectedText: 'The calendar needs a connection.' },
+]) {
+  test(`with the API down, ${screenName} says that it needs a connection`, async ({ page, openApp }) => {
+    await openApp();
+    await expect(getButton(page, 'Take a photo')).toBeVisible();
+    await page.route('**/v1/**', (route) => route.abort());
+
+    await page.goto(path);
+    if (searchText) await page.getByRole('searchbox').fill(searchText);
+
+    await expect(page.getByText(expectedText)).toBeVisible();
+  });
+}
