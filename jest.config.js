@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { WORKER_COUNT } from './test/support/worker-count.js';
 
 const require = createRequire(import.meta.url);
 
@@ -45,6 +46,7 @@ function createProject(platform) {
 
 export default {
   projects: [createProject('ios'), createProject('android')],
+  maxWorkers: WORKER_COUNT,
   globalSetup: '<rootDir>/test/support/phone/global-setup.cjs',
   globalTeardown: '<rootDir>/test/support/phone/global-teardown.cjs',
   // The first render of a file loads, and on a cold cache transpiles, the whole app.

@@ -1,12 +1,14 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/support/browser/find-chromium.ts';
 import { PHONE_VIEWPORT } from './test/support/browser/phone.ts';
+import { WORKER_COUNT } from './test/support/worker-count.js';
 
 // The server runs in the test's process, and shares the browser's time zone.
 process.env.TZ = 'UTC';
 
 export default defineConfig({
   globalSetup: './test/support/browser/global-setup.ts',
+  workers: WORKER_COUNT,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { WORKER_COUNT } from './test/support/worker-count.js';
 
 export default defineConfig({
   test: {
@@ -8,6 +9,7 @@ export default defineConfig({
     globalSetup: 'test/support/server/global-setup.ts',
     // Sharing loaded modules between files halves the run time; no module holds mutable state.
     isolate: false,
+    maxWorkers: WORKER_COUNT,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -47,12 +47,19 @@ div:has(> input[role='switch']) {
     width: 27px !important;
     height: 27px !important;
     margin: 0 2px !important;
+    top: 2px;
     background: #fff !important;
   }
 
   &:has(> input:checked) > :nth-child(2) {
     margin-left: -29px !important;
   }
+}
+
+/* react-native-safe-area-context reads the insets from this element's padding. A desktop reports none. */
+body > div[style*='safe-area-inset-top'] {
+  padding-top: max(env(safe-area-inset-top), 20px) !important;
+  padding-bottom: max(env(safe-area-inset-bottom), 12px) !important;
 }
 
 /* In a wide window the body is a phone-sized frame. The transform confines fixed-position modals to it. */
