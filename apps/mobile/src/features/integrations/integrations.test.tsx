@@ -53,6 +53,19 @@ describe('glucose in the journal', () => {
     expect(await screen.findByText('Readings can take up to 3 hours to arrive.')).toBeOnTheScreen();
   });
 
+  test('touching the line shows the reading at that time', async () => {
+    const { user } = await createUserWithMeal();
+    await renderApp({ user });
+    const chart = await screen.findByRole('img', { name: /^Glucose line/ });
+    const [plot] = chart.findAll((element) => element.props.onResponderGrant !== undefined);
+    // At this width, one point is one minute.
+    fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 24 * 60 } } });
+
+    fireEvent(plot, 'responderGrant', { nativeEvent: { locationX: 12 * 60 + 44 } });
+
+    expect(screen.getByText('6.6 at 12:45')).toBeOnTheScreen();
+  });
+
   test('Meal Entry notes another meal inside the window', async () => {
     const { user, meal } = await createUserWithMeal();
     await user.createEntry('meal', { occurredAt: '2027-01-14T13:30:00Z' });

@@ -1,5 +1,6 @@
 import { computeDayTotals, DAY_MS } from '@food-journal/core';
 import { createWhoopRecord } from '@food-journal/test/mocks/whoop.ts';
+import { linkClient, sendMessage } from '@food-journal/test/support/server/coaching.ts';
 import { createStrapUser } from '@food-journal/test/support/server/strap.ts';
 import { setUpTestServer } from '@food-journal/test/support/server/test-server.ts';
 import { describe, expect, test } from 'vitest';
@@ -102,6 +103,19 @@ describe('a later sync', () => {
     await syncStrap(server.dependencies, user.id);
 
     expect(await user.listEntries()).toMatchObject([{ id: entry.id, durationMinutes: 60, kind: 'Cycling' }]);
+  });
+
+  test('keeps a coach’s comment on a workout that changes', async () => {
+    const { user, record, entry } = await importRun();
+    const coach = await server.createUser({ isCoach: true });
+    const link = await linkClient(coach, user);
+    await sendMessage(coach, link.id, { entryId: entry.id, body: 'Nice run' });
+    record.end = LATER_END;
+
+    await syncStrap(server.dependencies, user.id);
+
+    const { messages } = await user.callEndpoint('getThread', { linkId: link.id });
+    expect(messages).toMatchObject([{ entryId: entry.id, body: 'Nice run' }]);
   });
 
   test('deletes the entry of a deleted record', async () => {

@@ -10,7 +10,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { useColors } from '../../../ui/theme.ts';
 import { LineSegment } from './line-segment.tsx';
-import { MEAL_MARKER_SIZE, MealMarker } from './meal-marker.tsx';
+import { MEAL_PHOTO_SIZE, MealMarkers } from './meal-markers.tsx';
 import type { PointSelection } from './use-point-selection.ts';
 import { getValueY, PLOT_HEIGHT, type ValueAxis } from './value-axis.ts';
 
@@ -53,7 +53,7 @@ export function GlucosePlot({
   /** A meal in a gap of the line sits on the time axis. */
   function getMealY(minutes: number): number {
     const point = findNearestPoint(points, minutes);
-    return Math.min(point ? getY(point) : PLOT_HEIGHT, PLOT_HEIGHT - MEAL_MARKER_SIZE / 2);
+    return Math.min(point ? getY(point) : PLOT_HEIGHT, PLOT_HEIGHT - MEAL_PHOTO_SIZE / 2);
   }
 
   function handleTouch({ nativeEvent }: GestureResponderEvent) {
@@ -116,9 +116,9 @@ export function GlucosePlot({
               />
             ))}
           </View>
-          {meals.map(({ meal, minutes }) => (
-            <MealMarker key={meal.id} meal={meal} x={getX(minutes)} y={getMealY(minutes)} />
-          ))}
+          <MealMarkers
+            markers={meals.map(({ meal, minutes }) => ({ meal, x: getX(minutes), y: getMealY(minutes) }))}
+          />
           {selection.point && (
             <Cursor x={getX(selection.point.minutes)} y={getY(selection.point)} width={width} />
           )}

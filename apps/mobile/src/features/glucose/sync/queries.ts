@@ -50,10 +50,10 @@ async function runSync(
   { clock, healthStore }: AppDependencies,
   signal: AbortSignal,
 ): Promise<null> {
-  const state = await scope.queryClient.ensureQueryData(createStateQuery(scope));
+  const state = await scope.queryClient.query(createStateQuery(scope));
   if (state === null) return null;
 
-  let hasUploadedChanges = false;
+  let uploadCount = 0;
   function requireNotCancelled() {
     if (signal.aborted) throw new Error('The glucose sync was cancelled');
   }
@@ -66,7 +66,7 @@ async function runSync(
         async uploadChanges(changes) {
           requireNotCancelled();
           await scope.api.callEndpoint('importGlucoseReadings', changes);
-          hasUploadedChanges = true;
+          uploadCount += 1;
         },
         async saveState(nextState) {
           requireNotCancelled();
@@ -76,7 +76,7 @@ async function runSync(
       state,
     );
   } finally {
-    if (hasUploadedChanges) void scope.journalCache.invalidate();
+    if (uploadCount > 0) void scope.journalCache.invalidate();
   }
   return null;
 }
