@@ -23,6 +23,7 @@ test.each([
   ['2027-01-14', 'Today'],
   ['2027-01-13', 'Yesterday'],
   ['2027-01-12', '12 Jan'],
+  ['2026-01-12', '12 Jan 2026'],
 ])('formats %s relative to 14 January as "%s"', (localDate, expectedText) => {
   expect(britishFormatter.formatRelativeDate(localDate, '2027-01-14', 'shortDayMonth')).toBe(expectedText);
 });

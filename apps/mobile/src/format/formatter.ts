@@ -10,6 +10,7 @@ import {
 import type { DeviceLocale } from '../dependencies/device-locale.ts';
 
 const ML_PER_LITRE = 1000;
+const MAX_AGE_WITHOUT_YEAR_DAYS = 300;
 
 export const VOLUME_UNIT_LABELS: Record<VolumeUnit, string> = { ml: 'ml', fl_oz: 'fl oz' };
 
@@ -40,6 +41,14 @@ export type Formatter = ReturnType<typeof createFormatter>;
 
 // Constructing an Intl format is slow on Hermes, and a timeline formats dozens of values per render.
 const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+function formatDecimal(value: number, languageTag: string, options: Intl.NumberFormatOptions): string {
+  const cacheKey = JSON.stringify([languageTag, options]);
+  const format = numberFormats.get(cacheKey) ?? new Intl.NumberFormat(languageTag, options);
+  numberFormats.set(cacheKey, format);
+  return format.format(value);
+}
 
 /** Formats the UTC fields of `time`, so the device's time zone has no effect. */
 function formatUtcFields(time: Date, languageTag: string, options: Intl.DateTimeFormatOptions): string {
@@ -58,7 +67,7 @@ export function createFormatter({
     return formatUtcFields(new Date(localDate), languageTag, DATE_STYLES[style]);
   }
 
-  /** Returns "Today", "Yesterday", or the date in `style`. */
+  /** Returns "Today", "Yesterday", the date in `style`, or an old date with its year. */
   function formatRelativeDate(
     localDate: LocalDate,
     currentDate: LocalDate,
@@ -66,7 +75,8 @@ export function createFormatter({
   ): string {
     const ageDays = getDaysBetween(localDate, currentDate);
     if (ageDays === 0) return 'Today';
-    return ageDays === 1 ? 'Yesterday' : formatDate(localDate, style);
+    if (ageDays === 1) return 'Yesterday';
+    return formatDate(localDate, ageDays > MAX_AGE_WITHOUT_YEAR_DAYS ? 'shortDayMonthYear' : style);
   }
 
   /** Hermes has no `Intl.DateTimeFormat.prototype.formatRange`. */
@@ -98,12 +108,12 @@ export function createFormatter({
   }
 
   function formatNumber(value: number, maximumFractionDigits = 0, minimumFractionDigits = 0): string {
-    return value.toLocaleString(languageTag, { maximumFractionDigits, minimumFractionDigits });
+    return formatDecimal(value, languageTag, { maximumFractionDigits, minimumFractionDigits });
   }
 
   /** Formats without digit grouping, as the initial text of a number field. */
   function formatNumberInput(value: number): string {
-    return value.toLocaleString(languageTag, { maximumFractionDigits: 2, useGrouping: false });
+    return formatDecimal(value, languageTag, { maximumFractionDigits: 2, useGrouping: false });
   }
 
   /** Returns "250 ml" or "8.5 fl oz". */

@@ -1,4 +1,4 @@
-import { getDaysBetween, type LocalDate } from '@food-journal/core';
+import type { LocalDate } from '@food-journal/core';
 import { useRouter } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -13,8 +13,6 @@ import { sizes, spacing } from '../../../ui/theme.ts';
 import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { useQueuedMutations } from '../../account/scope/account-provider.tsx';
 import { getMutationEntryId } from '../data/apply-pending-mutations.ts';
-
-const MAX_AGE_WITHOUT_YEAR_DAYS = 180;
 
 interface TodayHeaderProps {
   date: LocalDate;
@@ -41,11 +39,8 @@ export function TodayHeader({ date, currentDate, isCompact }: TodayHeaderProps) 
     );
   }
 
-  // The week strip shows the weekday, so the title needs only the date, and its year when that is unclear.
-  const dateStyle =
-    getDaysBetween(date, currentDate) < MAX_AGE_WITHOUT_YEAR_DAYS ? 'shortDayMonth' : 'shortDayMonthYear';
   return (
-    <Header title={formatRelativeDate(date, currentDate, dateStyle)}>
+    <Header title={formatRelativeDate(date, currentDate, 'shortDayMonth')}>
       <IconButton icon={Search} label="Search" onPress={() => router.push('/search')} />
       <IconButton
         icon={CalendarDays}
