@@ -16,9 +16,6 @@ jest.mock(
 
 Object.assign(globalThis, nodeNetworking);
 
-// React's development build records a stack for each element, and jest raises the depth to 100.
-Error.stackTraceLimit = 10;
-
 // Screens wait for the real API, whose latency depends on the machine's load.
 configure({ asyncUtilTimeout: 15_000 });
 
