@@ -1,6 +1,7 @@
 import type { LocalDate } from '@food-journal/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Header } from '../../ui/header.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -16,12 +17,12 @@ const SECTION_OPTIONS = [
   { value: 'challenges', label: 'Challenges' },
 ] as const;
 
-/** The route's `section` parameter selects the section, so that other screens can link to one. */
+type Section = (typeof SECTION_OPTIONS)[number]['value'];
+
 export function InsightsScreen() {
   const router = useRouter();
   const queryClient = useQueryClient();
-  const params = useLocalSearchParams<{ section?: string }>();
-  const section = SECTION_OPTIONS.find(({ value }) => value === params.section)?.value ?? 'week';
+  const section = useSection();
 
   function openDay(localDate: LocalDate) {
     router.navigate({ pathname: '/', params: { date: localDate } });
@@ -52,6 +53,15 @@ export function InsightsScreen() {
       {section === 'challenges' && <ChallengesView onOpenDay={openDay} />}
     </Screen>
   );
+}
+
+/** The route's `section` parameter, or its last value: a press on the tab navigates without parameters. */
+function useSection(): Section {
+  const params = useLocalSearchParams<{ section?: string }>();
+  const [lastSection, setLastSection] = useState<Section>('week');
+  const section = SECTION_OPTIONS.find(({ value }) => value === params.section)?.value ?? lastSection;
+  if (section !== lastSection) setLastSection(section);
+  return section;
 }
 
 const styles = StyleSheet.create({

@@ -1,16 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import { pressButton } from '@food-journal/test/support/phone/press-button.ts';
 import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
 import { createUser, runServerCommand } from '@food-journal/test/support/phone/test-api.ts';
-import { describe, expect, test } from '@jest/globals';
+import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 const PATTERNS_PATH = '/insights?section=patterns';
 const CHALLENGES_PATH = '/insights?section=challenges';
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+function disconnectPhone({ connectivity }): void {
+  jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+  act(() => connectivity.setOnline(false));
 }
+
+afterEach(() => {
+  jest.spyOn(globalThis, 'fetch').mockRestore();
+});
 
 describe('week', () => {
   test('averages water over the days that have some', async () => {
@@ -37,7 +43,7 @@ describe('week', () => {
   test('includes a pending entry while offline', async () => {
     const { dependencies } = await renderApp();
     await screen.findByText('Nothing logged yet — start with one photo.');
-    act(() => dependencies.connectivity.setOnline(false));
+    disconnectPhone(dependencies);
 
     await pressButton('Add 250 ml of water');
     act(() => router.navigate('/insights'));
@@ -150,7 +156,7 @@ describe('challenges', () => {
     const { user } = await createUserWithChallenge();
     const { dependencies } = await renderApp({ user, path: CHALLENGES_PATH });
     await screen.findByLabelText('0 days on track');
-    act(() => dependencies.connectivity.setOnline(false));
+    disconnectPhone(dependencies);
 
     act(() => router.push('/meal?date=2026-12-02'));
     fireEvent.press(await screen.findByRole('radio', { name: 'On track' }));
