@@ -2,17 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { APP_LINK_PREFIX } from '@food-journal/core';
 import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
-import { signUpInBrowser, waitForMail } from '../support/browser/account.ts';
+import { completeOnboarding, signUpInBrowser, waitForMail } from '../support/browser/account.ts';
 import { generateEmail } from '../support/server/accounts.ts';
 import { expect, test } from './fixtures.ts';
 
 async function completeOnboardingAndStartTrial(page: Page) {
-  await page.getByLabel('Your name').fill('Ada');
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('checkbox', { name: 'Better sleep' }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await expect(page.getByRole('heading', { name: 'See the whole picture' })).toBeVisible();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await completeOnboarding(page, 'Ada');
   await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
   await page.getByRole('button', { name: 'Confirm' }).click();
 }
@@ -24,7 +19,10 @@ async function followMailedLink(page: Page, link: string) {
   await page.goto(appLink.replace(APP_LINK_PREFIX, '/'));
 }
 
-test('a new user reaches Today with a password, through onboarding and a trial', async ({ page, openApp }) => {
+test('a new user reaches Today with a password, through onboarding and a trial', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ user: null });
 
   await signUpInBrowser(page, generateEmail());
@@ -33,7 +31,11 @@ test('a new user reaches Today with a password, through onboarding and a trial',
   await expect(page.getByText('Nothing logged yet — start with one photo.')).toBeVisible();
 });
 
-test('a new user reaches Today with a mailed link, through onboarding and a trial', async ({ page, server, openApp }) => {
+test('a new user reaches Today with a mailed link, through onboarding and a trial', async ({
+  page,
+  server,
+  openApp,
+}) => {
   const email = generateEmail();
   await openApp({ user: null });
 
@@ -61,7 +63,10 @@ test('the ZIP export has the journal and the photo of a meal', async ({ page, se
   const meal = await user.createPhotoMeal();
   await openApp({ user, path: '/export' });
 
-  const [download] = await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name: 'Export ZIP' }).click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Export ZIP' }).click(),
+  ]);
 
   const files = unzipSync(await readFile(await download.path()));
   expect(Object.keys(files)).toEqual(['journal.json', `photos/${meal.id}.jpg`]);

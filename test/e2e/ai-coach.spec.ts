@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/browser/get-button.ts';
 import {
   createBlockedCoachModel,
   createFailingCoachModel,
@@ -7,10 +8,6 @@ import {
   MODEL_REPLY,
 } from '../support/server/ai-coach.ts';
 import { expect, pickPhoto, test } from './fixtures.ts';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getComposer(page: Page) {
   return page.getByRole('textbox', { name: 'Message to the AI coach' });

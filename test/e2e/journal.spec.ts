@@ -1,12 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/browser/get-button.ts';
 import { expect, pickPhoto, test } from './fixtures.ts';
 
 const NUTRITION_PATTERN = /kcal|calorie|protein|carbs|\bfat\b|\b520\b/i;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getCard(page: Page, text: string) {
   return page.getByRole('list', { name: 'Timeline' }).getByRole('button', { name: text });

@@ -1,13 +1,9 @@
 import { DEMO_EMAILS } from '@food-journal/demo/fill-demo.ts';
-import type { Page } from '@playwright/test';
+import { getButton } from '../support/browser/get-button.ts';
 import { linkClient, listClients, sendMessage } from '../support/server/coaching.ts';
 import { expect, pickPhoto, test } from './fixtures.ts';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('the client list', async ({ page, openDemo, captureScreen }) => {
   await openDemo(DEMO_EMAILS.coach, '/coach');

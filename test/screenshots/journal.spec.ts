@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/browser/get-button.ts';
 import { expect, pickPhoto, test } from './fixtures.ts';
 
 const JOURNAL_ROUTE = '**/v1/users/*/journal*';
 
 const SERVER_ERROR = { error: { code: 'internal_error', message: 'Internal error' } };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function scrollDown(page: Page, distance: number): Promise<void> {
   await page.mouse.move(195, 500);

@@ -26,6 +26,7 @@ export async function listAiCoachMessages(
   { before }: EndpointInput<'listAiCoachMessages'>,
 ): Promise<AiCoachMessagePage> {
   const profile = await requireAiProfile(context, context.userId);
+  await requireAllowanceTerms(context, context.userId);
   return readMessagePage(context, profile, before);
 }
 

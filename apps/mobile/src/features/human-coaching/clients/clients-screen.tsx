@@ -13,17 +13,15 @@ import { spacing } from '../../../ui/theme.ts';
 import { useIsOnline } from '../../account/scope/use-is-online.ts';
 import { SeatExpiryNotice } from '../../billing/seats/seat-expiry-notice.tsx';
 import { useCurrentDate } from '../../journal/data/use-current-date.ts';
-import { PhotoCachePolicyContext } from '../../journal/meal-photo.tsx';
 import { QueryFallback } from '../query-fallback.tsx';
-import { ClientCard } from './client-card.tsx';
 import { ClientFilterChips } from './client-filter-chips.tsx';
+import { ClientList } from './client-list.tsx';
 import { ClientsHeader } from './clients-header.tsx';
 import { useClients } from './queries.ts';
 
 const CARD_HEIGHT = 148;
 
 export function ClientsScreen() {
-  const router = useRouter();
   const currentDate = useCurrentDate();
   const isOnline = useIsOnline();
   const { clients, status, refetch } = useClients();
@@ -31,54 +29,84 @@ export function ClientsScreen() {
   const [searchText, setSearchText] = useState<string | null>(null);
   const hasClients = clients.length > 0;
   const visibleClients = clients.filter(
-    (client) => matchesClientFilter(client, filter, currentDate) && matchesClientSearch(client, searchText ?? ''),
+    (client) =>
+      matchesClientFilter(client, filter, currentDate) && matchesClientSearch(client, searchText ?? ''),
   );
 
   const header = (
     <>
       <ClientsHeader canSearch={hasClients} searchText={searchText} onChangeSearchText={setSearchText} />
-      {hasClients && <ClientFilterChips clients={clients} currentDate={currentDate} value={filter} onChange={setFilter} />}
+      {hasClients && (
+        <ClientFilterChips clients={clients} currentDate={currentDate} value={filter} onChange={setFilter} />
+      )}
     </>
   );
 
-  return (
-    <Screen hasTabBar header={header} onRefresh={refetch} contentStyle={styles.list}>
+  const notices = (
+    <>
       <SeatExpiryNotice />
-      {hasClients && !isOnline && <Notice tone="neutral" message="You’re offline, so this list may be out of date." />}
-      {status !== 'ready' && <QueryFallback status={status} subject="your clients" skeleton={<ClientsSkeleton />} onRetry={refetch} />}
-      {status === 'ready' && !hasClients && (
-        <EmptyState
-          icon={Users}
-          title="No clients yet"
-          message="Send a client a code. Once they agree, their journal appears here."
-          action={{ label: 'Invite your first client', onPress: () => router.push('/invites') }}
-        />
+      {hasClients && !isOnline && (
+        <Notice tone="neutral" message="You’re offline, so this list may be out of date." />
       )}
-      {hasClients && visibleClients.length === 0 && <NoMatches isSearching={Boolean(searchText)} />}
-      <PhotoCachePolicyContext value="memory">
-        {visibleClients.map((client) => (
-          <ClientCard
-            key={client.linkId}
-            client={client}
-            currentDate={currentDate}
-            onPress={() => router.push(`/clients/${client.linkId}`)}
-          />
-        ))}
-      </PhotoCachePolicyContext>
+    </>
+  );
+
+  function renderEmptyState() {
+    if (status !== 'ready') {
+      return (
+        <QueryFallback
+          status={status}
+          subject="your clients"
+          skeleton={<ClientsSkeleton />}
+          onRetry={refetch}
+        />
+      );
+    }
+    return hasClients ? <NoMatches isSearching={Boolean(searchText)} /> : <NoClients />;
+  }
+
+  return (
+    <Screen hasTabBar isScrollable={false} header={header}>
+      <ClientList
+        clients={visibleClients}
+        currentDate={currentDate}
+        header={notices}
+        emptyState={renderEmptyState()}
+        onRefresh={refetch}
+      />
     </Screen>
+  );
+}
+
+function NoClients() {
+  const router = useRouter();
+  return (
+    <EmptyState
+      icon={Users}
+      title="No clients yet"
+      message="Send a client a code. Once they agree, their journal appears here."
+      action={{ label: 'Invite your first client', onPress: () => router.push('/invites') }}
+    />
   );
 }
 
 function NoMatches({ isSearching }: { isSearching: boolean }) {
   if (isSearching) {
-    return <EmptyState icon={SearchX} tone="neutral" title="No client by that name" message="Try another spelling or filter." />;
+    return (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title="No client by that name"
+        message="Try another spelling or filter."
+      />
+    );
   }
   return <EmptyState icon={CircleCheck} title="All caught up" message="No client matches this filter." />;
 }
 
 function ClientsSkeleton() {
   return (
-    <SkeletonGroup style={styles.list}>
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton width="80%" height={36} />
       <Skeleton height={CARD_HEIGHT} />
       <Skeleton height={CARD_HEIGHT} />
@@ -87,4 +115,4 @@ function ClientsSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.md } });
+const styles = StyleSheet.create({ skeleton: { gap: spacing.md } });

@@ -1,0 +1,125 @@
+import { TEST_WEEK } from '@food-journal/test/support/entries.ts';
+import { pressButton } from '@food-journal/test/support/phone/press-button.ts';
+import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
+import { createUser } from '@food-journal/test/support/phone/test-api.ts';
+import { linkClient, sendMessage } from '@food-journal/test/support/server/coaching.ts';
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+async function createLink(inviteOptions = {}, profile = {}) {
+  const coach = await createUser({ isCoach: true, displayName: 'Dana' });
+  const user = await createUser(profile);
+  const link = await linkClient(coach, user, inviteOptions);
+  const listSharedEntries = async () =>
+    (await coach.callEndpoint('getJournal', { userId: user.id, ...TEST_WEEK })).entries;
+  return { coach, user, linkId: link.id, listSharedEntries };
+}
+
+async function addPhotoMeal(user): Promise<void> {
+  await pressButton('Add entry');
+  await pressButton('Meal photo');
+  await screen.findByText('Your meal');
+  await waitFor(async () => expect(await user.listEntries()).toHaveLength(1));
+}
+
+function turnSharingOff(): void {
+  fireEvent(screen.getByRole('switch', { name: 'Share with your coach' }), 'valueChange', false);
+}
+
+test('shares a new photo meal only when Meal Entry closes', async () => {
+  const { user, listSharedEntries } = await createLink();
+  await renderApp({ user });
+  await addPhotoMeal(user);
+  expect(await listSharedEntries()).toEqual([]);
+
+  await pressButton('Close');
+
+  await waitFor(async () => expect(await listSharedEntries()).toHaveLength(1));
+});
+
+test('keeps a new photo meal private when the switch is off', async () => {
+  const { user, listSharedEntries } = await createLink();
+  await renderApp({ user });
+  await addPhotoMeal(user);
+
+  turnSharingOff();
+  await pressButton('Close');
+
+  await waitFor(() => expect(screen.queryByText('Your meal')).toBeNull());
+  expect(screen.getByText('Private')).toBeOnTheScreen();
+  expect(await listSharedEntries()).toEqual([]);
+});
+
+test('makes a shared mood private', async () => {
+  const { user, listSharedEntries } = await createLink();
+  const mood = await user.createEntry('mood');
+  await renderApp({ user, path: `/mood?id=${mood.id}` });
+  await screen.findByText('How do you feel?');
+
+  turnSharingOff();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
+  await pressButton('Save');
+
+  await waitFor(async () => expect(await listSharedEntries()).toEqual([]));
+});
+
+test('clears the unread badges when the thread opens', async () => {
+  const { coach, user, linkId } = await createLink();
+  await sendMessage(coach, linkId);
+  const { dependencies } = await renderApp({ user });
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Coach, 1 unread' }));
+
+  await waitFor(() => {
+    expect(screen.queryByLabelText('Coach, 1 unread')).toBeNull();
+    expect(dependencies.notifications.badgeCount).toBe(0);
+  });
+});
+
+test('sends a message that was written offline once connected', async () => {
+  const { coach, user, linkId } = await createLink();
+  const { dependencies } = await renderApp({ user, path: '/coach' });
+  await screen.findByText('Say hello to Dana');
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+  act(() => dependencies.connectivity.setOnline(false));
+  fireEvent.changeText(screen.getByLabelText('Message'), 'On the train');
+  await pressButton('Send');
+  await screen.findByText(/Waiting for a connection/);
+
+  fetchSpy.mockRestore();
+  act(() => dependencies.connectivity.setOnline(true));
+
+  expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
+  expect((await coach.callEndpoint('getThread', { linkId })).messages).toMatchObject([
+    { body: 'On the train' },
+  ]);
+});
+
+test('shows a self-paying journaler the human thread with Smart Features off', async () => {
+  const { user } = await createLink({ coversBilling: false }, { smartFeaturesEnabled: false });
+
+  await renderApp({ user, path: '/coach' });
+
+  expect(await screen.findByText('Say hello to Dana')).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'AI coach' })).toBeOnTheScreen();
+});
+
+test('registers the push token once the user allows notifications', async () => {
+  const { user } = await createLink();
+  const { dependencies } = await renderApp({ user, path: '/coach' });
+  const getPushToken = jest.spyOn(dependencies.notifications, 'getPushToken');
+
+  await pressButton(/^Notify me/);
+
+  await waitFor(() => expect(getPushToken).toHaveBeenCalled());
+});
+
+test('ends the link from Settings', async () => {
+  const { user } = await createLink();
+  await renderApp({ user, path: '/settings' });
+
+  await pressButton(/^Your coach/);
+  await pressButton('End coaching');
+
+  expect(await screen.findByText('Connect a coach')).toBeOnTheScreen();
+});
