@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@food-journal/core';
+import { MINUTE_MS, SECOND_MS } from '@food-journal/core';
 import { QueryClient, type QueryObserverBaseResult } from '@tanstack/react-query';
 import { hasErrorCode, isPermanentFailure } from './request-error.ts';
 
@@ -12,8 +12,12 @@ export function createQueryClient(): QueryClient {
         retry: (failureCount, error) => failureCount < 1 && !isPermanentFailure(error),
         retryDelay: 500,
       },
-      // A write outside the outbox fails at once when offline; the default would pause it without feedback.
-      mutations: { networkMode: 'always' },
+      mutations: {
+        // A write outside the outbox fails at once when offline; the default would pause it without feedback.
+        networkMode: 'always',
+        // A mutation's variables can hold a password, which must not stay in memory after its screen closes.
+        gcTime: SECOND_MS,
+      },
     },
   });
 }

@@ -132,6 +132,7 @@ export function SwitchRow({ accessory, isOn, isDisabled, onChange, ...content }:
         <View style={styles.controls}>
           {accessory}
           <Switch
+            accessible
             aria-label={content.title}
             value={isOn}
             disabled={isDisabled}
