@@ -1,4 +1,5 @@
-import { useColorScheme, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import type { TextStyle } from 'react-native';
 import type { FontName } from './fonts.ts';
 
 const lightColors = {
@@ -56,8 +57,11 @@ const darkColors: Colors = {
 
 export const themes = { light: lightColors, dark: darkColors };
 
+/** The app root subscribes to the system's colour scheme once, instead of every text and icon. */
+export const ColorsContext = createContext<Colors>(themes.light);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? themes.dark : themes.light;
+  return use(ColorsContext);
 }
 
 /** A foreground colour that has a matching muted background. */

@@ -21,10 +21,11 @@ export function usePhotoImport(storePhoto: (photo: PickedPhoto) => Promise<void>
     return null;
   }
 
-  async function importPhoto(source: PhotoSource) {
+  function importPhoto(source: PhotoSource) {
     setIsImporting(true);
-    setFailure(await pickAndStorePhoto(source).catch((): PhotoFailure => 'import_failed'));
-    setIsImporting(false);
+    void pickAndStorePhoto(source)
+      .then(setFailure, () => setFailure('import_failed'))
+      .finally(() => setIsImporting(false));
   }
 
   return { importPhoto, isImporting, failure };
@@ -48,7 +49,7 @@ export function PhotoFailureNotice({ failure, onPickFromLibrary }: PhotoFailureN
           icon={CameraOff}
           title="Camera access is off"
           message="To photograph a meal, allow Food Journal to use the camera in your phone’s settings."
-          actions={[{ label: 'Open settings', onPress: openSystemSettings }, libraryAction]}
+          actions={[{ label: 'Open settings', onPress: () => void openSystemSettings() }, libraryAction]}
         />
       );
     case 'camera_unavailable':

@@ -21,7 +21,7 @@ export function useUndoToasts() {
       durationMs: UNDO_DURATION_MS,
       action: {
         label: 'Undo',
-        onPress: () => undo().catch(() => showToast({ message: STORAGE_ERROR_MESSAGE })),
+        onPress: () => void undo().catch(() => showToast({ message: STORAGE_ERROR_MESSAGE })),
       },
     });
   }

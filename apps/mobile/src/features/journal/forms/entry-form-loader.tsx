@@ -69,10 +69,13 @@ function MissingEntry({ status, refetch }: Omit<EntryResult, 'entry'>) {
       );
     case 'offline':
       return (
-        <OfflineState message="This entry isn’t on your phone, so it needs a connection." onRetry={refetch} />
+        <OfflineState
+          message="This entry isn’t on your phone, so it needs a connection."
+          onRetry={() => void refetch()}
+        />
       );
     case 'error':
-      return <ErrorState message="This entry couldn’t be opened." onRetry={refetch} />;
+      return <ErrorState message="This entry couldn’t be opened." onRetry={() => void refetch()} />;
     case 'ready':
       return (
         <EmptyState

@@ -39,7 +39,7 @@ function MoodForm({ entry, pastDate }: EntryFormProps<'mood'>) {
   const wasPrivate = entry?.isPrivate ?? false;
   const [isPrivate, setIsPrivate] = useState(wasPrivate);
   const editor = useEntryEditor(entry, formState.isDirty || isTimeEdited || isPrivate !== wasPrivate);
-  const handleSave = handleSubmit((fields) =>
+  const submitForm = handleSubmit((fields) =>
     editor.saveEntry({ type: 'mood', ...resolveTime(), ...fields, note: fields.note || null, isPrivate }),
   );
 
@@ -49,7 +49,7 @@ function MoodForm({ entry, pastDate }: EntryFormProps<'mood'>) {
       timeChip={<TimeChip value={time} onChange={setTime} />}
       editor={editor}
       canSave={formState.isValid}
-      onSave={handleSave}
+      onSave={() => void submitForm()}
     >
       <Controller
         control={control}

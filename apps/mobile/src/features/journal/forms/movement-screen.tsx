@@ -33,7 +33,7 @@ function MovementForm({ entry, pastDate }: EntryFormProps<'movement'>) {
     defaultValues: { kind: entry?.kind ?? DEFAULT_KIND, durationMinutes: entry?.durationMinutes },
   });
   const editor = useEntryEditor(entry, formState.isDirty || isTimeEdited);
-  const handleSave = handleSubmit((fields) =>
+  const submitForm = handleSubmit((fields) =>
     editor.saveEntry({ type: 'movement', ...resolveTime(fields.durationMinutes * MINUTE_MS), ...fields }),
   );
 
@@ -43,7 +43,7 @@ function MovementForm({ entry, pastDate }: EntryFormProps<'movement'>) {
       timeChip={<TimeChip title="Start time" value={time} onChange={setTime} />}
       editor={editor}
       canSave={formState.isValid}
-      onSave={handleSave}
+      onSave={() => void submitForm()}
     >
       <Controller
         control={control}
@@ -78,7 +78,7 @@ function MovementForm({ entry, pastDate }: EntryFormProps<'movement'>) {
               inputMode="numeric"
               value={field.value}
               onChange={field.onChange}
-              onSubmitEditing={handleSave}
+              onSubmitEditing={() => void submitForm()}
               error={fieldState.error && RANGE_MESSAGE}
             />
           </View>

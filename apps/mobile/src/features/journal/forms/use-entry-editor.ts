@@ -22,8 +22,8 @@ export interface EntryEditor {
    * Creates an entry from `fields`, or updates `entry` with `changes`, and closes the form.
    * `changes` defaults to those of `fields` that differ from the entry as it was when the form opened.
    */
-  saveEntry: (fields: EntryFields, changes?: EntryChanges) => Promise<void>;
-  deleteEntry: () => Promise<void>;
+  saveEntry: (fields: EntryFields, changes?: EntryChanges) => void;
+  deleteEntry: () => void;
   closeForm: () => void;
 }
 
@@ -75,13 +75,13 @@ export function useEntryEditor(entry: JournalEntry | undefined, hasUnsavedEdits:
     isWriting,
     errorMessage,
     closeForm,
-    async saveEntry(fields, changes) {
+    saveEntry(fields, changes) {
       if (isEntryInFuture(fields, clock.getCurrentTime())) setErrorMessage(getFailureText('entry_in_future'));
-      else await writeAndClose(() => writeEntry(fields, changes ?? getChangedFields(initialEntry, fields)));
+      else void writeAndClose(() => writeEntry(fields, changes ?? getChangedFields(initialEntry, fields)));
     },
-    async deleteEntry() {
+    deleteEntry() {
       if (entry)
-        await writeAndClose(async () => showDeletedToast(entry.type, await deleteEntry(scope, entry.id)));
+        void writeAndClose(async () => showDeletedToast(entry.type, await deleteEntry(scope, entry.id)));
     },
   };
 }

@@ -25,8 +25,10 @@ export function useGuardedClose(hasUnsavedEdits: boolean): () => void {
     });
   }
 
-  usePreventRemove(hasUnsavedEdits, async ({ data }) => {
-    if (await confirmClose()) navigation.dispatch(data.action);
+  usePreventRemove(hasUnsavedEdits, ({ data }) => {
+    void confirmClose().then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
   });
 
   return function closeWithoutConfirmation() {

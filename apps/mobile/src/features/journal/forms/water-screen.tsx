@@ -40,10 +40,10 @@ function WaterForm({ entry, pastDate }: EntryFormProps<'water'>) {
   const editor = useEntryEditor(entry, formState.isDirty || isTimeEdited);
 
   function saveVolume(volumeMl: number) {
-    return editor.saveEntry({ type: 'water', ...resolveTime(), volumeMl });
+    editor.saveEntry({ type: 'water', ...resolveTime(), volumeMl });
   }
 
-  const handleSave = handleSubmit(({ volumeMl }) => saveVolume(volumeMl));
+  const submitForm = handleSubmit(({ volumeMl }) => saveVolume(volumeMl));
 
   return (
     <EntrySheet
@@ -51,7 +51,7 @@ function WaterForm({ entry, pastDate }: EntryFormProps<'water'>) {
       timeChip={<TimeChip value={time} onChange={setTime} />}
       editor={editor}
       canSave={formState.isValid}
-      onSave={handleSave}
+      onSave={() => void submitForm()}
     >
       <View style={styles.presets}>
         {PRESETS.map(({ icon, amounts }) => {
@@ -83,7 +83,7 @@ function WaterForm({ entry, pastDate }: EntryFormProps<'water'>) {
             value={field.value}
             isInvalid={fieldState.invalid}
             onChange={field.onChange}
-            onSubmitEditing={handleSave}
+            onSubmitEditing={() => void submitForm()}
           />
         )}
       />

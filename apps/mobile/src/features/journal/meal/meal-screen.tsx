@@ -52,7 +52,7 @@ function MealForm({ entry, pastDate }: EntryFormProps<'meal'>) {
 
   function handleSave() {
     const mealTime = resolveTime();
-    return editor.saveEntry(
+    editor.saveEntry(
       { ...changes, ...mealTime, type: 'meal' },
       isTimeEdited ? { ...changes, ...mealTime } : changes,
     );

@@ -40,9 +40,12 @@ export function RejectionNotice({ mutation, onEdit, onDiscarded }: RejectionNoti
   const actions: Action[] = [];
   if (onEdit) actions.push({ label: 'Edit', onPress: onEdit });
   if (mutation.name !== 'unreadableRecord') {
-    actions.push({ label: 'Try again', onPress: () => outbox.resubmit(mutation).catch(handleStorageError) });
+    actions.push({
+      label: 'Try again',
+      onPress: () => void outbox.resubmit(mutation).catch(handleStorageError),
+    });
   }
-  actions.push({ label: 'Discard', onPress: () => discardMutation().catch(handleStorageError) });
+  actions.push({ label: 'Discard', onPress: () => void discardMutation().catch(handleStorageError) });
 
   return (
     <Notice

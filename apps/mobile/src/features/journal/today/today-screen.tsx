@@ -94,7 +94,7 @@ export function TodayScreen() {
           status={week.status}
           hasEntries={entries.length > 0}
           pastDate={pastDate}
-          onRetry={week.refetch}
+          onRetry={() => void week.refetch()}
           onAddEntry={() => openForDate('/quick-add')}
         />
         {entries.length > 0 && (

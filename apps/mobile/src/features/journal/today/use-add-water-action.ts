@@ -33,5 +33,5 @@ export function useAddWaterAction(pastDate: LocalDate | undefined): Action {
     }
   }
 
-  return { label: `Add ${description}`, onPress: addWater };
+  return { label: `Add ${description}`, onPress: () => void addWater() };
 }
