@@ -16,7 +16,10 @@ export function useOpenStoreSubscriptions(): (subscription: Subscription) => voi
       showToast({ message: `Open Subscriptions in ${STORE_NAMES[store]} to manage this.` });
     }
 
-    if (store !== billingProvider.store) return showInstructions();
+    if (store !== billingProvider.store) {
+      showInstructions();
+      return;
+    }
     billingProvider
       .openSubscriptionManagement(productId)
       .then(() => queryClient.invalidateQueries({ queryKey: entitlementQueryKey }), showInstructions);

@@ -9,22 +9,21 @@ import { isProductId, type SubscriptionStatus } from '@food-journal/core';
 import { InvalidReceiptError, type StoreSubscription } from '../../features/billing/receipt-verifier.ts';
 
 interface VerifiedStatus {
-  status: Status | undefined;
+  status: number | undefined;
   transaction: JWSTransactionDecodedPayload;
   renewal: JWSRenewalInfoDecodedPayload;
 }
 
-function getStatus({ status, transaction }: VerifiedStatus): SubscriptionStatus {
-  switch (status) {
-    case Status.ACTIVE:
-      return transaction.offerDiscountType === OfferDiscountType.FREE_TRIAL ? 'trial' : 'active';
-    case Status.BILLING_GRACE_PERIOD:
-      return 'grace_period';
-    case Status.BILLING_RETRY:
-      return 'on_hold';
-    default:
-      return 'expired';
-  }
+const STATUSES = new Map<number | undefined, SubscriptionStatus>([
+  [Status.ACTIVE, 'active'],
+  [Status.BILLING_GRACE_PERIOD, 'grace_period'],
+  [Status.BILLING_RETRY, 'on_hold'],
+]);
+
+function getStatus(verifiedStatus: VerifiedStatus): SubscriptionStatus {
+  const status = STATUSES.get(verifiedStatus.status) ?? 'expired';
+  const isTrial = verifiedStatus.transaction.offerDiscountType === OfferDiscountType.FREE_TRIAL;
+  return status === 'active' && isTrial ? 'trial' : status;
 }
 
 export function parseSubscription(verifiedStatus: VerifiedStatus): StoreSubscription {

@@ -39,7 +39,10 @@ const ENVIRONMENT_MISMATCH_STATUSES = [
   VerificationStatus.INVALID_ENVIRONMENT,
   VerificationStatus.INVALID_APP_IDENTIFIER,
 ];
-const UNKNOWN_TRANSACTION_ERRORS = [APIError.INVALID_TRANSACTION_ID, APIError.TRANSACTION_ID_NOT_FOUND];
+const UNKNOWN_TRANSACTION_ERRORS: number[] = [
+  APIError.INVALID_TRANSACTION_ID,
+  APIError.TRANSACTION_ID_NOT_FOUND,
+];
 
 function createEnvironment(options: AppStoreOptions, environment: Environment, baseUrl: string) {
   const { rootCertificate, shouldCheckRevocation, bundleId, appAppleId } = options;

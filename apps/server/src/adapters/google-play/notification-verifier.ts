@@ -10,10 +10,12 @@ export interface NotificationOptions {
   certificatesUrl: string;
 }
 
+const CERTIFICATE_REQUEST_TIMEOUT_MS = 10_000;
+
 const envelopeSchema = object({ message: object({ data: string().required() }).required() })
   .required()
   .strict();
-const purchaseReferenceSchema = object({ purchaseToken: string().required() }).default(undefined);
+const purchaseReferenceSchema = object({ purchaseToken: string().required() }).optional().default(undefined);
 const notificationSchema = object({
   packageName: string().required(),
   subscriptionNotification: purchaseReferenceSchema,
@@ -33,6 +35,7 @@ export function createNotificationVerifier(
 ): ReceiptVerifier['verifyNotification'] {
   const client = new auth.OAuth2({
     endpoints: { oauth2FederatedSignonPemCertsUrl: options.certificatesUrl },
+    transporterOptions: { timeout: CERTIFICATE_REQUEST_TIMEOUT_MS },
   });
 
   async function requirePushIdentity(authorization = ''): Promise<void> {

@@ -39,6 +39,8 @@ function SeatUsage({ seatCount, usedSeatCount }: NonNullable<Entitlement['seats'
   const colors = useColors();
   const coveredCount = Math.min(usedSeatCount, seatCount);
   const uncoveredCount = usedSeatCount - coveredCount;
+  if (seatCount === 0 && uncoveredCount === 0) return null;
+
   return (
     <View style={styles.usage}>
       {seatCount > 0 && (
