@@ -5,7 +5,7 @@ import { sizes, spacing } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
 
 // The link is fixed on screen, so at the largest text size it would displace the conversation.
-const MAX_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.25;
 
 /** Keeps the helplines reachable in every state of the Coach tab. */
 export function SupportLink({ prefix }: { prefix?: string }) {
