@@ -111,7 +111,12 @@ test('settings', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('name');
 });
 
-test('settings of an unconfirmed account with long details', async ({ page, server, openApp, captureScreen }) => {
+test('settings of an unconfirmed account with long details', async ({
+  page,
+  server,
+  openApp,
+  captureScreen,
+}) => {
   const user = await server.createUser({ displayName: 'Maximiliana Featherstonehaugh-Cholmondeley' });
   await user.callEndpoint('changePassword', { newPassword: 'long password' });
   const email = 'maximiliana.featherstonehaugh.cholmondeley@example.com';

@@ -9,7 +9,9 @@ export function generateEmail() {
 
 /** Returns a signed-in client of a new password account, whose address is unconfirmed. */
 export async function signUp(server, email = generateEmail()) {
-  const session = await server.createClient().callEndpoint('createAccount', { email, password: TEST_PASSWORD });
+  const session = await server
+    .createClient()
+    .callEndpoint('createAccount', { email, password: TEST_PASSWORD });
   return { ...server.createClient(session), email };
 }
 

@@ -31,7 +31,12 @@ beforeEach(() => mockScheduledRequests.clear());
 test('schedules a daily reminder by hour and minute, without a time zone', async () => {
   await createNotifications().replaceSchedule([reminder]);
 
-  expect(mockScheduledRequests.get(reminder.id)?.trigger).toEqual({ type: 'daily', hour: 18, minute: 0, channelId: 'reminders' });
+  expect(mockScheduledRequests.get(reminder.id)?.trigger).toEqual({
+    type: 'daily',
+    hour: 18,
+    minute: 0,
+    channelId: 'reminders',
+  });
 });
 
 test('keeps only the later of two concurrent schedules', async () => {
@@ -43,7 +48,9 @@ test('keeps only the later of two concurrent schedules', async () => {
 });
 
 test('reports denied when the system will not ask again', async () => {
-  jest.mocked(ExpoNotifications.getPermissionsAsync).mockResolvedValue({ granted: false, canAskAgain: false });
+  jest
+    .mocked(ExpoNotifications.getPermissionsAsync)
+    .mockResolvedValue({ granted: false, canAskAgain: false });
 
   expect(await createNotifications().getPermission()).toBe('denied');
 });

@@ -18,28 +18,103 @@ export function html(literals: TemplateStringsArray, ...values: (Html | string |
 const PAGE_STYLE = html`<style>
   :root {
     color-scheme: light dark;
-    --background: #faf7f2; --surface: #fff; --border: #e6dfd5; --text: #221c20;
-    --text-secondary: #6b6168; --accent: #5c2d57; --on-accent: #fff; --destructive: #a3261f;
+    --background: #faf7f2;
+    --surface: #fff;
+    --border: #e6dfd5;
+    --text: #221c20;
+    --text-secondary: #6b6168;
+    --accent: #5c2d57;
+    --on-accent: #fff;
+    --destructive: #a3261f;
   }
   @media (prefers-color-scheme: dark) {
     :root {
-      --background: #161316; --surface: #231f23; --border: #383238; --text: #f5f0ec;
-      --text-secondary: #b0a6ad; --accent: #e2b6dc; --on-accent: #2a1228; --destructive: #f2a19b;
+      --background: #161316;
+      --surface: #231f23;
+      --border: #383238;
+      --text: #f5f0ec;
+      --text-secondary: #b0a6ad;
+      --accent: #e2b6dc;
+      --on-accent: #2a1228;
+      --destructive: #f2a19b;
     }
   }
-  * { box-sizing: border-box; }
-  body { max-width: 40rem; margin: 0 auto; padding: 32px 20px; background: var(--background); color: var(--text); font: 1rem/1.5 system-ui, sans-serif; }
-  header { color: var(--accent); font-weight: 600; }
-  h1, h2 { font-family: ui-serif, Georgia, serif; line-height: 1.2; }
-  h2 { margin-top: 32px; font-size: 1.375rem; }
-  li { margin-bottom: 8px; }
-  a { color: var(--accent); }
-  footer { margin-top: 48px; color: var(--text-secondary); font-size: 0.875rem; }
-  label { display: block; margin-top: 16px; font-weight: 600; }
-  input { width: 100%; min-height: 52px; margin-top: 4px; padding: 0 16px; border: 1px solid var(--border); border-radius: 14px; background: var(--surface); color: inherit; font: inherit; font-weight: 400; }
-  .button { display: block; width: 100%; margin: 24px 0; padding: 14px; border: 0; border-radius: 26px; background: var(--accent); color: var(--on-accent); font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
-  .destructive { background: var(--destructive); }
-  [role='alert'] { color: var(--destructive); font-weight: 600; }
+  * {
+    box-sizing: border-box;
+  }
+  body {
+    max-width: 40rem;
+    margin: 0 auto;
+    padding: 32px 20px;
+    background: var(--background);
+    color: var(--text);
+    font:
+      1rem/1.5 system-ui,
+      sans-serif;
+  }
+  header {
+    color: var(--accent);
+    font-weight: 600;
+  }
+  h1,
+  h2 {
+    font-family: ui-serif, Georgia, serif;
+    line-height: 1.2;
+  }
+  h2 {
+    margin-top: 32px;
+    font-size: 1.375rem;
+  }
+  li {
+    margin-bottom: 8px;
+  }
+  a {
+    color: var(--accent);
+  }
+  footer {
+    margin-top: 48px;
+    color: var(--text-secondary);
+    font-size: 0.875rem;
+  }
+  label {
+    display: block;
+    margin-top: 16px;
+    font-weight: 600;
+  }
+  input {
+    width: 100%;
+    min-height: 52px;
+    margin-top: 4px;
+    padding: 0 16px;
+    border: 1px solid var(--border);
+    border-radius: 14px;
+    background: var(--surface);
+    color: inherit;
+    font: inherit;
+    font-weight: 400;
+  }
+  .button {
+    display: block;
+    width: 100%;
+    margin: 24px 0;
+    padding: 14px;
+    border: 0;
+    border-radius: 26px;
+    background: var(--accent);
+    color: var(--on-accent);
+    font: inherit;
+    font-weight: 600;
+    text-align: center;
+    text-decoration: none;
+    cursor: pointer;
+  }
+  .destructive {
+    background: var(--destructive);
+  }
+  [role='alert'] {
+    color: var(--destructive);
+    font-weight: 600;
+  }
 </style>`;
 
 export interface Page {

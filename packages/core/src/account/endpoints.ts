@@ -15,11 +15,11 @@ export const accountEndpoints = {
     output: declareOutput<Profile>(),
   },
   deleteAccount: {
- method: 'DELETE',
- path: '/v1/account',
- input: emptyInputSchema,
- output: declareOutput(),
- },
+    method: 'DELETE',
+    path: '/v1/account',
+    input: emptyInputSchema,
+    output: declareOutput(),
+  },
 } satisfies Record<string, Endpoint>;
 
 /** The streamed downloads, which are not JSON endpoints. */

@@ -9,6 +9,8 @@ export function useSaveProfile(): (changes: ProfileChanges, onSaved?: () => void
   const scope = useAccount();
   const showToast = useShowToast();
   return function saveProfile(changes, onSaved) {
-    updateProfile(scope, changes).then(onSaved, (error: unknown) => showToast({ message: getErrorText(error) }));
+    updateProfile(scope, changes).then(onSaved, (error: unknown) =>
+      showToast({ message: getErrorText(error) }),
+    );
   };
 }

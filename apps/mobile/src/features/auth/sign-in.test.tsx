@@ -64,7 +64,9 @@ describe('Welcome', () => {
   test('sends the entry that an expired session left pending, after the next sign-in', async () => {
     const user = await createUser();
     await user.callEndpoint('changePassword', { newPassword: PASSWORD });
-    const otherDevice = createClient(await createClient().callEndpoint('createSession', { email: user.email, password: PASSWORD }));
+    const otherDevice = createClient(
+      await createClient().callEndpoint('createSession', { email: user.email, password: PASSWORD }),
+    );
     await renderApp({ user });
     await screen.findByText('Nothing logged yet — start with one photo.');
     await user.callEndpoint('deleteSession');
@@ -117,7 +119,10 @@ test('a mailed code replaces a forgotten password', async () => {
   await pressButton('Save password');
 
   await screen.findByText('Your new password is saved.');
-  const response = await createClient().sendRequest('createSession', { email: user.email, password: PASSWORD });
+  const response = await createClient().sendRequest('createSession', {
+    email: user.email,
+    password: PASSWORD,
+  });
   expect(response.statusCode).toBe(200);
 });
 

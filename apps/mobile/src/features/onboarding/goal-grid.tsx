@@ -38,7 +38,12 @@ export function GoalGrid({ selectedGoals, onChange }: GoalGridProps) {
   return (
     <View role="group" aria-label="Goals" style={styles.grid}>
       {GOALS.map((goal) => (
-        <GoalCard key={goal} goal={goal} isSelected={selectedGoals.includes(goal)} onPress={() => toggleGoal(goal)} />
+        <GoalCard
+          key={goal}
+          goal={goal}
+          isSelected={selectedGoals.includes(goal)}
+          onPress={() => toggleGoal(goal)}
+        />
       ))}
     </View>
   );
@@ -70,5 +75,11 @@ function GoalCard({ goal, isSelected, onPress }: { goal: Goal; isSelected: boole
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   card: { flexGrow: 1, gap: spacing.lg, minHeight: 136, borderWidth: 2 },
-  check: { position: 'absolute', top: spacing.lg, right: spacing.lg, padding: spacing.xs, borderRadius: radius.full },
+  check: {
+    position: 'absolute',
+    top: spacing.lg,
+    right: spacing.lg,
+    padding: spacing.xs,
+    borderRadius: radius.full,
+  },
 });

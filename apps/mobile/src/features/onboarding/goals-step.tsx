@@ -14,7 +14,12 @@ export function GoalsStep() {
   }
 
   return (
-    <OnboardingStepScreen step="goals" title="What would you like to notice?" message="Pick as many as you like." onContinue={handleContinue}>
+    <OnboardingStepScreen
+      step="goals"
+      title="What would you like to notice?"
+      message="Pick as many as you like."
+      onContinue={handleContinue}
+    >
       <GoalGrid selectedGoals={profile.goals} onChange={(goals) => saveProfile({ goals })} />
     </OnboardingStepScreen>
   );

@@ -24,7 +24,13 @@ interface OnboardingStepScreenProps {
   children: ReactNode;
 }
 
-export function OnboardingStepScreen({ step, title, message, onContinue, children }: OnboardingStepScreenProps) {
+export function OnboardingStepScreen({
+  step,
+  title,
+  message,
+  onContinue,
+  children,
+}: OnboardingStepScreenProps) {
   const router = useRouter();
   const stepIndex = VISIBLE_STEPS.indexOf(step);
   const previousStep = VISIBLE_STEPS[stepIndex - 1];
@@ -48,16 +54,29 @@ export function OnboardingStepScreen({ step, title, message, onContinue, childre
 function StepProgress({ stepIndex }: { stepIndex: number }) {
   const colors = useColors();
   return (
-    <View accessible role="progressbar" aria-label={`Step ${stepIndex + 1} of ${VISIBLE_STEPS.length}`} style={styles.progress}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={`Step ${stepIndex + 1} of ${VISIBLE_STEPS.length}`}
+      style={styles.progress}
+    >
       {VISIBLE_STEPS.map((step, index) => (
-        <View key={step} style={[styles.segment, { backgroundColor: index <= stepIndex ? colors.accent : colors.border }]} />
+        <View
+          key={step}
+          style={[styles.segment, { backgroundColor: index <= stepIndex ? colors.accent : colors.border }]}
+        />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  firstHeader: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.control, paddingHorizontal: spacing.screenMargin },
+  firstHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.screenMargin,
+  },
   progress: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   segment: { flex: 1, height: spacing.xs, borderRadius: radius.full },
 });

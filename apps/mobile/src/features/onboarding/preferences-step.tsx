@@ -36,7 +36,7 @@ export function PreferencesStep() {
       step="preferences"
       title="Make it yours"
       message="You can change any of this later in Settings."
-      onContinue={handleContinue}
+      onContinue={() => void handleContinue()}
     >
       <NameField
         control={control}
@@ -68,7 +68,7 @@ export function PreferencesStep() {
         />
       </ListSection>
       <EmailNotice />
-      <Button label="Sign out" variant="plain" size="small" onPress={signOut} />
+      <Button label="Sign out" variant="plain" size="small" onPress={() => void signOut()} />
     </OnboardingStepScreen>
   );
 }

@@ -27,7 +27,7 @@ export function RemindersScreen() {
   return (
     <Screen header={<BackHeader title="Reminders" />}>
       {settings && <ReminderControls settings={settings} />}
-      {error && <ErrorState message={getErrorText(error)} onRetry={refetch} />}
+      {error && <ErrorState message={getErrorText(error)} onRetry={() => void refetch()} />}
     </Screen>
   );
 }
@@ -59,7 +59,7 @@ function ReminderControls({ settings }: { settings: ReminderSettings }) {
           icon={BellOff}
           title="Notifications are off"
           message="Reminders can’t reach you until you allow notifications for Food Journal."
-          actions={[{ label: 'Open settings', onPress: openSystemSettings }]}
+          actions={[{ label: 'Open settings', onPress: () => void openSystemSettings() }]}
         />
       )}
       {error && <Notice role="alert" message={getErrorText(error)} />}

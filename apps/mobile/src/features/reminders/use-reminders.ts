@@ -16,7 +16,9 @@ export function useReminderSchedule(): void {
   const permission = useNotificationPermission();
   const meals = filterEntriesByType(useRecentEntries(), 'meal');
 
-  const scheduleJson = useTimeSelector((now) => JSON.stringify(settings ? buildReminderSchedule(settings, meals, now) : null));
+  const scheduleJson = useTimeSelector((now) =>
+    JSON.stringify(settings ? buildReminderSchedule(settings, meals, now) : null),
+  );
   // Android converts a daily trigger to an instant when it is scheduled, so a new time zone needs a new trigger.
   const timeZone = useTimeSelector(() => getDeviceLocale().timeZone ?? '');
 

@@ -34,9 +34,13 @@ export function JournalSection() {
         {...SMART_FEATURES_ROW}
         subtitle={profile.role === 'client' ? 'Photo recognition' : SMART_FEATURES_ROW.subtitle}
         isOn={allowsAiProcessing(profile)}
-        onChange={handleSmartFeaturesChange}
+        onChange={(isOn) => void handleSmartFeaturesChange(isOn)}
       />
-      <SwitchRow {...MACROS_ROW} isOn={profile.showMacros} onChange={(showMacros) => saveProfile({ showMacros })} />
+      <SwitchRow
+        {...MACROS_ROW}
+        isOn={profile.showMacros}
+        onChange={(showMacros) => saveProfile({ showMacros })}
+      />
       <RemindersRow />
       <ListRow
         icon={Compass}

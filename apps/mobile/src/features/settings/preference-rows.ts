@@ -1,7 +1,11 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
-export const SMART_FEATURES_ROW = { icon: Sparkles, title: 'Smart Features', subtitle: 'Photo recognition and AI coach' };
+export const SMART_FEATURES_ROW = {
+  icon: Sparkles,
+  title: 'Smart Features',
+  subtitle: 'Photo recognition and AI coach',
+};
 
 export const MACROS_ROW = { icon: Calculator, tone: 'movement', title: 'Calories and macros' } as const;
 

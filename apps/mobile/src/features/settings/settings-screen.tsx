@@ -65,7 +65,7 @@ export function SettingsScreen() {
         title="Not medical advice"
         message="Food Journal helps you reflect. It doesn’t diagnose or treat anything, so talk to a clinician about symptoms, medication or glucose readings."
       />
-      <Button label="Sign out" icon={LogOut} variant="secondary" onPress={signOut} />
+      <Button label="Sign out" icon={LogOut} variant="secondary" onPress={() => void signOut()} />
     </Screen>
   );
 }

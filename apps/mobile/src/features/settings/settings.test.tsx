@@ -15,7 +15,7 @@ async function turnOnSwitch(name: string) {
 const realFetch = globalThis.fetch;
 
 afterEach(() => {
- globalThis.fetch = realFetch;
+  globalThis.fetch = realFetch;
 });
 
 describe('preferences', () => {
@@ -51,7 +51,9 @@ describe('reminders', () => {
     await pressButton(/Morning time/);
     await pickDateTime(new Date(2027, 0, 14, 7, 45));
 
-    await waitFor(() => expect(dependencies.notifications.schedule).toMatchObject([{ trigger: { hour: 7, minute: 45 } }]));
+    await waitFor(() =>
+      expect(dependencies.notifications.schedule).toMatchObject([{ trigger: { hour: 7, minute: 45 } }]),
+    );
   });
 
   test('schedules one 18:00 reminder again after a flight across 8 time zones', async () => {
@@ -73,7 +75,10 @@ describe('reminders', () => {
   test('the after-meal reminder opens its meal', async () => {
     const user = await createUser();
     const dependencies = createTestDependencies();
-    await user.createEntry('meal', { occurredAt: dependencies.clock.getCurrentTime().toISOString(), note: 'By the river' });
+    await user.createEntry('meal', {
+      occurredAt: dependencies.clock.getCurrentTime().toISOString(),
+      note: 'By the river',
+    });
     await renderApp({ user, dependencies, path: '/reminders' });
     await turnOnSwitch('How do you feel?');
     await waitFor(() => expect(dependencies.notifications.schedule).toHaveLength(1));
@@ -121,7 +126,9 @@ describe('leaving', () => {
 
     await pressButton('Sign out');
 
-    await waitFor(() => expect(dependencies.dialogs.requests).toMatchObject([{ title: 'Sign out before syncing?' }]));
+    await waitFor(() =>
+      expect(dependencies.dialogs.requests).toMatchObject([{ title: 'Sign out before syncing?' }]),
+    );
     expect(await dependencies.tokenStore.readToken()).not.toBeNull();
   });
 

@@ -29,7 +29,12 @@ export function UnitsSection() {
         title="Water"
         trailing={
           <View style={controlStyle}>
-            <SegmentedControl label="Water unit" options={VOLUME_OPTIONS} value={volumeUnit} onChange={(unit) => saveProfile({ volumeUnit: unit })} />
+            <SegmentedControl
+              label="Water unit"
+              options={VOLUME_OPTIONS}
+              value={volumeUnit}
+              onChange={(unit) => saveProfile({ volumeUnit: unit })}
+            />
           </View>
         }
       />
@@ -39,7 +44,12 @@ export function UnitsSection() {
         title="Glucose"
         trailing={
           <View style={controlStyle}>
-            <SegmentedControl label="Glucose unit" options={GLUCOSE_OPTIONS} value={glucoseUnit} onChange={(unit) => saveProfile({ glucoseUnit: unit })} />
+            <SegmentedControl
+              label="Glucose unit"
+              options={GLUCOSE_OPTIONS}
+              value={glucoseUnit}
+              onChange={(unit) => saveProfile({ glucoseUnit: unit })}
+            />
           </View>
         }
       />

@@ -29,7 +29,9 @@ test('every table is exported or listed in UNEXPORTED_TABLES', async () => {
 });
 
 test('no exported column is named like a secret', () => {
-  const columnNames = Object.values(EXPORTED_TABLES).flatMap((table) => Object.keys(getExportedColumns(table)));
+  const columnNames = Object.values(EXPORTED_TABLES).flatMap((table) =>
+    Object.keys(getExportedColumns(table)),
+  );
 
   expect(columnNames.filter((name) => SECRET_COLUMN_PATTERN.test(name))).toEqual([]);
 });

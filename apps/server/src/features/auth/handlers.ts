@@ -8,7 +8,14 @@ import { enqueueSignInMail } from './jobs.ts';
 import { requirePassword, verifyPassword } from './passwords.ts';
 import { enforceClientIpLimit, enforceMailLimits, MAIL_LIMIT } from './rate-limits.ts';
 import { endOtherSessions, endSession, isSessionRecentlyVerified, startSession } from './sessions.ts';
-import { findUserByEmail, insertUser, readUser, updateEmail, updatePasswordHash, type User } from './users.ts';
+import {
+  findUserByEmail,
+  insertUser,
+  readUser,
+  updateEmail,
+  updatePasswordHash,
+  type User,
+} from './users.ts';
 
 export async function createAccount(
   requestContext: PublicRequestContext,
@@ -45,7 +52,10 @@ export function deleteSession(context: RequestContext): Promise<void> {
   return endSession(context, context.sessionToken);
 }
 
-export async function changeEmail(context: RequestContext, { email, password }: EndpointInput<'changeEmail'>): Promise<void> {
+export async function changeEmail(
+  context: RequestContext,
+  { email, password }: EndpointInput<'changeEmail'>,
+): Promise<void> {
   const user = await readUser(context.database, context.userId);
   if (email === user.email) return;
   if (user.emailConfirmedAt !== null) await requirePassword(context, user, password);
@@ -57,7 +67,9 @@ export async function changeEmail(context: RequestContext, { email, password }: 
   });
 }
 
-export async function getPasswordStatus(context: RequestContext): Promise<EndpointOutput<'getPasswordStatus'>> {
+export async function getPasswordStatus(
+  context: RequestContext,
+): Promise<EndpointOutput<'getPasswordStatus'>> {
   const user = await readUser(context.database, context.userId);
   return { isCurrentPasswordRequired: await isCurrentPasswordRequired(context, user) };
 }

@@ -3,7 +3,12 @@ import { runInTransaction } from '../../database/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { enqueueJob, type Job, type ScheduledJob } from '../../worker/job.ts';
 import { buildMail } from './mail/build-mail.ts';
-import { findUnexpiredRequest, issueSecrets, replaceSignInRequest, type NewSignInRequest } from './mail/sign-in-requests.ts';
+import {
+  findUnexpiredRequest,
+  issueSecrets,
+  replaceSignInRequest,
+  type NewSignInRequest,
+} from './mail/sign-in-requests.ts';
 import { sessions, signInRequests } from './tables.ts';
 
 /** Generates the secrets itself, so that they never appear in a stored job payload. */
@@ -19,7 +24,10 @@ export const sendSignInMailJob: Job<{ requestId: string }> = {
   },
 };
 
-export function enqueueSignInMail(dependencies: ServerDependencies, request: NewSignInRequest): Promise<void> {
+export function enqueueSignInMail(
+  dependencies: ServerDependencies,
+  request: NewSignInRequest,
+): Promise<void> {
   return runInTransaction(dependencies, async (transaction) => {
     const requestId = await replaceSignInRequest(transaction, request);
     await enqueueJob(transaction.database, sendSignInMailJob, { requestId });

@@ -1,5 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@food-journal/core';
-import { generateEmail, receiveMail, signUp, TEST_PASSWORD } from '@food-journal/test/support/server/accounts.ts';
+import {
+  generateEmail,
+  receiveMail,
+  signUp,
+  TEST_PASSWORD,
+} from '@food-journal/test/support/server/accounts.ts';
 import { setUpTestServer } from '@food-journal/test/support/server/test-server.ts';
 import { describe, expect, test } from 'vitest';
 
@@ -27,7 +32,9 @@ describe('signing up', () => {
   test('rejects an address that has an account', async () => {
     const { email } = await signUp(server);
 
-    const response = await server.createClient().sendRequest('createAccount', { email, password: NEW_PASSWORD });
+    const response = await server
+      .createClient()
+      .sendRequest('createAccount', { email, password: NEW_PASSWORD });
 
     expect(response.body.error.code).toBe('email_taken');
   });

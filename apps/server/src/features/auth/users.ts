@@ -28,7 +28,13 @@ export function insertUser(
     const createdAt = clock.getCurrentTime().toISOString();
     await database
       .insert(users)
-      .values({ id: userId, email, passwordHash, createdAt, emailConfirmedAt: isEmailConfirmed ? createdAt : null })
+      .values({
+        id: userId,
+        email,
+        passwordHash,
+        createdAt,
+        emailConfirmedAt: isEmailConfirmed ? createdAt : null,
+      })
       .catch(rethrowEmailConflict);
     await database.insert(profiles).values({ userId, isCoach });
     return userId;
@@ -48,15 +54,27 @@ export async function readUser(database: Database, userId: string): Promise<User
 
 /** Sets an unconfirmed address, or throws `email_taken`. */
 export async function updateEmail(database: Database, userId: string, email: string): Promise<void> {
-  await database.update(users).set({ email, emailConfirmedAt: null }).where(eq(users.id, userId)).catch(rethrowEmailConflict);
+  await database
+    .update(users)
+    .set({ email, emailConfirmedAt: null })
+    .where(eq(users.id, userId))
+    .catch(rethrowEmailConflict);
 }
 
-export async function updatePasswordHash(database: Database, userId: string, passwordHash: string): Promise<void> {
+export async function updatePasswordHash(
+  database: Database,
+  userId: string,
+  passwordHash: string,
+): Promise<void> {
   await database.update(users).set({ passwordHash }).where(eq(users.id, userId));
 }
 
 /** Returns `false` when `email` is no longer the user's address. */
-export async function markEmailConfirmed({ database, clock }: ServerDependencies, userId: string, email: string): Promise<boolean> {
+export async function markEmailConfirmed(
+  { database, clock }: ServerDependencies,
+  userId: string,
+  email: string,
+): Promise<boolean> {
   const { rowCount } = await database
     .update(users)
     .set({ emailConfirmedAt: clock.getCurrentTime().toISOString() })
@@ -66,7 +84,10 @@ export async function markEmailConfirmed({ database, clock }: ServerDependencies
 
 /** The account keeps its sessions, from which its owner can enter the correct address. */
 export async function releaseUnconfirmedEmail(database: Database, email: string): Promise<void> {
-  await database.update(users).set({ email: null }).where(and(eq(users.email, email), isNull(users.emailConfirmedAt)));
+  await database
+    .update(users)
+    .set({ email: null })
+    .where(and(eq(users.email, email), isNull(users.emailConfirmedAt)));
 }
 
 /** Deletes every means of signing in as the user, which also frees the address. */

@@ -42,7 +42,7 @@ export function DeleteAccountScreen() {
             label="Delete my account"
             variant="destructive"
             isLoading={deletion.isPending}
-            onPress={handleDelete}
+            onPress={() => void handleDelete()}
           />
         </>
       }

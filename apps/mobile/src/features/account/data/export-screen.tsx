@@ -17,7 +17,13 @@ import { useQueuedMutations } from '../scope/account-provider.tsx';
 import { useIsOnline } from '../scope/use-is-online.ts';
 import { useExport } from './queries.ts';
 
-const EXPORT_OPTIONS: { format: ExportFormat; icon: LucideIcon; tone: Tone; title: string; subtitle: string }[] = [
+const EXPORT_OPTIONS: {
+  format: ExportFormat;
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  subtitle: string;
+}[] = [
   {
     format: 'zip',
     icon: Images,
@@ -41,12 +47,24 @@ export function ExportScreen() {
 
   return (
     <Screen header={<BackHeader title="Export my journal" />}>
-      <Text color="textSecondary">Your journal is yours. Take a copy whenever you like, with or without a plan.</Text>
-      {!isOnline && <Notice icon={WifiOff} tone="neutral" message="You’re offline. Exporting needs a connection." />}
-      {isOnline && queuedCount > 0 && (
-        <Notice tone="neutral" message={`${formatCount(queuedCount, 'change')} still waiting to sync won’t be included yet.`} />
+      <Text color="textSecondary">
+        Your journal is yours. Take a copy whenever you like, with or without a plan.
+      </Text>
+      {!isOnline && (
+        <Notice icon={WifiOff} tone="neutral" message="You’re offline. Exporting needs a connection." />
       )}
-      {isError && <Notice role="alert" message="The export didn’t finish. Check your connection and free space, then try again." />}
+      {isOnline && queuedCount > 0 && (
+        <Notice
+          tone="neutral"
+          message={`${formatCount(queuedCount, 'change')} still waiting to sync won’t be included yet.`}
+        />
+      )}
+      {isError && (
+        <Notice
+          role="alert"
+          message="The export didn’t finish. Check your connection and free space, then try again."
+        />
+      )}
       {EXPORT_OPTIONS.map(({ format, ...row }) => {
         const isPreparing = isPending && format === requestedFormat;
         return (

@@ -16,8 +16,19 @@ export function AccountScreen() {
     <Screen header={<BackHeader title="Account" />}>
       <EmailNotice />
       <ListSection>
-        <ListRow icon={User} title="Name" subtitle={displayName || 'Not set'} onPress={() => router.push('/name')} />
-        <ListRow icon={Mail} tone="water" title="E-mail address" subtitle={email ?? 'Not set'} onPress={() => router.push('/email')} />
+        <ListRow
+          icon={User}
+          title="Name"
+          subtitle={displayName || 'Not set'}
+          onPress={() => router.push('/name')}
+        />
+        <ListRow
+          icon={Mail}
+          tone="water"
+          title="E-mail address"
+          subtitle={email ?? 'Not set'}
+          onPress={() => router.push('/email')}
+        />
         <ListRow
           icon={Lock}
           tone="sleep"

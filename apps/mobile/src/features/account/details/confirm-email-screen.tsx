@@ -36,7 +36,10 @@ export function ConfirmEmailScreen() {
   if (email === null) return <Redirect href="/email" />;
   return (
     <Screen header={<BackHeader />}>
-      <Introduction title="Confirm it’s you" message={`Type the code we sent to ${email}, or open the link in the same e-mail.`} />
+      <Introduction
+        title="Confirm it’s you"
+        message={`Type the code we sent to ${email}, or open the link in the same e-mail.`}
+      />
       <CodeForm
         submitLabel="Confirm"
         isSubmitting={confirmation.isPending}

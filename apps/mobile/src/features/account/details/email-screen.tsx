@@ -41,16 +41,35 @@ function EmailForm() {
     defaultValues: { email: email ?? '', password: '' },
   });
 
-  const handleSave = handleSubmit((input) => change.mutate(input, { onSuccess: () => router.replace('/confirm-email') }));
+  const handleSave = handleSubmit((input) =>
+    change.mutate(input, { onSuccess: () => router.replace('/confirm-email') }),
+  );
 
   return (
     <>
-      <EmailField control={control} name="email" label="E-mail" hint="We’ll send a code to confirm it." autoFocus />
+      <EmailField
+        control={control}
+        name="email"
+        label="E-mail"
+        hint="We’ll send a code to confirm it."
+        autoFocus
+      />
       {isEmailConfirmed && (
-        <PasswordField control={control} name="password" label="Password" purpose="current" onSubmitEditing={() => void handleSave()} />
+        <PasswordField
+          control={control}
+          name="password"
+          label="Password"
+          purpose="current"
+          onSubmitEditing={() => void handleSave()}
+        />
       )}
       <RequestFailure error={change.error} />
-      <Button label="Save and send code" isDisabled={!formState.dirtyFields.email} isLoading={change.isPending} onPress={handleSave} />
+      <Button
+        label="Save and send code"
+        isDisabled={!formState.dirtyFields.email}
+        isLoading={change.isPending}
+        onPress={() => void handleSave()}
+      />
     </>
   );
 }

@@ -13,14 +13,24 @@ const nameFormSchema = profileChangesSchema.pick(['displayName']);
 export function NameScreen() {
   const { displayName } = useProfile();
   const saveProfile = useSaveProfile();
-  const { control, formState, handleSubmit } = useForm({ resolver: yupResolver(nameFormSchema), defaultValues: { displayName } });
+  const { control, formState, handleSubmit } = useForm({
+    resolver: yupResolver(nameFormSchema),
+    defaultValues: { displayName },
+  });
   const close = useGuardedClose(formState.isDirty);
 
   const handleSave = handleSubmit((changes) => saveProfile(changes, close));
 
   return (
-    <Sheet title="Your name" footer={<Button label="Save" onPress={handleSave} />}>
-      <NameField control={control} name="displayName" label="Name" isLabelHidden autoFocus onSubmitEditing={() => void handleSave()} />
+    <Sheet title="Your name" footer={<Button label="Save" onPress={() => void handleSave()} />}>
+      <NameField
+        control={control}
+        name="displayName"
+        label="Name"
+        isLabelHidden
+        autoFocus
+        onSubmitEditing={() => void handleSave()}
+      />
     </Sheet>
   );
 }

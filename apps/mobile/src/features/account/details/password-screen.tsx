@@ -32,8 +32,15 @@ export function PasswordScreen() {
           <Skeleton height={sizes.control} borderRadius={radius.input} />
         </SkeletonGroup>
       )}
-      {status === 'offline' && <OfflineState message="Changing your password needs a connection." onRetry={query.refetch} />}
-      {status === 'error' && <ErrorState message={getErrorText(query.error)} onRetry={query.refetch} />}
+      {status === 'offline' && (
+        <OfflineState
+          message="Changing your password needs a connection."
+          onRetry={() => void query.refetch()}
+        />
+      )}
+      {status === 'error' && (
+        <ErrorState message={getErrorText(query.error)} onRetry={() => void query.refetch()} />
+      )}
     </Screen>
   );
 }
@@ -76,14 +83,25 @@ function PasswordForm({ isCurrentPasswordRequired }: { isCurrentPasswordRequired
           onSubmitEditing={() => setFocus('newPassword')}
         />
       )}
-      <PasswordField control={control} name="newPassword" label="New password" purpose="new" onSubmitEditing={() => void handleSave()} />
+      <PasswordField
+        control={control}
+        name="newPassword"
+        label="New password"
+        purpose="new"
+        onSubmitEditing={() => void handleSave()}
+      />
       <RequestFailure error={change.error ?? mailRequest.error} />
-      <Button label="Save password" isLoading={change.isPending} onPress={handleSave} />
+      <Button label="Save password" isLoading={change.isPending} onPress={() => void handleSave()} />
       <Text variant="caption" color="textSecondary" align="center">
         Saving signs you out on your other devices.
       </Text>
       {isCurrentPasswordRequired && (
-        <Button label="Forgotten it? E-mail me a code" variant="plain" isLoading={mailRequest.isPending} onPress={handleForgottenPassword} />
+        <Button
+          label="Forgotten it? E-mail me a code"
+          variant="plain"
+          isLoading={mailRequest.isPending}
+          onPress={handleForgottenPassword}
+        />
       )}
     </>
   );

@@ -6,12 +6,18 @@ import { useAccount } from '../scope/account-provider.tsx';
 const PASSWORD_STATUS_QUERY_KEY = ['password-status'];
 
 /** Calls an endpoint that changes the address or password, then refetches what depends on them. */
-export function useCredentialChange<Name extends 'changeEmail' | 'changePassword' | 'confirmEmail'>(name: Name) {
+export function useCredentialChange<Name extends 'changeEmail' | 'changePassword' | 'confirmEmail'>(
+  name: Name,
+) {
   const { api, queryClient } = useAccount();
   return useMutation({
     mutationFn: (input: EndpointInput<Name>) => api.callEndpoint(name, input),
     onSuccess: () =>
-      Promise.all([PROFILE_QUERY_KEY, PASSWORD_STATUS_QUERY_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
+      Promise.all(
+        [PROFILE_QUERY_KEY, PASSWORD_STATUS_QUERY_KEY].map((queryKey) =>
+          queryClient.invalidateQueries({ queryKey }),
+        ),
+      ),
   });
 }
 

@@ -3,7 +3,9 @@ import type { ComponentProps } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { FormTextField } from '../../../ui/form-text-field.tsx';
 
-export function EmailField<Values extends FieldValues, Output>(props: ComponentProps<typeof FormTextField<Values, Output>>) {
+export function EmailField<Values extends FieldValues, Output>(
+  props: ComponentProps<typeof FormTextField<Values, Output>>,
+) {
   return (
     <FormTextField
       icon={Mail}

@@ -16,11 +16,16 @@ const PROPS_BY_PURPOSE = {
   },
 } as const;
 
-type PasswordFieldProps<Values extends FieldValues, Output> = ComponentProps<typeof FormTextField<Values, Output>> & {
+type PasswordFieldProps<Values extends FieldValues, Output> = ComponentProps<
+  typeof FormTextField<Values, Output>
+> & {
   purpose: keyof typeof PROPS_BY_PURPOSE;
 };
 
-export function PasswordField<Values extends FieldValues, Output>({ purpose, ...props }: PasswordFieldProps<Values, Output>) {
+export function PasswordField<Values extends FieldValues, Output>({
+  purpose,
+  ...props
+}: PasswordFieldProps<Values, Output>) {
   const [isVisible, setIsVisible] = useState(false);
   return (
     <FormTextField

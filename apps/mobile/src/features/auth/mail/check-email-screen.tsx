@@ -19,7 +19,10 @@ export function CheckEmailScreen() {
 
   return (
     <Screen header={<BackHeader />}>
-      <Introduction title="Check your e-mail" message={`We’ve sent a link and a code to ${email}. Open the link on this phone, or type the code here.`} />
+      <Introduction
+        title="Check your e-mail"
+        message={`We’ve sent a link and a code to ${email}. Open the link on this phone, or type the code here.`}
+      />
       <CodeForm
         submitLabel="Continue"
         isSubmitting={signIn.isPending}

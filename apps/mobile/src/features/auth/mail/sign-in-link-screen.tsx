@@ -57,7 +57,11 @@ function LinkSignIn({ token }: { token: string }) {
           action={{ label: 'Get a new link', onPress: () => router.dismissTo('/welcome') }}
         />
       ) : (
-        <ErrorState title="Couldn’t sign you in" message={getErrorText(error)} onRetry={() => signIn({ token })} />
+        <ErrorState
+          title="Couldn’t sign you in"
+          message={getErrorText(error)}
+          onRetry={() => signIn({ token })}
+        />
       )}
     </Screen>
   );

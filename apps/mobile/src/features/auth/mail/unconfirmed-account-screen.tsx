@@ -21,14 +21,18 @@ export function UnconfirmedAccountScreen({ credential }: { credential: MailSignI
   const { dialogs } = useDependencies();
   const signIn = useMailSignIn();
   const newAccount = useMailSignIn();
-  const { control, handleSubmit } = useForm({ resolver: yupResolver(passwordFormSchema), defaultValues: { password: '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(passwordFormSchema),
+    defaultValues: { password: '' },
+  });
 
   const handleSignIn = handleSubmit(({ password }) => signIn.mutate({ ...credential, password }));
 
   async function handleNewAccount() {
     const isConfirmed = await dialogs.requestConfirmation({
       title: 'Start a new, empty journal?',
-      message: 'Your address moves to the new journal. Nobody will be able to sign in to the existing one with it.',
+      message:
+        'Your address moves to the new journal. Nobody will be able to sign in to the existing one with it.',
       confirmLabel: 'Start new',
       cancelLabel: 'Cancel',
     });
@@ -37,17 +41,32 @@ export function UnconfirmedAccountScreen({ credential }: { credential: MailSignI
 
   return (
     <Screen header={<BackHeader />}>
-      <Introduction title="Is this your journal?" message="A journal was started with this address, but the address was never confirmed. Enter its password to open it." />
-      <PasswordField control={control} name="password" label="Password" purpose="current" onSubmitEditing={() => void handleSignIn()} />
+      <Introduction
+        title="Is this your journal?"
+        message="A journal was started with this address, but the address was never confirmed. Enter its password to open it."
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label="Password"
+        purpose="current"
+        onSubmitEditing={() => void handleSignIn()}
+      />
       <RequestFailure error={signIn.error} />
-      <Button label="Open my journal" isLoading={signIn.isPending} onPress={handleSignIn} />
+      <Button label="Open my journal" isLoading={signIn.isPending} onPress={() => void handleSignIn()} />
       <Card style={styles.alternative}>
         <Text variant="bodyStrong">Not yours?</Text>
         <Text variant="label" color="textSecondary">
-          Someone may have typed your address by mistake. Their journal stays private, and you can start your own.
+          Someone may have typed your address by mistake. Their journal stays private, and you can start your
+          own.
         </Text>
         <RequestFailure error={newAccount.error} />
-        <Button label="Start a new journal" variant="secondary" isLoading={newAccount.isPending} onPress={handleNewAccount} />
+        <Button
+          label="Start a new journal"
+          variant="secondary"
+          isLoading={newAccount.isPending}
+          onPress={() => void handleNewAccount()}
+        />
       </Card>
     </Screen>
   );

@@ -39,9 +39,25 @@ export function CreateAccountScreen() {
 
   return (
     <Screen header={<BackHeader />}>
-      <Introduction title="Start your journal" message="It’s private to you, unless you choose to share it." />
-      <EmailField control={control} name="email" label="E-mail" returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => setFocus('password')} />
-      <PasswordField control={control} name="password" label="Password" purpose="new" onSubmitEditing={() => void handleSignUp()} />
+      <Introduction
+        title="Start your journal"
+        message="It’s private to you, unless you choose to share it."
+      />
+      <EmailField
+        control={control}
+        name="email"
+        label="E-mail"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label="Password"
+        purpose="new"
+        onSubmitEditing={() => void handleSignUp()}
+      />
       <ListSection>
         <SwitchRow
           icon={Users}
@@ -53,8 +69,13 @@ export function CreateAccountScreen() {
         />
       </ListSection>
       <RequestFailure error={signUp.error ?? mailRequest.error} />
-      <Button label="Create account" isLoading={signUp.isPending} onPress={handleSignUp} />
-      <Button label="Use an e-mailed link instead" variant="secondary" isLoading={mailRequest.isPending} onPress={handleMailRequest} />
+      <Button label="Create account" isLoading={signUp.isPending} onPress={() => void handleSignUp()} />
+      <Button
+        label="Use an e-mailed link instead"
+        variant="secondary"
+        isLoading={mailRequest.isPending}
+        onPress={() => void handleMailRequest()}
+      />
       <LegalLinks message="By continuing, you agree to our terms." />
     </Screen>
   );

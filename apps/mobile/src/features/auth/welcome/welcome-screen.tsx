@@ -74,12 +74,12 @@ export function WelcomeScreen() {
           onSubmitEditing={() => void handleSignIn()}
         />
         <RequestFailure error={signIn.error ?? mailRequest.error} />
-        <Button label="Sign in" isLoading={signIn.isPending} onPress={handleSignIn} />
+        <Button label="Sign in" isLoading={signIn.isPending} onPress={() => void handleSignIn()} />
         <Button
           label="E-mail me a sign-in link"
           variant="secondary"
           isLoading={mailRequest.isPending}
-          onPress={handleMailRequest}
+          onPress={() => void handleMailRequest()}
         />
         <Touchable onPress={() => router.push('/create-account')} style={styles.createAccount}>
           <Text variant="label" color="textSecondary" align="center">

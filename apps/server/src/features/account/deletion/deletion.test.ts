@@ -98,7 +98,7 @@ describe('the erasure job', () => {
 
   test('revokes the strap tokens', async () => {
     const { user, connectStrap } = await createStrapUser(server);
-await connectStrap();
+    await connectStrap();
     const revokeAccess = vi.spyOn(server.dependencies.strapSource, 'revokeAccess');
 
     await user.callEndpoint('deleteAccount');
@@ -109,7 +109,7 @@ await connectStrap();
 
   test('erases the account when the strap provider fails', async () => {
     const { user, connectStrap } = await createStrapUser(server);
-await connectStrap();
+    await connectStrap();
     vi.spyOn(server.dependencies.strapSource, 'revokeAccess').mockRejectedValue(new Error('503'));
 
     await user.callEndpoint('deleteAccount');

@@ -1,4 +1,11 @@
-import { emailSchema, ERROR_STATUS_CODES, mailCodeSchema, parseInput, passwordSchema, type ErrorCode } from '@food-journal/core';
+import {
+  emailSchema,
+  ERROR_STATUS_CODES,
+  mailCodeSchema,
+  parseInput,
+  passwordSchema,
+  type ErrorCode,
+} from '@food-journal/core';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { object, ValidationError } from 'yup';
 import { runInTransaction } from '../../../database/database.ts';
@@ -29,8 +36,10 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
 /** The form that deletes an account without the app, which Google Play requires. */
 export function registerDeletionRoutes(server: FastifyInstance, dependencies: ServerDependencies): void {
   server.register(async (scope) => {
-    scope.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_request, body, done) =>
-      done(null, Object.fromEntries(new URLSearchParams(String(body)))),
+    scope.addContentTypeParser(
+      'application/x-www-form-urlencoded',
+      { parseAs: 'string' },
+      (_request, body, done) => done(null, Object.fromEntries(new URLSearchParams(String(body)))),
     );
 
     scope.get('/delete-account', (_request, reply) => sendPage(reply, buildAddressPage()));
@@ -40,7 +49,7 @@ export function registerDeletionRoutes(server: FastifyInstance, dependencies: Se
         const { email } = parseInput(addressFormSchema, request.body);
         await enforceMailLimits(createPublicContext(dependencies, request), email);
         await enqueueSignInMail(dependencies, { email, purpose: 'delete_account' });
-        return sendPage(reply, buildCodePage(email));
+        return await sendPage(reply, buildCodePage(email));
       } catch (error) {
         return sendFormError(reply, error, buildAddressPage);
       }
@@ -50,7 +59,7 @@ export function registerDeletionRoutes(server: FastifyInstance, dependencies: Se
       const { email } = parseInput(addressFormSchema, request.body);
       try {
         await closeAccountByCode(createPublicContext(dependencies, request), request.body);
-        return sendPage(reply, buildDeletedPage());
+        return await sendPage(reply, buildDeletedPage());
       } catch (error) {
         return sendFormError(reply, error, (message) => buildCodePage(email, message));
       }
@@ -72,7 +81,11 @@ async function closeAccountByCode(context: PublicRequestContext, formFields: unk
   });
 }
 
-function sendFormError(reply: FastifyReply, error: unknown, buildPage: (message: string) => Page): FastifyReply {
+function sendFormError(
+  reply: FastifyReply,
+  error: unknown,
+  buildPage: (message: string) => Page,
+): FastifyReply {
   if (!(error instanceof ApiError || ValidationError.isError(error))) throw error;
   const code = error instanceof ApiError ? error.code : 'invalid_input';
   const message = ERROR_TEXTS[code] ?? 'Please check what you typed.';

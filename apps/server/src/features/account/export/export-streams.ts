@@ -16,11 +16,16 @@ export function createJsonStream(dependencies: ServerDependencies, userId: strin
 /** Streams `journal.json` and `photos/<meal id>.jpg`, holding one photo in memory at a time. */
 export function createZipStream(dependencies: ServerDependencies, userId: string): Readable {
   const archive = new ZipArchive();
-  writeArchive(dependencies, userId, archive).catch((error: Error) => archive.destroy(error));
+  writeArchive(dependencies, userId, archive).catch((cause: unknown) =>
+    archive.destroy(new Error('Cannot write the export archive', { cause })),
+  );
   return archive;
 }
 
-async function* generateJson({ database, clock }: ServerDependencies, userId: string): AsyncGenerator<string> {
+async function* generateJson(
+  { database, clock }: ServerDependencies,
+  userId: string,
+): AsyncGenerator<string> {
   yield `{\n"formatVersion": ${FORMAT_VERSION},\n"exportedAt": "${clock.getCurrentTime().toISOString()}"`;
   for (const [key, tableExport] of Object.entries(EXPORTED_TABLES)) {
     yield `,\n"${key}": [`;
@@ -34,7 +39,11 @@ async function* generateJson({ database, clock }: ServerDependencies, userId: st
   yield '\n}\n';
 }
 
-async function writeArchive(dependencies: ServerDependencies, userId: string, archive: ZipArchive): Promise<void> {
+async function writeArchive(
+  dependencies: ServerDependencies,
+  userId: string,
+  archive: ZipArchive,
+): Promise<void> {
   // archiver applies backpressure only to stream sources, and buffers every entry that it has not started.
   async function appendEntry(source: Readable, entry: { name: string; store?: boolean }): Promise<void> {
     source.once('error', (error) => archive.destroy(error));

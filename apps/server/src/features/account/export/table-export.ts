@@ -13,7 +13,10 @@ export interface TableExport {
 }
 
 /** Exports the rows whose `userId` is the user's. */
-export function exportUserRows(table: PgTable & { userId: PgColumn }, omittedColumns: PgColumn[] = []): TableExport {
+export function exportUserRows(
+  table: PgTable & { userId: PgColumn },
+  omittedColumns: PgColumn[] = [],
+): TableExport {
   return { table, omittedColumns, buildFilter: (userId) => eq(table.userId, userId) };
 }
 
@@ -38,10 +41,17 @@ export function getExportedColumns({ table, omittedColumns }: TableExport): Reco
 }
 
 /** Yields non-empty pages in primary key order. No connection is held between pages, however slow the reader. */
-export async function* readRowPages(database: Database, tableExport: TableExport, userId: string): AsyncGenerator<object[]> {
+export async function* readRowPages(
+  database: Database,
+  tableExport: TableExport,
+  userId: string,
+): AsyncGenerator<object[]> {
   const primaryKey = getPrimaryKey(tableExport.table);
   // As text, a key returns to PostgreSQL without the precision that a JavaScript value could lose.
-  const keyAsText = sql<string[]>`array[${sql.join(primaryKey.map((column) => sql`${column}::text`), sql`, `)}]`;
+  const keyAsText = sql<string[]>`array[${sql.join(
+    primaryKey.map((column) => sql`${column}::text`),
+    sql`, `,
+  )}]`;
   let lastKey: string[] | undefined;
 
   do {

@@ -4,18 +4,34 @@ import type { Operator } from './operator.ts';
 export function buildPrivacyPage({ name, supportEmail }: Operator): Page {
   const content = html`
     <p>
-      Food Journal is run by ${name}. Your journal is yours: we show no ads, sell no data and use no
-      analytics or tracking services.
+      Food Journal is run by ${name}. Your journal is yours: we show no ads, sell no data and use no analytics
+      or tracking services.
     </p>
 
     <h2>What we store</h2>
     <ul>
-      <li><b>Your account:</b> e-mail address, name, goals, time zone and settings. We keep only a hash of your password.</li>
-      <li><b>Your journal:</b> meals, photos, moods, water, movement, sleep and challenges. We remove the location and other metadata from every photo.</li>
-      <li><b>Health data that you connect:</b> blood glucose from Apple Health or Health Connect, and workouts and sleep from WHOOP. We only read these sources, and only to show the data in your journal, insights and coaching. WHOOP’s access tokens are encrypted.</li>
+      <li>
+        <b>Your account:</b> e-mail address, name, goals, time zone and settings. We keep only a hash of your
+        password.
+      </li>
+      <li>
+        <b>Your journal:</b> meals, photos, moods, water, movement, sleep and challenges. We remove the
+        location and other metadata from every photo.
+      </li>
+      <li>
+        <b>Health data that you connect:</b> blood glucose from Apple Health or Health Connect, and workouts
+        and sleep from WHOOP. We only read these sources, and only to show the data in your journal, insights
+        and coaching. WHOOP’s access tokens are encrypted.
+      </li>
       <li><b>Conversations</b> with the AI coach and with a human coach.</li>
-      <li><b>Your plan:</b> the subscription’s status and the store’s reference for it. We never see payment details.</li>
-      <li><b>Technical data:</b> a notification token if you allow messages from a coach or client, and your IP address, to limit repeated sign-in attempts. Our logs hold no journal text.</li>
+      <li>
+        <b>Your plan:</b> the subscription’s status and the store’s reference for it. We never see payment
+        details.
+      </li>
+      <li>
+        <b>Technical data:</b> a notification token if you allow messages from a coach or client, and your IP
+        address, to limit repeated sign-in attempts. Our logs hold no journal text.
+      </li>
     </ul>
     <p>
       Your phone keeps recent weeks, entries that are waiting to sync and your reminder times. Signing out
@@ -24,10 +40,22 @@ export function buildPrivacyPage({ name, supportEmail }: Operator): Page {
 
     <h2>Who receives it</h2>
     <ul>
-      <li><b>Anthropic</b>, only while Smart Features are on and after you have agreed. It receives a meal’s photo to recognise the food. When you write to the AI coach, it receives the conversation, your goals and up to 180 days of your journal, including private entries, glucose and WHOOP data. It doesn’t receive your e-mail address. You can turn Smart Features off in Settings at any time.</li>
-      <li><b>Your human coach</b>, only after you enter their code and agree. They see your name and your journal from the date you choose, including glucose, WHOOP data and challenges. They never see entries that you mark private or your chat with the AI coach. Either of you can end the link, and their access ends at once.</li>
+      <li>
+        <b>Anthropic</b>, only while Smart Features are on and after you have agreed. It receives a meal’s
+        photo to recognise the food. When you write to the AI coach, it receives the conversation, your goals
+        and up to 180 days of your journal, including private entries, glucose and WHOOP data. It doesn’t
+        receive your e-mail address. You can turn Smart Features off in Settings at any time.
+      </li>
+      <li>
+        <b>Your human coach</b>, only after you enter their code and agree. They see your name and your
+        journal from the date you choose, including glucose, WHOOP data and challenges. They never see entries
+        that you mark private or your chat with the AI coach. Either of you can end the link, and their access
+        ends at once.
+      </li>
       <li><b>Apple or Google</b>, to check your subscription.</li>
-      <li><b>Expo, Apple and Google</b>, to deliver notifications. These contain no health data or message text.</li>
+      <li>
+        <b>Expo, Apple and Google</b>, to deliver notifications. These contain no health data or message text.
+      </li>
       <li><b>Our hosting and e-mail providers</b>, to run the service and send sign-in links.</li>
     </ul>
 
@@ -36,7 +64,11 @@ export function buildPrivacyPage({ name, supportEmail }: Operator): Page {
       <li><b>Export</b> everything from Settings, with or without a plan.</li>
       <li><b>Correct or delete</b> any entry. Deleting a meal also deletes its photo.</li>
       <li><b>Disconnect</b> a health source or a coach in Settings.</li>
-      <li><b>Delete your account</b> in Settings or <a href="/delete-account">on the web</a>. Access ends at once. Your records and photos are erased, normally within minutes and always within 30 days. Until then, we keep them for as long as you have an account.</li>
+      <li>
+        <b>Delete your account</b> in Settings or <a href="/delete-account">on the web</a>. Access ends at
+        once. Your records and photos are erased, normally within minutes and always within 30 days. Until
+        then, we keep them for as long as you have an account.
+      </li>
     </ul>
 
     <h2>Contact</h2>

@@ -22,8 +22,14 @@ export function buildTermsPage({ name, supportEmail }: Operator): Page {
 
     <h2>Plans</h2>
     <ul>
-      <li>Plans are monthly subscriptions, billed by the App Store or Google Play at the price shown before you buy. They renew until you cancel in the store, which also handles refunds.</li>
-      <li>A 7-day free trial is available once per store account. It becomes a paid plan unless you cancel at least 24 hours before it ends.</li>
+      <li>
+        Plans are monthly subscriptions, billed by the App Store or Google Play at the price shown before you
+        buy. They renew until you cancel in the store, which also handles refunds.
+      </li>
+      <li>
+        A 7-day free trial is available once per store account. It becomes a paid plan unless you cancel at
+        least 24 hours before it ends.
+      </li>
       <li>Each plan includes a monthly number of AI coach messages. Unused messages don’t carry over.</li>
       <li>If your plan ends, you can still read and export your journal and delete your account.</li>
       <li>Deleting your account doesn’t cancel a subscription. Cancel it in the store.</li>

@@ -6,8 +6,20 @@ import { enqueueSignInMail } from '../jobs.ts';
 import { requirePassword } from '../passwords.ts';
 import { enforceClientIpLimit, enforceMailLimits } from '../rate-limits.ts';
 import { markSessionVerified, startSession } from '../sessions.ts';
-import { findUserByEmail, insertUser, markEmailConfirmed, readUser, releaseUnconfirmedEmail, type User } from '../users.ts';
-import { consumeSignInRequest, createInvalidCredentialError, verifyMailCredential, type SignInRequest } from './sign-in-requests.ts';
+import {
+  findUserByEmail,
+  insertUser,
+  markEmailConfirmed,
+  readUser,
+  releaseUnconfirmedEmail,
+  type User,
+} from '../users.ts';
+import {
+  consumeSignInRequest,
+  createInvalidCredentialError,
+  verifyMailCredential,
+  type SignInRequest,
+} from './sign-in-requests.ts';
 
 /** Does the same for every address, so that the response never reveals which ones have an account. */
 export async function requestSignInMail(
@@ -42,16 +54,22 @@ export async function requestConfirmationMail(context: RequestContext): Promise<
   await enqueueSignInMail(context, { email, purpose: 'confirm_email' });
 }
 
-export async function confirmEmail(context: RequestContext, credential: EndpointInput<'confirmEmail'>): Promise<void> {
+export async function confirmEmail(
+  context: RequestContext,
+  credential: EndpointInput<'confirmEmail'>,
+): Promise<void> {
   const { email } = await readUser(context.database, context.userId);
   const request = await verifyMailCredential(context, { ...credential, email });
   if (request.email !== email) {
-    throw new ApiError('mail_for_other_address', 'token was mailed to an address other than the account email');
+    throw new ApiError(
+      'mail_for_other_address',
+      'token was mailed to an address other than the account email',
+    );
   }
   await runInTransaction(context, async (transaction) => {
- await consumeSignInRequest(transaction, request.id);
- await recordMailboxAccess(transaction, request.email);
-});
+    await consumeSignInRequest(transaction, request.id);
+    await recordMailboxAccess(transaction, request.email);
+  });
 }
 
 /**
@@ -67,13 +85,19 @@ async function findAccountToOpen(
   if (user === undefined || user.emailConfirmedAt !== null) return user;
   if (shouldCreateNewAccount) return undefined;
   if (password === undefined) {
-    throw new ApiError('account_unconfirmed', 'An unconfirmed account requires password or shouldCreateNewAccount');
+    throw new ApiError(
+      'account_unconfirmed',
+      'An unconfirmed account requires password or shouldCreateNewAccount',
+    );
   }
   await requirePassword(context, user, password);
   return user;
 }
 
-async function createPasswordlessAccount(context: PublicRequestContext, { email, isCoach }: SignInRequest): Promise<string> {
+async function createPasswordlessAccount(
+  context: PublicRequestContext,
+  { email, isCoach }: SignInRequest,
+): Promise<string> {
   await releaseUnconfirmedEmail(context.database, email);
   return insertUser(context, { email, passwordHash: null, isCoach });
 }

@@ -27,9 +27,23 @@ export async function replaceSignInRequest(
   { database, clock }: ServerDependencies,
   { email, purpose, isCoach = false, inviteCode = null }: NewSignInRequest,
 ): Promise<string> {
-  const expiresAt = new Date(clock.getCurrentTime().getTime() + MAIL_LIFETIME_MINUTES * MINUTE_MS).toISOString();
-  const row = { id: randomUUID(), email, purpose, isCoach, inviteCode, expiresAt, tokenHash: null, codeHash: null };
-  await database.insert(signInRequests).values(row).onConflictDoUpdate({ target: signInRequests.email, set: row });
+  const expiresAt = new Date(
+    clock.getCurrentTime().getTime() + MAIL_LIFETIME_MINUTES * MINUTE_MS,
+  ).toISOString();
+  const row = {
+    id: randomUUID(),
+    email,
+    purpose,
+    isCoach,
+    inviteCode,
+    expiresAt,
+    tokenHash: null,
+    codeHash: null,
+  };
+  await database
+    .insert(signInRequests)
+    .values(row)
+    .onConflictDoUpdate({ target: signInRequests.email, set: row });
   return row.id;
 }
 
@@ -43,7 +57,10 @@ export async function findUnexpiredRequest(
 }
 
 /** Generates the link token and the code of a request, and stores only their hashes. */
-export async function issueSecrets(dependencies: ServerDependencies, requestId: string): Promise<MailSecrets> {
+export async function issueSecrets(
+  dependencies: ServerDependencies,
+  requestId: string,
+): Promise<MailSecrets> {
   const token = randomBytes(32).toString('base64url');
   const code = String(randomInt(10 ** MAIL_CODE_LENGTH)).padStart(MAIL_CODE_LENGTH, '0');
   await dependencies.database
@@ -64,7 +81,10 @@ export async function verifyMailCredential(
 }
 
 /** Invalidates both secrets. Of concurrent calls for one request, all but one throw. */
-export async function consumeSignInRequest({ database }: ServerDependencies, requestId: string): Promise<void> {
+export async function consumeSignInRequest(
+  { database }: ServerDependencies,
+  requestId: string,
+): Promise<void> {
   const { rowCount } = await database.delete(signInRequests).where(eq(signInRequests.id, requestId));
   if (rowCount === 0) throw createInvalidCredentialError();
 }
@@ -79,12 +99,19 @@ async function verifyToken(dependencies: ServerDependencies, token: string): Pro
   return request;
 }
 
-async function verifyCode(dependencies: ServerDependencies, email: string, code: string): Promise<SignInRequest> {
+async function verifyCode(
+  dependencies: ServerDependencies,
+  email: string,
+  code: string,
+): Promise<SignInRequest> {
   const request = await findUnexpiredRequest(dependencies, eq(signInRequests.email, email));
   if (!request?.codeHash) throw createInvalidCredentialError();
 
   if (!(await recordAttempt(dependencies, CODE_FAILURE_LIMIT, request.id))) {
-    throw new ApiError('mail_code_locked', `code is locked after ${CODE_FAILURE_LIMIT.maxAttemptCount} failed attempts`);
+    throw new ApiError(
+      'mail_code_locked',
+      `code is locked after ${CODE_FAILURE_LIMIT.maxAttemptCount} failed attempts`,
+    );
   }
   await enforceRateLimit(dependencies, DAILY_CODE_FAILURE_LIMIT, email);
   if (!areSignaturesEqual(hashCode(dependencies, request.id, code), request.codeHash)) {

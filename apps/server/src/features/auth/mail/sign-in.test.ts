@@ -1,5 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '@food-journal/core';
-import { generateEmail, receiveMail, requestSignInMail, signUp, TEST_PASSWORD } from '@food-journal/test/support/server/accounts.ts';
+import {
+  generateEmail,
+  receiveMail,
+  requestSignInMail,
+  signUp,
+  TEST_PASSWORD,
+} from '@food-journal/test/support/server/accounts.ts';
 import { setUpTestServer } from '@food-journal/test/support/server/test-server.ts';
 import { describe, expect, test } from 'vitest';
 
@@ -53,7 +59,9 @@ describe('a mailed link or code', () => {
     const email = generateEmail();
     const { token, code } = await requestSignInMail(server, email);
 
-    const responses = await Promise.all([{ token }, { email, code }, { token }, { email, code }].map(signInByMail));
+    const responses = await Promise.all(
+      [{ token }, { email, code }, { token }, { email, code }].map(signInByMail),
+    );
 
     expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([200, 400, 400, 400]);
   });
@@ -177,7 +185,9 @@ describe('an unconfirmed account', () => {
     const { token } = await receiveMail(server);
     await user.callEndpoint('changeEmail', { email: generateEmail() });
 
-    expect((await user.sendRequest('confirmEmail', { token })).body.error.code).toBe('mail_for_other_address');
+    expect((await user.sendRequest('confirmEmail', { token })).body.error.code).toBe(
+      'mail_for_other_address',
+    );
   });
 
   test('cannot change to the address of another account', async () => {
