@@ -48,10 +48,14 @@ function StartChallengeForm({ template }: { template: ChallengeTemplate }) {
   });
   const closeForm = useGuardedClose(formState.isDirty);
 
-  const handleStart = handleSubmit(async (fields) => {
+  const submitForm = handleSubmit(async (fields) => {
     const startedOn = getLocalDate(startTime.occurredAt, startTime.utcOffsetMinutes);
     if (await startChallenge({ ...fields, startedOn })) closeForm();
   });
+
+  function handleStart() {
+    void submitForm();
+  }
 
   return (
     <Sheet

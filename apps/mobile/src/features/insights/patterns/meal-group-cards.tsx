@@ -47,7 +47,7 @@ function describeFavourites(
   if (tasteRating === null) {
     return { title: `Meals ${pronoun} come back to`, note: 'Each was logged more than once' };
   }
-  const ratedMealsText = `${formatCount(mealCount, 'meal')} ${pronoun} rated ${tasteRating} for taste`;
+  const ratedMealsText = `${mealCount === 1 ? 'meal' : `${mealCount} meals`} ${pronoun} rated ${tasteRating} for taste`;
   const locationPhrase = majorityLocation && LOCATION_PHRASES[majorityLocation.location];
   if (!locationPhrase || mealCount === 1) {
     return { title: `What ${pronoun} enjoyed most`, note: `From the ${ratedMealsText}` };
