@@ -17,7 +17,7 @@ export function useStrapText({ status, lastSyncAt, isSyncing }: StrapIntegration
     case 'off':
       return {
         statusText: 'Off',
-        title: 'Sleep and workouts, filled in',
+        title: 'Sync sleep and workouts',
         message: `Sign in to ${STRAP_NAME}, and your nights and workouts appear beside your meals and mood.`,
       };
     case 'error':

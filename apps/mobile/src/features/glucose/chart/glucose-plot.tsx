@@ -10,7 +10,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { useColors } from '../../../ui/theme.ts';
 import { LineSegment } from './line-segment.tsx';
-import { MEAL_PHOTO_SIZE, MealMarkers } from './meal-markers.tsx';
+import { MealMarkers } from './meal-markers.tsx';
 import type { PointSelection } from './use-point-selection.ts';
 import { getValueY, PLOT_HEIGHT, type ValueAxis } from './value-axis.ts';
 
@@ -53,7 +53,7 @@ export function GlucosePlot({
   /** A meal in a gap of the line sits on the time axis. */
   function getMealY(minutes: number): number {
     const point = findNearestPoint(points, minutes);
-    return Math.min(point ? getY(point) : PLOT_HEIGHT, PLOT_HEIGHT - MEAL_PHOTO_SIZE / 2);
+    return point ? getY(point) : PLOT_HEIGHT;
   }
 
   function handleTouch({ nativeEvent }: GestureResponderEvent) {

@@ -2,8 +2,9 @@ import type { MealEntry } from '@food-journal/core';
 import { StyleSheet, View } from 'react-native';
 import { radius, useColors } from '../../../ui/theme.ts';
 import { MealPhoto } from '../../journal/meal-photo.tsx';
+import { PLOT_HEIGHT } from './value-axis.ts';
 
-export const MEAL_PHOTO_SIZE = 26;
+const MEAL_PHOTO_SIZE = 26;
 const MEAL_DOT_SIZE = 10;
 const MIN_PHOTO_DISTANCE = 1.5 * MEAL_PHOTO_SIZE;
 
@@ -55,7 +56,7 @@ function selectSpacedMarkers(markers: MealMarker[]): MealMarker[] {
 }
 
 function getFrame({ x, y }: MealMarker, size: number) {
-  return { left: x - size / 2, top: y - size / 2, width: size, height: size };
+  return { left: x - size / 2, top: Math.min(y - size / 2, PLOT_HEIGHT - size), width: size, height: size };
 }
 
 const styles = StyleSheet.create({
