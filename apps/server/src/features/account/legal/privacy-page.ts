@@ -23,7 +23,10 @@ export function buildPrivacyPage({ name, supportEmail }: Operator): Page {
         and sleep from WHOOP. We only read these sources, and only to show the data in your journal, insights
         and coaching. WHOOP’s access tokens are encrypted.
       </li>
-      <li><b>Conversations</b> with the AI coach and with a human coach.</li>
+      <li>
+        <b>Conversations</b> with the AI coach and with a human coach. If you report a reply of the AI coach,
+        we may read it and the question before it.
+      </li>
       <li>
         <b>Your plan:</b> the subscription’s status and the store’s reference for it. We never see payment
         details.

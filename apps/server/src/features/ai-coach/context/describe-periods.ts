@@ -1,13 +1,15 @@
 import {
   computeNutritionTotals,
   filterEntriesByType,
-  getWeekRange,
   groupBy,
+  isDateInRange,
   summarizeDays,
   summarizePeriod,
+  summarizeWeeks,
   type DailySummary,
   type DateRange,
   type Entry,
+  type PeriodSummary,
 } from '@food-journal/core';
 import {
   formatDate,
@@ -29,20 +31,22 @@ const TEXT_LENGTH_STEPS = [400, 120, 60, 30];
 
 /** Returns one line for each week that has one of `entries`. A week is cut to `range`. */
 export function describeWeeks(entries: Entry[], range: DateRange, settings: DisplaySettings): string {
-  const entriesByMonday = groupBy(entries, (entry) => getWeekRange(entry.localDate).from);
-  return [...entriesByMonday]
-    .map(([monday, weekEntries]) => {
-      const sunday = getWeekRange(monday).to;
-      const from = formatDate(monday < range.from ? range.from : monday);
-      const to = formatDate(sunday > range.to ? range.to : sunday);
-      return `${from} to ${to}: ${describePeriod(weekEntries, settings)}`;
+  return summarizeWeeks(summarizeDays(entries))
+    .map((week) => {
+      const from = formatDate(week.from < range.from ? range.from : week.from);
+      const to = formatDate(week.to > range.to ? range.to : week.to);
+      const weekEntries = entries.filter((entry) => isDateInRange(entry.localDate, week));
+      return `${from} to ${to}: ${describeSummary(week, weekEntries, settings)}`;
     })
     .join('\n');
 }
 
-/** Returns the daily means with the number of days that each covers, as Insights shows them. */
 export function describePeriod(entries: Entry[], settings: DisplaySettings): string {
-  const summary = summarizePeriod(summarizeDays(entries));
+  return describeSummary(summarizePeriod(summarizeDays(entries)), entries, settings);
+}
+
+/** Returns the daily means with the number of days that each covers, as Insights shows them. */
+function describeSummary(summary: PeriodSummary, entries: Entry[], settings: DisplaySettings): string {
   const averages = SUMMARY_METRICS.map((metric) => {
     const average = summary[metric];
     return (
