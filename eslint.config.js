@@ -66,6 +66,12 @@ const SYNTAX_BANS = [
     selector: 'TSAsExpression > TSAsExpression.expression',
     message: 'A double assertion hides type errors.',
   },
+  {
+    selector:
+      'CallExpression[callee.name="waitFor"] MemberExpression[property.name="toBeNull"][object.arguments.0.callee.object.name="screen"]',
+    message:
+      'Use not.toBeOnTheScreen(): on each poll, toBeNull() prints the whole fiber and blocks the event loop.',
+  },
   { selector: 'TSEnumDeclaration', message: 'Use a union of string literals.' },
   { selector: 'MemberExpression[property.name="waitForTimeout"]', message: 'Wait for a condition.' },
 ];

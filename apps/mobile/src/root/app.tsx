@@ -12,8 +12,8 @@ import { SessionProvider } from '../features/auth/session-provider.tsx';
 import { PendingInviteCodeProvider } from '../features/human-coaching/join/pending-invite-code.tsx';
 import { fonts } from '../ui/fonts.ts';
 import { ToastProvider } from '../ui/toast.tsx';
+import { AppThemeProvider } from './app-theme-provider.tsx';
 import { ErrorBoundary } from './error-boundary.tsx';
-import { NavigationThemeProvider } from './navigation-theme-provider.tsx';
 
 // The root layout hides the splash screen once the fonts and the session have loaded.
 void preventAutoHideAsync();
@@ -37,7 +37,7 @@ export function App({ dependencies, routeContext, initialPath }: AppProps) {
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
-            <NavigationThemeProvider>
+            <AppThemeProvider>
               <StatusBar style="auto" />
               <ErrorBoundary onReset={() => setStartPath('/')}>
                 <ToastProvider>
@@ -48,7 +48,7 @@ export function App({ dependencies, routeContext, initialPath }: AppProps) {
                   </SessionProvider>
                 </ToastProvider>
               </ErrorBoundary>
-            </NavigationThemeProvider>
+            </AppThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

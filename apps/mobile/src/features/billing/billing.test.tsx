@@ -62,7 +62,7 @@ describe('Paywall', () => {
 
     await pressButton('Start 7-day free trial');
 
-    await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
   });
 
   test('promises no trial to a store account that has had one', async () => {

@@ -45,7 +45,7 @@ test('keeps a new photo meal private when the switch is off', async () => {
   turnSharingOff();
   await pressButton('Close');
 
-  await waitFor(() => expect(screen.queryByText('Your meal')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Your meal')).not.toBeOnTheScreen());
   expect(screen.getByText('Private')).toBeOnTheScreen();
   expect(await listSharedEntries()).toEqual([]);
 });
@@ -71,7 +71,7 @@ test('clears the unread badges when the thread opens', async () => {
   fireEvent.press(await screen.findByRole('tab', { name: 'Coach, 1 unread' }));
 
   await waitFor(() => {
-    expect(screen.queryByLabelText('Coach, 1 unread')).toBeNull();
+    expect(screen.queryByLabelText('Coach, 1 unread')).not.toBeOnTheScreen();
     expect(dependencies.notifications.badgeCount).toBe(0);
   });
 });

@@ -5,7 +5,7 @@ import { useColorScheme } from 'react-native';
 import { ColorsContext, themes } from '../ui/theme.ts';
 
 /** Colours the screens, and the navigators and native root view that show during a transition. */
-export function NavigationThemeProvider({ children }: PropsWithChildren) {
+export function AppThemeProvider({ children }: PropsWithChildren) {
   const isDark = useColorScheme() === 'dark';
   const appColors = isDark ? themes.dark : themes.light;
   const { background, surface, text, border, accent } = appColors;
