@@ -46,13 +46,16 @@ const getInsertQueries = definePreparedQuery((database) =>
 /** One statement writes both tables, so creating an entry needs one round trip and no transaction. */
 function prepareInsertQuery(database: Database, type: EntryType) {
   // While a delete commits, the statement's snapshot has either the entry or its tombstone, so it checks both.
-  const isUnknown = sql`
-    not exists (select from ${entries} where ${entries.id} = candidate."id")
-    and not exists (
-      select from ${entryTombstones}
-      where ${entryTombstones.userId} = candidate."userId"
-        and (${entryTombstones.entryId} = candidate."id"
-          or (${entryTombstones.source}, ${entryTombstones.externalId}) = (candidate."source", candidate."externalId")))`;
+  // The union keeps these as index lookups per candidate; the planner would otherwise join with a table scan.
+  const isUnknown = sql`not exists (
+    select from ${entries} where ${entries.id} = candidate."id"
+    union all
+    select from ${entryTombstones}
+    where (${entryTombstones.userId}, ${entryTombstones.entryId}) = (candidate."userId", candidate."id")
+    union all
+    select from ${entryTombstones}
+    where (${entryTombstones.userId}, ${entryTombstones.source}, ${entryTombstones.externalId})
+      = (candidate."userId", candidate."source", candidate."externalId"))`;
   const inserted = database.$with('inserted').as(
     database
       .insert(entries)

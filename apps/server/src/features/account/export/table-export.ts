@@ -2,7 +2,8 @@ import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { getTableConfig, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../database/database.ts';
 
-const PAGE_ROW_COUNT = 2000;
+// Larger pages outlive V8's young generation, and the process's memory grows with their garbage.
+const PAGE_ROW_COUNT = 500;
 
 export interface TableExport {
   table: PgTable;
