@@ -36,7 +36,7 @@ const DATE_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 export type Formatter = ReturnType<typeof createFormatter>;
 
 // Constructing an Intl format is slow on Hermes, and a timeline formats dozens of values per render.

@@ -11,7 +11,7 @@ const DEFAULT_BED_MINUTE_OF_DAY = 23 * 60;
 const DEFAULT_WAKE_MINUTE_OF_DAY = 7 * 60;
 
 /** What a calendar and a clock showed, without a time zone. */
-export interface WallClock {
+interface WallClock {
   localDate: LocalDate;
   minuteOfDay: number;
 }

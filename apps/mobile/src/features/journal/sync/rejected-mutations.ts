@@ -30,6 +30,10 @@ export function describeMutation(mutation: Mutation): string {
       return 'The end of a challenge';
     case 'createCoachMessage':
       return `Your message “${mutation.input.newMessage.body}”`;
+    case 'setReaction':
+      return 'A reaction';
+    case 'markClientReviewed':
+      return 'A client review';
     case 'updateProfile':
       return 'A change to your settings';
     default:
