@@ -97,6 +97,11 @@ test('settings', async ({ page, openDemo, captureScreen }) => {
   await page.getByRole('button', { name: 'Sign out' }).scrollIntoViewIfNeeded();
   await captureScreen('settings-end', { hasVariants: true });
 
+  await pressButton(page, /^Goals/);
+  await waitForText(page, 'Steadier energy');
+  await captureScreen('goals');
+  await pressButton(page, 'Back');
+
   await pressButton(page, /Alex K/);
   await waitForText(page, 'Change password');
   await captureScreen('account');
@@ -139,6 +144,13 @@ for (const [state, answer] of [
     await captureScreen(`reminders-${state}`, { hasVariants: true });
   });
 }
+
+test('password without a connection', async ({ page, openApp, captureScreen }) => {
+  await page.route('**/v1/password', (route) => route.abort());
+  await openApp({ path: '/password' });
+  await waitForText(page, 'needs a connection');
+  await captureScreen('password-offline');
+});
 
 test('export and deletion', async ({ page, context, openApp, captureScreen }) => {
   await openApp({ path: '/delete-account' });

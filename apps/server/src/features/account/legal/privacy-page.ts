@@ -55,7 +55,7 @@ export function buildPrivacyPage({ name, supportEmail }: Operator): Page {
         that you mark private or your chat with the AI coach. Either of you can end the link, and their access
         ends at once.
       </li>
-      <li><b>Apple or Google</b>, to check your subscription.</li>
+      <li><b>Apple or Google</b>, to check your subscription. They receive a random id of your account.</li>
       <li>
         <b>Expo, Apple and Google</b>, to deliver notifications. These contain no health data or message text.
       </li>

@@ -221,3 +221,28 @@ describe('the landing page', () => {
     expect(response.body).not.toContain('<script>');
   });
 });
+
+describe('opening the app directly', () => {
+  test('associates the sign-in path with the iOS app', async () => {
+    server.dependencies.config.appIdentity = { appleAppId: 'TEAM.com.example' };
+
+    const response = await server.fastify.inject('/.well-known/apple-app-site-association');
+
+    expect(response.json().applinks.details).toEqual([
+      { appIDs: ['TEAM.com.example'], components: [{ '/': '/sign-in' }] },
+    ]);
+  });
+
+  test('associates the host with the Android certificate', async () => {
+    server.dependencies.config.appIdentity = {
+      androidPackageName: 'com.example',
+      androidCertificateSha256: 'AB:CD',
+    };
+
+    const response = await server.fastify.inject('/.well-known/assetlinks.json');
+
+    expect(response.json()).toMatchObject([
+      { target: { package_name: 'com.example', sha256_cert_fingerprints: ['AB:CD'] } },
+    ]);
+  });
+});
