@@ -24,6 +24,6 @@ export function useValidateInviteCode() {
   const { apiUrl } = useDependencies();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (code: string): Promise<InvitePreview> => queryClient.fetchQuery(createPreviewQuery(apiUrl, code)),
+    mutationFn: (code: string): Promise<InvitePreview> => queryClient.query(createPreviewQuery(apiUrl, code)),
   });
 }
