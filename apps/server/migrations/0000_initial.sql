@@ -87,6 +87,7 @@ CREATE TABLE "users" (
 	"email_confirmed_at" timestamp with time zone,
 	"password_hash" text,
 	"created_at" timestamp with time zone NOT NULL,
+	"closed_at" timestamp with time zone,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint

@@ -52,12 +52,15 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
 }
 
 /** Throws a `SettingsError` that names each missing or invalid setting. */
-export function parseSettings<Result>(schema: Schema<Result>, environment: NodeJS.ProcessEnv): Result {
+export function parseSettings<Result>(
+  schema: Schema<Result> & { fields: object },
+  environment: NodeJS.ProcessEnv,
+): Result {
   const presentVariables = Object.fromEntries(
-    Object.entries(environment).filter(([, value]) => value !== ''),
+    Object.entries(environment).filter(([name, value]) => name in schema.fields && value !== ''),
   );
   try {
-    return schema.validateSync(presentVariables, { abortEarly: false, stripUnknown: true });
+    return schema.validateSync(presentVariables, { abortEarly: false });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const lines = error.errors.map((message) => `  ${message}`);

@@ -45,7 +45,7 @@ function createDependencies(settings: Settings, pool: pg.Pool, logger: Logger): 
     mailer: createSmtpMailer({ url: settings.SMTP_URL, fromAddress: settings.SUPPORT_EMAIL }),
     photoStorage: createDirectoryPhotoStorage(settings.PHOTO_DIRECTORY),
     pushSender: createExpoPushSender({ accessToken: settings.EXPO_ACCESS_TOKEN }),
-    receiptVerifiers: configureReceiptVerifiers(process.env, settings.PUBLIC_URL),
+    receiptVerifiers: configureReceiptVerifiers(process.env, settings.PUBLIC_URL, logger),
     strapSource: createStrapSource(settings),
   };
 }

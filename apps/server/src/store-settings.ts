@@ -1,4 +1,6 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
+import { STORES } from '@food-journal/core';
+import type { Logger } from 'pino';
 import { number, object, string } from 'yup';
 import { APP_STORE_URLS, createAppStoreVerifier } from './adapters/app-store/receipt-verifier.ts';
 import { createGooglePlayVerifier, GOOGLE_PLAY_URLS } from './adapters/google-play/receipt-verifier.ts';
@@ -78,13 +80,20 @@ function configureGooglePlay(environment: NodeJS.ProcessEnv, publicUrl: string):
 export function configureReceiptVerifiers(
   environment: NodeJS.ProcessEnv,
   publicUrl: string,
+  logger: Pick<Logger, 'warn'>,
 ): ReceiptVerifiers {
   function hasAnySetting(schema: { fields: object }): boolean {
     return Object.keys(schema.fields).some((name) => environment[name]);
   }
 
-  return {
+  const verifiers: ReceiptVerifiers = {
     ...(hasAnySetting(appStoreSchema) && { app_store: configureAppStore(environment) }),
     ...(hasAnySetting(googlePlaySchema) && { google_play: configureGooglePlay(environment, publicUrl) }),
   };
+  for (const store of STORES) {
+    if (verifiers[store] === undefined) {
+      logger.warn(`Store ${store} has no settings, so its purchases answer store_unavailable`);
+    }
+  }
+  return verifiers;
 }

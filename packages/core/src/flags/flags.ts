@@ -1,4 +1,5 @@
 import { array, object, string, type ObjectSchema } from 'yup';
+import { CHALLENGE_TEMPLATES } from '../challenges/challenge.ts';
 import { DEFAULT_FLAGS } from './default-flags.ts';
 
 /** The server's configuration maps each version to a model id. */
@@ -12,10 +13,12 @@ export interface Flags {
   challengeTemplates: string[];
 }
 
-/** Casts a partial set of overrides to complete flags. */
+/** Casts a partial set of overrides to complete flags, and rejects an unknown flag or value. */
 export const flagsSchema: ObjectSchema<Flags> = object({
   recognitionModelVersion: string()
     .oneOf(RECOGNITION_MODEL_VERSIONS)
     .default(DEFAULT_FLAGS.recognitionModelVersion),
-  challengeTemplates: array(string().required()).default(DEFAULT_FLAGS.challengeTemplates),
-});
+  challengeTemplates: array(string().oneOf<string>(CHALLENGE_TEMPLATES).required()).default(
+    DEFAULT_FLAGS.challengeTemplates,
+  ),
+}).exact('${path} has unknown flags: ${properties}');

@@ -35,16 +35,28 @@ function getStatus({ subscriptionState }: Purchase, item: LineItem): Subscriptio
   }
 }
 
-function getRenewalProductId(item: LineItem, productId: ProductId): ProductId | null {
+function getRenewalProductId(
+  { subscriptionState }: Purchase,
+  item: LineItem,
+  productId: ProductId,
+): ProductId | null {
+  if (subscriptionState === 'SUBSCRIPTION_STATE_CANCELED') return null;
   const replacementProductId = item.deferredItemReplacement?.productId;
   if (isProductId(replacementProductId)) return replacementProductId;
   return item.autoRenewingPlan?.autoRenewEnabled ? productId : null;
 }
 
-/** Returns `null` while the first payment is pending. */
+function isUnpaid({ subscriptionState }: Purchase): boolean {
+  return (
+    subscriptionState === 'SUBSCRIPTION_STATE_PENDING' ||
+    subscriptionState === 'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED'
+  );
+}
+
+/** Returns `null` for a purchase that was never paid, so that it does not replace its predecessor. */
 export function parseSubscription(purchase: Purchase): StoreSubscription | null {
   const item = findCurrentItem(purchase.lineItems ?? []);
-  if (!purchase.startTime || item === undefined) return null;
+  if (isUnpaid(purchase) || !purchase.startTime || item === undefined) return null;
   if (!isProductId(item.productId)) {
     throw new InvalidReceiptError(
       `Google Play product ${String(item.productId)} is not a subscription of this app`,
@@ -60,7 +72,7 @@ export function parseSubscription(purchase: Purchase): StoreSubscription | null 
     status,
     startedAt: new Date(purchase.startTime).toISOString(),
     expiresAt: item.expiry.toISOString(),
-    renewalProductId: getRenewalProductId(item, item.productId),
+    renewalProductId: getRenewalProductId(purchase, item, item.productId),
     purchaserId: accountIdentifiers?.obfuscatedExternalAccountId ?? null,
     predecessorExternalId: purchase.linkedPurchaseToken ?? expiredPurchaseToken ?? null,
     needsAcknowledgement:

@@ -8,6 +8,8 @@ export const users = pgTable('users', {
   emailConfirmedAt: instant(),
   passwordHash: text(),
   createdAt: instant().notNull(),
+  /** Set from the deletion request until the erasure job deletes the row. */
+  closedAt: instant(),
 });
 
 /** The `user_id` column of a table whose rows are erased with the account. */

@@ -63,14 +63,14 @@ export async function markSubscriptionExpired(
     .where(and(eq(subscriptions.store, store), eq(subscriptions.externalId, externalId)));
 }
 
-/** Returns the subscriptions whose period has ended without the store reporting what followed. */
+/** Returns the subscriptions whose period has ended, and for which the store has reported no renewal or expiry. */
 export async function selectOverdueSubscriptionIds(database: Database, now: Date): Promise<string[]> {
   const rows = await database
     .select({ id: subscriptions.id })
     .from(subscriptions)
     .where(
       and(
-        inArray(subscriptions.status, ['trial', 'active', 'grace_period']),
+        inArray(subscriptions.status, ['trial', 'active', 'grace_period', 'on_hold']),
         lte(subscriptions.expiresAt, now.toISOString()),
       ),
     );

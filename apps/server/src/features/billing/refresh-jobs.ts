@@ -12,7 +12,7 @@ export const refreshSubscriptionJob: Job<{ subscriptionId: string }> = {
   },
 };
 
-/** Recovers from a lost notification, before the renewal tolerance ends a paying user's plan. */
+/** Recovers from a lost notification, which would otherwise leave a paying user on the Paywall. */
 export const refreshOverdueSubscriptionsJob: ScheduledJob = {
   name: 'refresh_overdue_subscriptions',
   schedule: '20 * * * *',

@@ -6,7 +6,7 @@ import {
   type Store,
   type Subscription,
 } from '@food-journal/core';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { runInTransaction, type Database } from '../../database/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { enqueueJob } from '../../worker/job.ts';
@@ -24,7 +24,7 @@ import { requireVerifier, type StoreSubscription, type SubscriptionKey } from '.
 
 export interface SyncRequest extends SubscriptionKey {
   store: Store;
-  /** The user who presents the receipt, and who gets the subscription if no existing account owns it. */
+  /** The user who presents the receipt, and who gets the subscription if no open account owns it. */
   claimantId?: string;
 }
 
@@ -73,19 +73,29 @@ export async function syncSubscription(
   });
 }
 
-/** The account that paid owns the subscription; otherwise, the one that has it or its predecessor. */
+/** Returns the first open account among the purchaser, the stored owner and the predecessor's owner. */
 async function findOwnerId(
   database: Database,
   { store, externalId }: SyncRequest,
   { purchaserId, predecessorExternalId }: StoreSubscription,
 ): Promise<string | undefined> {
-  if (purchaserId !== null && idSchema.isValidSync(purchaserId)) {
-    const [purchaser] = await database.select({ id: users.id }).from(users).where(eq(users.id, purchaserId));
-    if (purchaser !== undefined) return purchaser.id;
-  }
   const row = await findSubscription(database, store, externalId);
-  if (row !== undefined || predecessorExternalId === null) return row?.userId;
-  return (await findSubscription(database, store, predecessorExternalId))?.userId;
+  const predecessor =
+    predecessorExternalId === null
+      ? undefined
+      : await findSubscription(database, store, predecessorExternalId);
+  // The store returns whatever text the purchasing app passed as purchaserId.
+  const candidateIds = [purchaserId, row?.userId, predecessor?.userId].filter(
+    (id): id is string => typeof id === 'string' && idSchema.isValidSync(id),
+  );
+  for (const candidateId of candidateIds) {
+    const [user] = await database
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, candidateId), isNull(users.closedAt)));
+    if (user !== undefined) return user.id;
+  }
+  return undefined;
 }
 
 /** Returns the stored state of this subscription or, for a new one, of the owner's current one in its group. */

@@ -24,6 +24,8 @@ export const eraseAccountJob: Job<{ userId: string }> = {
 /** Ends all access to the account at once and enqueues the erasure of its data. */
 export function closeAccount(dependencies: ServerDependencies, userId: string): Promise<void> {
   return runInTransaction(dependencies, async (transaction) => {
+    const closedAt = transaction.clock.getCurrentTime().toISOString();
+    await transaction.database.update(users).set({ closedAt }).where(eq(users.id, userId));
     await deleteCredentials(transaction.database, userId);
     await endCoachingOfUser(transaction, userId);
     await enqueueJob(transaction.database, eraseAccountJob, { userId });
