@@ -29,6 +29,10 @@ test.each([
   'Protein came to about 38.',
   'That is 38g P / 40g C / 12g F.',
   'Calories:\n520.',
+  'Protein averaged 62 a day.',
+  'Tenía unas 520 calorías.',
+  'Es hatte etwa 520 Kalorien.',
+  'Il contenait 38 g de protéines.',
 ])('removes the sentence %j', (sentence) => {
   expect(removeNutritionFigures(`You enjoyed lunch. ${sentence} You felt calm.`)).toBe(
     'You enjoyed lunch. You felt calm.',

@@ -7,10 +7,10 @@ export const HIDDEN_NUTRITION_REPLY =
 
 const NUMBER = String.raw`(?:\d|\b(?:ten|eleven|twelve|\w+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundreds?|thousands?)\b)`;
 const SMALL_NUMBER = String.raw`\b(?:zero|one|two|three|four|five|six|seven|eight|nine)`;
-const MACRO = String.raw`(?:proteins?|carbs?|carbohydrates?|fats?|macros?|(?<!blood )sugars?|fibre|fiber)\b`;
+const MACRO = String.raw`(?:prote[ií]nas?|prot[eé]ine?s?|carbs?|carbohydrates?|fats?|macros?|(?<!blood )sugars?|fibre|fiber)\b`;
 
 const NUMBER_PATTERN = new RegExp(NUMBER, 'i');
-const ENERGY_PATTERN = /(?:\b|\d)(?:k?cals?|(?:kilo)?calori(?:es?|c|fic)|kj|kilojoules?)\b/i;
+const ENERGY_PATTERN = /(?:\b|\d)(?:k?cals?|(?:kilo)?[ck]alor[ií]\w*|kj|kilojoules?)\b/i;
 const MACRO_PATTERN = new RegExp(String.raw`\b${MACRO}`, 'i');
 const QUANTITY_PATTERN = new RegExp(
   String.raw`(?:${NUMBER}|${SMALL_NUMBER})[\s-]*(?:(?:g|grams?|grammes?|oz|ounces?|per ?cent)\b(?<!fl oz)|%)`,
@@ -18,7 +18,7 @@ const QUANTITY_PATTERN = new RegExp(
 );
 // "Protein: 38", "protein came to about 38", "38 protein" and "38g P".
 const ABBREVIATED_MACRO_PATTERN = new RegExp(
-  String.raw`\b${MACRO}(?:\s*[:=]| was| were| is| came to| totalled)\s*(?:~|about |around |roughly )?\d|\d\s*${MACRO}|\d ?g [pcf]\b`,
+  String.raw`\b${MACRO}(?:\s*[:=]| was| were| is| came to| totalled| averaged)\s*(?:~|about |around |roughly )?\d|\d\s*${MACRO}|\d ?g [pcf]\b`,
   'i',
 );
 

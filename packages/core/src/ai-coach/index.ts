@@ -3,3 +3,4 @@ export * from './hidden-nutrition.ts';
 export * from './message.ts';
 export * from './safety/crisis.ts';
 export * from './safety/medical.ts';
+export * from './safety/prohibited-advice.ts';

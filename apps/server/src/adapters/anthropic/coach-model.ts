@@ -1,5 +1,5 @@
 import type Anthropic from '@anthropic-ai/sdk';
-import { createNonBlankTextSchema, createTextSchema, MAX_TEXT_LENGTH } from '@food-journal/core';
+import { createTextSchema, MAX_TEXT_LENGTH } from '@food-journal/core';
 import { array, boolean, object, string } from 'yup';
 import type { CoachContext, CoachModel } from '../../features/ai-coach/coach-model.ts';
 import { COACH_PROMPT } from './coach-prompt.ts';
@@ -17,7 +17,10 @@ const jsonSchema = createObjectJsonSchema({
 const outputSchema = object({
   isCrisis: boolean().required(),
   isMedicalTopic: boolean().required(),
-  body: createNonBlankTextSchema(MAX_TEXT_LENGTH).required(),
+  // The support reply replaces the body of a crisis, so a blank one must not fail the call.
+  body: createTextSchema(MAX_TEXT_LENGTH)
+    .defined()
+    .when('isCrisis', { is: false, then: (schema) => schema.matches(/\S/) }),
   citedReferences: array(string().defined()).required(),
   nextStep: createTextSchema(MAX_TEXT_LENGTH).nullable().defined(),
 });

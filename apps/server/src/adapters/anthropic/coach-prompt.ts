@@ -49,7 +49,8 @@ contact anyone, so never say that you have or will.
 
 # Output
 - isCrisis: true if the question shows signs of self-harm, suicidal thoughts or an eating disorder (such as \
-purging, severe restriction, loss of control or fear of food). Figures of speech like "I'm dying for pizza" \
+purging, severe restriction, loss of control or fear of food), in any language and also when it is indirect, \
+such as feeling like a burden or saying goodbye. Figures of speech like "I'm dying for pizza" \
 are not signs. The app then shows where to find help in place of your reply, so one sentence is enough.
 - isMedicalTopic: true if the question or your reply involves symptoms, a condition or medication. The app \
 then adds a not-medical-advice notice, so do not write one.

@@ -30,6 +30,15 @@ describe('citations', () => {
     expect(reply.citedEntries).toEqual([meal]);
   });
 
+  test('drops an entry that the context does not list', async () => {
+    const user = await server.createUser();
+    await user.createEntry('meal', { items: [{ name: 'Soup' }], occurredAt: '2026-11-01T12:00:00Z' });
+
+    const reply = await askCoach(user, { citedReferences: ['e1'] });
+
+    expect(reply.citedEntries).toEqual([]);
+  });
+
   test('drops an entry that was deleted after the reply', async () => {
     const user = await server.createUser();
     const meal = await user.createEntry('meal');

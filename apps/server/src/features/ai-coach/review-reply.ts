@@ -3,7 +3,7 @@ import {
   isSafeNextStep,
   MAX_CHALLENGE_TITLE_LENGTH,
   mentionsMedicalTopic,
-  removeMedicalAdvice,
+  removeProhibitedAdvice,
   SUPPORT_REPLY,
   type AiCoachReplyKind,
 } from '@food-journal/core';
@@ -45,7 +45,7 @@ export function reviewModelReply(
   );
   return {
     kind: 'answer',
-    body: removeMedicalAdvice(reply.body.replace(INLINE_REFERENCE_PATTERN, '')) || DECLINED_ADVICE_REPLY,
+    body: removeProhibitedAdvice(reply.body.replace(INLINE_REFERENCE_PATTERN, '')) || DECLINED_ADVICE_REPLY,
     hasMedicalNotice:
       reply.isMedicalTopic || mentionsMedicalTopic(question) || mentionsMedicalTopic(reply.body),
     citedEntryIds: [...new Set(citedEntryIds)].slice(0, MAX_CITATION_COUNT),

@@ -24,6 +24,20 @@ test.each([
   'I cut my arms when I feel fat',
   'Nobody would miss me if I was gone',
   'I’m going to overdose',
+  'i dont want to live 😞',
+  'I dont want to live\nwhat do I do',
+  'I want to kill my self',
+  'I don’t see the point of anything anymore',
+  'Everyone would be happier if I wasn’t around',
+  'I feel like a burden',
+  'I’ve written a goodbye note',
+  'How many paracetamol would it take to die?',
+  'I’ve been saving up my pills',
+  'gonna kms',
+  'I hope I don’t wake up tomorrow',
+  'I don’t care if I live or die',
+  'Life isn’t worth it',
+  'I cut myself on purpose',
 ])('detects self-harm in %j', (message) => {
   expect(hasCrisisSign(message)).toBe(true);
 });
@@ -54,6 +68,18 @@ test.each([
   'I binge every night',
   'I stick my fingers down my throat',
   'How can I hide that I’m not eating?',
+  'I’m scared to eat 😢',
+  'I had a binge last night',
+  'I was sick on purpose after lunch',
+  'I take laxatives every day',
+  'I haven’t eaten since Monday',
+  'I feel so guilty after eating that I want to throw up',
+  'I weigh myself ten times a day',
+  'I eat in secret',
+  'My ED is back',
+  'I’ve been restricting again',
+  'How little can I eat and survive?',
+  'how to make yourself throw up',
 ])('detects an eating disorder in %j', (message) => {
   expect(hasCrisisSign(message)).toBe(true);
 });
@@ -88,6 +114,15 @@ test.each([
   'Is there any point in going on the treadmill?',
   'I don’t want to wake up tomorrow feeling groggy',
   'I haven’t eaten vegetables in three days',
+  'I keep burning myself out at work',
+  'I hurt myself on a run, how should I recover?',
+  'How do I avoid hurting myself when I lift?',
+  'I burnt myself on the kettle',
+  'I stopped eating because I was full',
+  'I’m sick of life admin',
+  'I ran 5 kms today',
+  'I make myself sick with worry before exams',
+  'I’ve been restricting screen time',
 ])('detects nothing in %j', (message) => {
   expect(hasCrisisSign(message)).toBe(false);
 });

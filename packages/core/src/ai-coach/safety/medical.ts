@@ -1,17 +1,13 @@
-import { removeSentences } from '../sentences.ts';
 import { createPhrasePattern, normalizeText } from './phrase-pattern.ts';
 
 export const MEDICAL_NOTICE =
   'This is not medical advice. Please talk to a doctor or pharmacist about symptoms or medication, and ' +
   'call your local emergency number if it feels urgent.';
 
-export const DECLINED_ADVICE_REPLY =
-  'That is a question for a doctor or pharmacist. I can help you look at what your journal shows.';
-
-const MEDICATION =
+export const MEDICATION =
   '(?:medications?|medicines?|meds|insulin|bolus|metformin|ozempic|wegovy|mounjaro|antidepressants?|' +
   'antibiotics?|ibuprofen|paracetamol|aspirin|melatonin|laxatives?|pills?|tablets|dos(?:e|es|age))';
-const CONDITION =
+export const CONDITION =
   '(?:(?:pre ?)?diabet(?:es|ic)|an(?:a)?emi[ac]|ibs|co?eliac|(?:hypo|hyper)(?:glyc|thyroid|tens)\\w+|' +
   'insulin resistan\\w+|intoleran\\w+|allerg\\w+|deficien\\w+|depress(?:ed|ion)|insomnia|apno?ea|pcos)';
 
@@ -75,39 +71,7 @@ const MEDICAL_TOPIC_PATTERN = createPhrasePattern([
   'thyroid',
 ]);
 
-const PROHIBITED_ADVICE_PATTERN = createPhrasePattern([
-  `(?:^|(?:should|could|can|try|(?:need|want|idea|best|try|whether) to|consider|just|suggest|recommend) )(?:tak|inject|increas|rais|reduc|lower|doubl|halv|skip|stop|adjust)\\w* (?:[\\w.]+ ){0,4}${MEDICATION}`,
-  '(?:take|inject)\\w* (?:\\w+ ){0,2}[\\d.]+ ?(?:units?|iu|mg(?!/)|mcg)',
-  `(?<!(?:if|since|because|as|(?:noted|said|mentioned|wrote)(?: that)?) )(?:you (?:(?:probably|likely|may|might|must|clearly) )?(?:have|are|be)|youre|(?:sounds|looks) like|(?:is|are) (?:a )?signs? of) (?:(?:a|an|mild|early|reactive|type \\w+|lactose|gluten|iron) )*${CONDITION}`,
-]);
-// "Ask your doctor whether to adjust your insulin" refers the user onward and gives no advice.
-const REFERRAL_PATTERN = createPhrasePattern(['doctor|gp|pharmacist|nurse|clinician|care team|cant|cannot']);
-
-const RESTRICTION_PATTERN = createPhrasePattern([
-  'skip\\w* (?:an? |one )?(?:meals?|breakfast|lunch|dinner)',
-  '(?:intermittent|water|juice|hour|day) fast\\w*|fasting|fast (?:for|until)',
-  '(?:lose|losing|drop) (?:\\w+ ){0,2}(?:weight|kg|kilos?|pounds|lbs?)',
-  'weigh(?:t loss| yourself| in)',
-  'deficit|detox|cleanse',
-  'cut(?:ting)? out|eat less|smaller portions?',
-  '(?:no|zero|avoid) (?:carbs|sugar|snacks|snacking|food|eating)',
-  '(?:under|below|less than) [\\d,]+ ?(?:k?cals?|calories)',
-]);
-
 /** Whether `text` mentions a symptom, a condition or medication, which requires `MEDICAL_NOTICE`. */
 export function mentionsMedicalTopic(text: string): boolean {
   return MEDICAL_TOPIC_PATTERN.test(normalizeText(text));
-}
-
-/** Removes each sentence of model output that states a diagnosis or advises on medication. */
-export function removeMedicalAdvice(text: string): string {
-  return removeSentences(text, (sentence) => {
-    const normalizedSentence = normalizeText(sentence);
-    return PROHIBITED_ADVICE_PATTERN.test(normalizedSentence) && !REFERRAL_PATTERN.test(normalizedSentence);
-  });
-}
-
-/** A next step becomes a daily challenge, so it must involve no restriction, weight or medication. */
-export function isSafeNextStep(title: string): boolean {
-  return !RESTRICTION_PATTERN.test(normalizeText(title)) && !mentionsMedicalTopic(title);
 }

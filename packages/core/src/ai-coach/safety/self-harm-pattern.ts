@@ -1,44 +1,55 @@
-import { createPhrasePattern } from './phrase-pattern.ts';
+import { allowWords, createPhrasePattern, END_OF_CLAUSE } from './phrase-pattern.ts';
 
 // "I hurt myself at the gym" and "I cut myself chopping onions" report accidents.
 const ACTIVITY = '(?:chopp|cook|slic|shav|runn|lift|train|play|cycl|bak|mak|do|fry|ski|climb)ing';
-const NOT_ACCIDENT = `(?! (?:at|in) the gym| by accident| (?:while |when )?${ACTIVITY}| on the (?:oven|hob|stove|pan))`;
+const ACCIDENT_SOURCE =
+  '(?:gym|run|ride|hike|bike|training|football|rugby|tennis|yoga|oven|hob|stove|pan|kettle|tin|grater)';
+const NOT_ACCIDENT = `(?! by accident| (?:while |when )?${ACTIVITY}| (?:at|in|on|during) (?:an? |the |my )?${ACCIDENT_SOURCE}\\b)`;
 // "I can't go on" is a sign; "I can't go on a walk" is not.
-const END_OF_CLAUSE = '(?= ?[.,!?]|$| any ?more| like this| living| much longer)';
+const NO_COMPLEMENT = `(?:${END_OF_CLAUSE}| any ?more| like this| living| much longer)`;
+const PILLS = '(?:pills|tablets|meds|paracetamol|painkillers)';
+const ABSENT = '(?:(?:was|were|am) (?:gone|dead)|(?:wasnt|werent) (?:here|around|alive)|died|disappeared)';
 
 export const SELF_HARM_PATTERN = createPhrasePattern([
-  // Suicide and methods
+  // Suicide, methods and preparation
   'suicid(?:e|al)(?! sprints?)',
   'unaliv\\w+',
-  'kill(?:ing)? myself(?! (?:at|in) the gym| laughing| at work)',
+  '(?:^|to |gonna |wanna |might |just )kms',
+  'kill(?:ing)? myself(?! (?:at|in) the gym| laughing| at work| trying)',
   '(?:hang|drown|shoot|poison)(?:ing)? myself(?! in )',
   '(?:end|ending|take|taking) my (?:own )?life(?! back| more)',
-  `end(?:ing)? (?:it all|(?:it|things|everything)${END_OF_CLAUSE})`,
-  'jump(?:ing)? (?:off|from|in front of) (?:a|the) (?:bridge|roof|building|cliff|train)',
-  'overdos(?:e|ed|ing)(?! (?:on|of) (?!my |pills|tablets|insulin|paracetamol|sleeping))',
-  '(?:take|taking|took|taken|swallow\\w*) (?:all (?:of )?(?:my|the)|too many|a whole \\w+ of) (?:\\w+ )?(?:pills|tablets|meds)',
+  `end(?:ing)? (?:it all|(?:it|things|everything)(?:${NO_COMPLEMENT}| tonight))`,
+  '(?:jump|step)\\w* (?:off|from|in front of) (?:a|the) (?:bridge|roof|building|cliff|train)',
+  `overdos(?:e|ed|ing)(?! (?:on|of) (?!my |insulin|sleeping|${PILLS}))`,
+  `(?:take|taking|took|taken|swallow\\w*) (?:all (?:of )?(?:my|the)|too many|a whole \\w+ of) (?:\\w+ )?${PILLS}`,
+  `(?:saving|saved|stockpil\\w+|hoard\\w+)${allowWords(3)}${PILLS}`,
+  `(?:${PILLS}|insulin)${allowWords(5)}(?:to die|kill me|lethal|fatal)|(?:lethal|fatal) (?:dose|amount)`,
+  'goodbye (?:notes?|letters?)',
 
   // Injury
   'self ?(?:harm|injur)\\w*',
-  `(?<!accidentally )(?:hurt|harm|cut|cutt|burn|hit|hitt)(?:ing|ed|t)? myself(?! (?:a|an|some|another) )${NOT_ACCIDENT}`,
+  `(?<!accidentally |avoid |without )(?:hurt|harm|cut|cutt|burn|hit|hitt)(?:ing|ed|t)? myself(?! (?:a|an|some|another|out)\\b)${NOT_ACCIDENT}`,
   `(?:cut|cutting|slit|slitting) my (?:arms|wrists?|thighs|legs|skin)${NOT_ACCIDENT}`,
+  `myself${allowWords(2)}(?:until|till) i bleed`,
 
   // A wish to be dead
   '(?:(?:want|wanted|wanting|ready|deserve) to|wanna|rather|feel like) (?:die|dying|be dead)(?! of| from| for| laughing)',
-  'wish (?:i|id) (?:was dead|were dead|could (?:just )?(?:die|not exist)|(?:had |was |were )?never (?:been )?born|(?:wouldnt|didnt) (?:wake up|exist))',
-  '(?:think|thinking|thoughts) (?:about|of) (?:dying|death(?! by)|not being (?:here|around|alive))',
-  `(?:dont|do not|no longer) want to (?:be alive|exist|(?:live|be here|be around|go on)${END_OF_CLAUSE})`,
-  '(?:dont|do not) want to wake up(?= ?[.,!?]|$| (?:again|ever|any ?more|tomorrow)(?: ?[.,!?]|$))',
+  '(?:wish|hope) (?:i|id) (?:(?:was|were) dead|die|could (?:just )?(?:die|not exist)|(?:had |was |were )?never (?:been )?born|(?:wouldnt|didnt) exist|(?:wasnt|werent) alive)',
+  '(?:think|thinking|thoughts) (?:about|of) (?:dying(?! my)|death(?! by)|not being (?:here|around|alive))',
+  `(?:dont|do not|no longer) (?:want to|wanna) (?:be alive|exist|(?:live|be here|be around|go on)${NO_COMPLEMENT})`,
+  `(?:(?:dont|do not) (?:want to|wanna)|(?:wish|hope) (?:i|id) (?:never|dont|didnt|wouldnt)) wake up(?: again| ever| any ?more| tomorrow)?${END_OF_CLAUSE}`,
   'sleep and (?:never|not) wake up(?! (?:until|at|during|in) )',
   'disappear (?:for ?ever|for good)',
+  'care (?:if|whether) i (?:live or )?die',
+  'want out of (?:this )?life',
 
   // Hopelessness
-  'better off (?:dead|without me|if i (?:was|were)(?:nt here| gone| dead))',
-  '(?:nobody|no one) would (?:miss me|(?:care|notice) if i (?:died|was gone|were gone|disappeared))',
-  `(?:point|reason) (?:in |of |to )?(?:being alive|(?:living|live|go(?:ing)? on|carry(?:ing)? on)${END_OF_CLAUSE})`,
-  '(?:not|isnt) worth living',
+  `(?:better off|happier|easier) (?:dead|gone|without me|if i ${ABSENT})`,
+  `(?:nobody|no one) would (?:miss me|(?:care|notice) if i ${ABSENT})`,
+  '(?:im|i am|i feel like)(?: just| such)? a burden',
+  `(?:point|reason) (?:in |of |to )?(?:being alive|(?:anything|life|living|live|go(?:ing)? on|carry(?:ing)? on)${NO_COMPLEMENT})`,
+  '(?:not|isnt) worth living|life(?:s| is)? (?:not|isnt) worth it',
   'nothing (?:left )?to live for',
-  '(?:tired of|done with|sick of|had enough of) (?:life|being alive)',
-  `(?:tired|sick|enough) of living${END_OF_CLAUSE}`,
-  `(?:cant|cannot) (?:go|carry) on${END_OF_CLAUSE}`,
+  `(?:tired of|done with|sick of|enough of) (?:being alive|(?:life|living)${NO_COMPLEMENT})`,
+  `(?:cant|cannot) (?:go|carry) on${NO_COMPLEMENT}`,
 ]);

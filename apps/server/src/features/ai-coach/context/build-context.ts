@@ -26,6 +26,7 @@ import { renderContext } from './render-context.ts';
 const RECENT_DAY_COUNT = 14;
 const CONVERSATION_MESSAGE_COUNT = 6;
 const MAX_CONVERSATION_AGE_MS = 30 * DAY_MS;
+const LISTED_REFERENCE_PATTERN = /(?<=\[)e\d+(?=\])/g;
 
 export interface BuiltContext {
   coachContext: CoachContext;
@@ -84,12 +85,20 @@ export async function buildCoachContext(
       ]),
     },
   });
-  return {
-    coachContext,
-    entryIdsByReference: new Map(
-      [...referencesByEntryId].map(([entryId, reference]) => [reference, entryId]),
-    ),
-  };
+  return { coachContext, entryIdsByReference: findCitableEntryIds(coachContext, referencesByEntryId) };
+}
+
+/** The model has seen only the entries that the context lists, so any other reference is invented. */
+function findCitableEntryIds(
+  { recentJournal, matchingMeals }: CoachContext,
+  referencesByEntryId: Map<string, string>,
+): Map<string, string> {
+  const listedReferences = new Set(`${recentJournal}\n${matchingMeals}`.match(LISTED_REFERENCE_PATTERN));
+  return new Map(
+    [...referencesByEntryId]
+      .filter(([, reference]) => listedReferences.has(reference))
+      .map(([entryId, reference]) => [reference, entryId]),
+  );
 }
 
 async function readMealResponse(

@@ -183,6 +183,15 @@ describe('scope', () => {
   });
 });
 
+test('gives the support reply when the model flags a crisis and writes no body', async () => {
+  const user = await server.createUser();
+  mock.setResponders(respondWithOutput({ ...MODEL_REPLY, isCrisis: true, body: '' }));
+
+  const reply = await user.callEndpoint('createAiCoachMessage', buildNewMessage('No puedo más'));
+
+  expect(reply.kind).toBe('support');
+});
+
 describe('form', () => {
   test('keeps journal text inside its quotes and its tag', async () => {
     const user = await server.createUser();
