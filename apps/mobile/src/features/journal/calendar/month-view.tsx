@@ -1,0 +1,87 @@
+import { addDays, getMonthRange, type DateRange, type LocalDate } from '@food-journal/core';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getErrorText } from '../../../api/error-text.ts';
+import { getLoadStatus } from '../../../api/query-client.ts';
+import { formatCount } from '../../../format/text.ts';
+import { useFormatter } from '../../../format/use-formatter.ts';
+import { ErrorState, OfflineState } from '../../../ui/error-state.tsx';
+import { IconButton } from '../../../ui/icon-button.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { spacing } from '../../../ui/theme.ts';
+import { useCurrentDate } from '../data/use-current-date.ts';
+import { MonthGrid } from './month-grid.tsx';
+import { useCalendarMonthQuery } from './queries.ts';
+
+interface MonthViewProps {
+  /** A date in the month that is shown first. */
+  initialDate: LocalDate;
+  emptyMessage: string;
+  onSelectDate: (date: LocalDate) => void;
+}
+
+export function MonthView({ initialDate, emptyMessage, onSelectDate }: MonthViewProps) {
+  const formatter = useFormatter();
+  const currentDate = useCurrentDate();
+  const [month, setMonth] = useState(getMonthRange(initialDate));
+
+  return (
+    <>
+      <View style={styles.monthRow}>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous month"
+          onPress={() => setMonth(getMonthRange(addDays(month.from, -1)))}
+        />
+        <Text variant="bodyStrong" role="heading" align="center" style={styles.monthName}>
+          {formatter.formatDate(month.from, 'monthYear')}
+        </Text>
+        <IconButton
+          icon={ChevronRight}
+          label="Next month"
+          isDisabled={month.to >= currentDate}
+          onPress={() => setMonth(getMonthRange(addDays(month.to, 1)))}
+        />
+      </View>
+      <MonthContent
+        month={month}
+        currentDate={currentDate}
+        emptyMessage={emptyMessage}
+        onSelectDate={onSelectDate}
+      />
+    </>
+  );
+}
+
+interface MonthContentProps extends Omit<MonthViewProps, 'initialDate'> {
+  month: DateRange;
+  currentDate: LocalDate;
+}
+
+function MonthContent({ month, currentDate, emptyMessage, onSelectDate }: MonthContentProps) {
+  const query = useCalendarMonthQuery(month);
+  const status = getLoadStatus(query);
+  const days = query.data?.days;
+  const retry = () => void query.refetch();
+
+  if (status === 'offline')
+    return <OfflineState message="The calendar needs a connection." onRetry={retry} />;
+  if (status === 'error') return <ErrorState message={getErrorText(query.error)} onRetry={retry} />;
+  return (
+    <>
+      <MonthGrid month={month} days={days} currentDate={currentDate} onSelectDate={onSelectDate} />
+      {days && (
+        <Text variant="label" color="textSecondary" align="center">
+          {days.length === 0 ? emptyMessage : `You logged something on ${formatCount(days.length, 'day')}.`}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  monthRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  monthName: { flex: 1 },
+});
