@@ -4,7 +4,7 @@ import {
   createFakeBillingProvider,
   parseFakeStoreScenario,
 } from '@food-journal/fakes/phone/billing-provider.ts';
-import { createFakeHealthStore } from '@food-journal/fakes/phone/health-store.ts';
+import { createFakeHealthStore, parseFakeHealthScenario } from '@food-journal/fakes/phone/health-store.ts';
 import { createFakeNotifications } from '@food-journal/fakes/phone/notifications.ts';
 import { connectivity } from '@food-journal/mobile/adapters/connectivity.ts';
 import { getDeviceLocale } from '@food-journal/mobile/adapters/device-locale.ts';
@@ -22,6 +22,7 @@ import { textSharing } from './adapters/text-sharing.ts';
 import { tokenStore } from './adapters/token-store.ts';
 
 export async function createPreviewDependencies(apiUrl: string): Promise<AppDependencies> {
+  const query = new URLSearchParams(location.search);
   return {
     apiUrl,
     authorizationBrowser: createFakeAuthorizationBrowser(dialogs),
@@ -29,7 +30,7 @@ export async function createPreviewDependencies(apiUrl: string): Promise<AppDepe
       clock: systemClock,
       dialogs,
       storage: AsyncStorage,
-      scenario: parseFakeStoreScenario(new URLSearchParams(location.search).get('store')),
+      scenario: parseFakeStoreScenario(query.get('store')),
     }),
     clock: systemClock,
     connectivity,
@@ -39,7 +40,12 @@ export async function createPreviewDependencies(apiUrl: string): Promise<AppDepe
     generateId: () => crypto.randomUUID(),
     getDeviceLocale,
     haptics: { playSelection() {}, playSuccess() {} },
-    healthStore: createFakeHealthStore({ clock: systemClock, dialogs, storage: AsyncStorage }),
+    healthStore: createFakeHealthStore({
+      clock: systemClock,
+      dialogs,
+      storage: AsyncStorage,
+      ...parseFakeHealthScenario(query.get('health')),
+    }),
     notifications: createFakeNotifications(dialogs),
     openSystemSettings,
     openUrl: openWebPage,

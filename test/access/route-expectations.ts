@@ -171,6 +171,7 @@ const OWN_ACCOUNT_ROUTES = [
       { externalId: 'reading', measuredAt: '2027-01-14T12:00:00Z', utcOffsetMinutes: 0, glucoseMgDl: 100 },
     ],
   })),
+  expectEndpoint('getGlucoseSummary', allowByRole(200)),
   expectEndpoint('deleteGlucoseReadings', allowByRole(204)),
   expectEndpoint('getStrapIntegration', allowByRole(200)),
   expectEndpoint('createStrapAuthorization', allowByRole(200)),

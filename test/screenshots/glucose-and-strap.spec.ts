@@ -78,6 +78,36 @@ test('the health store', async ({ page, openApp, captureScreen }) => {
   await captureScreen('health-connected');
 });
 
+test('the health store on Android', async ({ page, openApp, captureScreen }) => {
+  await openApp({ path: '/health-store?health=android' });
+  await pressButton(page, 'Connect Health Connect');
+  await pressButton(page, 'Don’t Allow');
+  await waitForText(page, 'Off · access not allowed');
+  await captureScreen('health-denied');
+
+  await openApp({ path: '/health-store?health=unavailable' });
+  await pressButton(page, 'Connect Health Connect');
+  await waitForText(page, 'Off · not available');
+  await captureScreen('health-unavailable');
+});
+
+test('the health store with readings from another phone', async ({
+  page,
+  server,
+  openApp,
+  captureScreen,
+}) => {
+  const user = await server.createUser();
+  await user.callEndpoint('importGlucoseReadings', { readings: MEAL_RESPONSE_SAMPLES });
+  await openApp({ user, path: '/settings' });
+  await page.getByText('earlier readings kept').scrollIntoViewIfNeeded();
+  await captureScreen('health-earlier-readings-in-settings');
+
+  await page.goto('/health-store');
+  await waitForText(page, 'Your earlier readings are kept');
+  await captureScreen('health-earlier-readings', { hasVariants: true });
+});
+
 test('the strap', async ({ page, server, openApp, captureScreen }) => {
   const user = await openApp({ path: '/strap' });
   await waitForText(page, 'Agree and connect');
@@ -125,4 +155,10 @@ test('the strap before its status has loaded', async ({ page, openApp, captureSc
   await page.reload();
   await waitForText(page, 'You’re offline');
   await captureScreen('strap-offline');
+
+  const errorBody = { error: { code: 'internal_error', message: 'Simulated failure' } };
+  await page.route('**/v1/strap', (route) => route.fulfill({ status: 500, json: errorBody }));
+  await pressButton(page, 'Try again');
+  await waitForText(page, 'That didn’t load');
+  await captureScreen('strap-load-error');
 });

@@ -23,8 +23,18 @@ interface FakeHealthStoreOptions {
   dialogs: Dialogs;
   storage: KeyValueStorage;
   provider?: HealthStoreProvider;
+  isAvailable?: boolean;
   /** Returns the store's content in the order of writing. */
   listSamples?: () => GlucoseSample[];
+}
+
+/** `android` simulates Health Connect, and `unavailable` an Android phone without it. */
+export function parseFakeHealthScenario(
+  name: string | null,
+): Pick<FakeHealthStoreOptions, 'provider' | 'isAvailable'> {
+  if (name === 'android') return { provider: 'health_connect' };
+  if (name === 'unavailable') return { provider: 'health_connect', isAvailable: false };
+  return {};
 }
 
 /** Asks for permission once. As Apple Health, the default, it reports a denial only as an empty result. */
@@ -33,6 +43,7 @@ export function createFakeHealthStore({
   dialogs,
   storage,
   provider = 'apple_health',
+  isAvailable = true,
   listSamples = () => listSimulatedSamples(clock.getCurrentTime().getTime()),
 }: FakeHealthStoreOptions): HealthStore {
   async function requestPermission(title: string): Promise<void> {
@@ -56,9 +67,11 @@ export function createFakeHealthStore({
   return {
     provider,
     async requestAccess() {
-      if ((await storage.getItem(PERMISSION_KEY)) === null) await requestPermission('Health Access');
+      const isFirstRequest = (await storage.getItem(PERMISSION_KEY)) === null;
+      if (isAvailable && isFirstRequest) await requestPermission('Health Access');
     },
     async getAccess() {
+      if (!isAvailable) return 'unavailable';
       if (provider === 'health_connect') return (await hasPermission()) ? 'granted' : 'denied';
       return (await listReadableSamples()).length > 0 ? 'granted' : 'no_readings';
     },

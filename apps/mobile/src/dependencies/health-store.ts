@@ -3,12 +3,13 @@ import type { GlucoseSample } from '@food-journal/core';
 export type HealthStoreProvider = 'apple_health' | 'health_connect';
 
 /**
+ * - `not_requested`: iOS has not shown the permission prompt on this phone.
  * - `no_readings`: iOS returns no sample. It does not reveal whether the user denied access.
  * - `denied`: Android reports that the permission is missing.
  * - `locked`: the store is encrypted until the device is unlocked.
  * - `unavailable`: the device has no health store, or an outdated one.
  */
-export type HealthAccess = 'granted' | 'no_readings' | 'denied' | 'locked' | 'unavailable';
+export type HealthAccess = 'granted' | 'not_requested' | 'no_readings' | 'denied' | 'locked' | 'unavailable';
 
 export interface HealthChangesQuery {
   /** The `nextCursor` of the previous page; `null` starts with all samples since `since`. */

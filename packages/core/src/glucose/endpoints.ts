@@ -32,6 +32,12 @@ export const glucoseEndpoints = {
     input: glucoseChangesSchema,
     output: declareOutput<{ storedCount: number }>(),
   },
+  getGlucoseSummary: {
+    method: 'GET',
+    path: '/v1/glucose-summary',
+    input: emptyInputSchema,
+    output: declareOutput<{ hasReadings: boolean }>(),
+  },
   deleteGlucoseReadings: {
     method: 'DELETE',
     path: '/v1/glucose-readings',

@@ -11,6 +11,7 @@ import {
   type RecordResult,
 } from 'react-native-health-connect';
 import type { HealthChangesPage, HealthStore } from '../../dependencies/health-store.ts';
+import { getUtcOffsetMinutes } from './get-utc-offset.ts';
 
 const GLUCOSE_TYPE = 'BloodGlucose';
 
@@ -102,7 +103,7 @@ function mapRecord({ metadata, time, zoneOffset, level }: RecordResult<typeof GL
   return {
     externalId: metadata.id,
     measuredAt: measuredAt.toISOString(),
-    utcOffsetMinutes: zoneOffset ? Math.round(zoneOffset.totalSeconds / 60) : -measuredAt.getTimezoneOffset(),
+    utcOffsetMinutes: zoneOffset ? Math.round(zoneOffset.totalSeconds / 60) : getUtcOffsetMinutes(measuredAt),
     glucoseMgDl: convertGlucoseToMgDl(level.inMilligramsPerDeciliter, 'mg_dl'),
   };
 }

@@ -7,10 +7,11 @@ import {
   queryQuantitySamples,
   queryQuantitySamplesWithAnchor,
   requestAuthorization,
-  type QuantitySample,
+  type QuantitySampleTyped,
 } from '@kingstinct/react-native-healthkit';
 import { openURL } from 'expo-linking';
 import type { HealthStore } from '../../dependencies/health-store.ts';
+import { getUtcOffsetMinutes } from './get-utc-offset.ts';
 
 const GLUCOSE_TYPE = 'HKQuantityTypeIdentifierBloodGlucose';
 // Without a unit, HealthKit answers in the user's preferred one.
@@ -29,7 +30,7 @@ export const healthKitStore: HealthStore = {
     if (!isProtectedDataAvailable()) return 'locked';
     // A query before the first authorization request crashes the app, for example after a restore.
     const requestStatus = await getRequestStatusForAuthorization({ toRead: [GLUCOSE_TYPE] });
-    if (requestStatus !== AuthorizationRequestStatus.unnecessary) return 'no_readings';
+    if (requestStatus !== AuthorizationRequestStatus.unnecessary) return 'not_requested';
     const samples = await queryQuantitySamples(GLUCOSE_TYPE, { limit: 1, unit: GLUCOSE_UNIT });
     return samples.length > 0 ? 'granted' : 'no_readings';
   },
@@ -58,11 +59,12 @@ function mapSample({
   uuid,
   startDate,
   quantity,
-}: Pick<QuantitySample, 'uuid' | 'startDate' | 'quantity'>): GlucoseSample {
+  metadata,
+}: QuantitySampleTyped<typeof GLUCOSE_TYPE>): GlucoseSample {
   return {
     externalId: uuid,
     measuredAt: startDate.toISOString(),
-    utcOffsetMinutes: -startDate.getTimezoneOffset(),
+    utcOffsetMinutes: getUtcOffsetMinutes(startDate, metadata.HKTimeZone),
     glucoseMgDl: convertGlucoseToMgDl(quantity, 'mg_dl'),
   };
 }

@@ -51,8 +51,7 @@ describe('HealthKit', () => {
   test('sends no query before the first authorization request', async () => {
     healthKit.getRequestStatusForAuthorization.mockReturnValue(1);
 
-    await healthKitStore.getAccess();
-
+    expect(await healthKitStore.getAccess()).toBe('not_requested');
     expect(healthKit.queryQuantitySamples).not.toHaveBeenCalled();
   });
 
@@ -65,7 +64,12 @@ describe('HealthKit', () => {
   test('reads 6.111 mmol/L as 110 mg/dL when the user prefers mmol/L', async () => {
     healthKit.queryQuantitySamplesWithAnchor.mockImplementation((_type, { unit }) => ({
       samples: [
-        { uuid: 'sample', startDate: new Date(MEASURED_AT), quantity: unit === 'mg/dL' ? 110.093 : 6.111 },
+        {
+          uuid: 'sample',
+          startDate: new Date(MEASURED_AT),
+          quantity: unit === 'mg/dL' ? 110.093 : 6.111,
+          metadata: {},
+        },
       ],
       deletedSamples: [],
       newAnchor: 'anchor',
@@ -74,6 +78,24 @@ describe('HealthKit', () => {
     const { samples } = await healthKitStore.readChanges({ cursor: null, since: SINCE });
 
     expect(samples).toMatchObject([{ externalId: 'sample', measuredAt: MEASURED_AT, glucoseMgDl: 110 }]);
+  });
+
+  test.each([
+    ['Europe/London', '2027-03-28T00:59:30Z', 0],
+    ['Europe/London', '2027-03-28T01:00:00Z', 60],
+    ['America/New_York', '2027-01-01T03:00:00Z', -300],
+    ['Asia/Kolkata', '2027-01-14T18:30:00Z', 330],
+    ['Unknown/Zone', MEASURED_AT, 0],
+  ])('gives a sample from %s at %s the UTC offset %d', async (HKTimeZone, instant, expectedOffsetMinutes) => {
+    healthKit.queryQuantitySamplesWithAnchor.mockReturnValue({
+      samples: [{ uuid: 'sample', startDate: new Date(instant), quantity: 100, metadata: { HKTimeZone } }],
+      deletedSamples: [],
+      newAnchor: 'anchor',
+    });
+
+    const { samples } = await healthKitStore.readChanges({ cursor: null, since: SINCE });
+
+    expect(samples[0].utcOffsetMinutes).toBeCloseTo(expectedOffsetMinutes);
   });
 
   test('continues from the anchor, also past a page of deletions only', async () => {

@@ -15,6 +15,7 @@ import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { ChartHeader } from './chart/chart-header.tsx';
 import { GlucoseChart } from './chart/glucose-chart.tsx';
+import { locateMeals } from './chart/locate-meals.ts';
 import { usePointSelection } from './chart/use-point-selection.ts';
 import { useGlucoseFormatter } from './use-glucose-unit.ts';
 
@@ -44,7 +45,7 @@ export function GlucoseCard({ date, readings, meals }: GlucoseCardProps) {
   if (lastReading === undefined) return null;
 
   const values = dayReadings.map((reading) => reading.glucoseMgDl);
-  const dayMeals = meals.filter((meal) => meal.localDate === date);
+  const dayMeals = locateMeals(meals, dayReadings, date);
   const summary =
     `Glucose line: ${formatCount(values.length, 'reading')} from ${formatValue(Math.min(...values))} ` +
     `to ${formatValueWithUnit(Math.max(...values))}, beside ${formatCount(dayMeals.length, 'meal')}`;
@@ -63,10 +64,7 @@ export function GlucoseCard({ date, readings, meals }: GlucoseCardProps) {
           minutes: getMinuteOfDay(measuredAt, utcOffsetMinutes),
           glucoseMgDl,
         }))}
-        meals={dayMeals.map((meal) => ({
-          meal,
-          minutes: getMinuteOfDay(meal.occurredAt, meal.utcOffsetMinutes),
-        }))}
+        meals={dayMeals}
         rangeMinutes={DAY_RANGE_MINUTES}
         timeLabels={LABELLED_HOURS.map(formatHour)}
         selection={selection}

@@ -1,9 +1,14 @@
 import type { Dialogs } from '../../dependencies/dialogs.ts';
 
+interface IntegrationNames {
+  sourceName: string;
+  dataName: string;
+}
+
 /** Asks whether to disconnect, then whether to remove the imported data. Resolves to `null` on cancel. */
 export async function confirmDisconnection(
   dialogs: Dialogs,
-  { sourceName, dataName }: { sourceName: string; dataName: string },
+  { sourceName, dataName }: IntegrationNames,
 ): Promise<{ shouldRemoveData: boolean } | null> {
   const isConfirmed = await dialogs.requestConfirmation({
     title: `Disconnect ${sourceName}?`,
@@ -12,13 +17,18 @@ export async function confirmDisconnection(
     cancelLabel: 'Cancel',
   });
   if (!isConfirmed) return null;
+  return { shouldRemoveData: await confirmDataRemoval(dialogs, { sourceName, dataName }) };
+}
 
-  const shouldRemoveData = await dialogs.requestConfirmation({
+export function confirmDataRemoval(
+  dialogs: Dialogs,
+  { sourceName, dataName }: IntegrationNames,
+): Promise<boolean> {
+  return dialogs.requestConfirmation({
     title: `Remove imported ${dataName}?`,
     message: `You can keep them in your journal or remove them. Nothing changes in ${sourceName}.`,
     confirmLabel: 'Remove',
     cancelLabel: 'Keep',
     isDestructive: true,
   });
-  return { shouldRemoveData };
 }

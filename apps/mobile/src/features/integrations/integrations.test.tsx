@@ -1,19 +1,19 @@
+import { HOUR_MS } from '@food-journal/core';
 import { createFakeHealthStore } from '@food-journal/fakes/phone/health-store.ts';
 import { MEAL_RESPONSE_SAMPLES } from '@food-journal/test/support/glucose.ts';
 import { createTestDependencies } from '@food-journal/test/support/phone/create-test-dependencies.ts';
 import { createMemoryStorage } from '@food-journal/test/support/phone/memory-storage.ts';
+import { pressButton } from '@food-journal/test/support/phone/press-button.ts';
 import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
+import { resumeApp } from '@food-journal/test/support/phone/resume-app.ts';
 import { createUser, runServerCommand } from '@food-journal/test/support/phone/test-api.ts';
-import { describe, expect, jest, test } from '@jest/globals';
-import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { afterEach, describe, expect, jest, test } from '@jest/globals';
+import { timeoutManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { HealthStoreProvider } from '../../dependencies/health-store.ts';
 
+const originalFetch = fetch;
 const TODAY = { from: '2027-01-14', to: '2027-01-14' };
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 function createPhone(samples = MEAL_RESPONSE_SAMPLES, provider?: HealthStoreProvider) {
   const dependencies = createTestDependencies();
@@ -35,6 +35,37 @@ async function createUserWithMeal(readings = MEAL_RESPONSE_SAMPLES) {
   await user.callEndpoint('importGlucoseReadings', { readings });
   return { user, meal: await user.createEntry('meal') };
 }
+
+/** Returns a function that runs the pending query intervals of `intervalMs`, as if that time had passed. */
+function captureQueryIntervals(intervalMs: number): () => void {
+  const setIntervalSpy = jest.spyOn(timeoutManager, 'setInterval');
+  const clearIntervalSpy = jest.spyOn(timeoutManager, 'clearInterval');
+  return () => {
+    const { calls, results } = setIntervalSpy.mock;
+    const clearedIds = new Set(clearIntervalSpy.mock.calls.flat());
+    const pendingCalls = calls.filter(
+      ([, delayMs], callIndex) => delayMs === intervalMs && !clearedIds.has(results[callIndex].value),
+    );
+    act(() => pendingCalls.forEach(([callback]) => callback()));
+  };
+}
+
+/** Delays the next upload of readings until `finish`, which resolves when the server has stored them. */
+function delayNextUpload() {
+  let sendUpload: (() => Promise<void>) | undefined;
+  jest.spyOn(globalThis, 'fetch').mockImplementation((url, request) => {
+    const isUpload = request.method === 'POST' && String(url).endsWith('/v1/glucose-readings');
+    if (!isUpload || sendUpload !== undefined) return originalFetch(url, request);
+    return new Promise((resolve) => {
+      sendUpload = async () => resolve(await originalFetch(url, request));
+    });
+  });
+  return { hasStarted: () => sendUpload !== undefined, finish: () => sendUpload() };
+}
+
+afterEach(() => {
+  globalThis.fetch = originalFetch;
+});
 
 describe('glucose in the journal', () => {
   test('a meal card shows its response in the unit of the region', async () => {
@@ -104,13 +135,23 @@ describe('the health store', () => {
     await screen.findByText('Off · no readings found');
     samples.push(...MEAL_RESPONSE_SAMPLES);
 
-    act(() => {
-      focusManager.setFocused(false);
-      focusManager.setFocused(true);
-    });
+    resumeApp();
 
     await screen.findByText(/Connected · synced/);
     expect(await countReadings(user)).toBe(MEAL_RESPONSE_SAMPLES.length);
+  });
+
+  test('4 hours in the foreground import the readings written meanwhile', async () => {
+    const runIntervals = captureQueryIntervals(4 * HOUR_MS);
+    const samples = MEAL_RESPONSE_SAMPLES.slice(0, 1);
+    const { user } = await renderApp({ dependencies: createPhone(samples), path: '/health-store' });
+    await pressButton('Connect Apple Health');
+    await screen.findByRole('button', { name: 'Sync now', disabled: false });
+    samples.push(MEAL_RESPONSE_SAMPLES[1]);
+
+    runIntervals();
+
+    await waitFor(async () => expect(await countReadings(user)).toBe(2));
   });
 
   test('another account on the same phone starts with sync off', async () => {
@@ -152,9 +193,46 @@ describe('the health store', () => {
     await screen.findByRole('button', { name: 'Connect Apple Health' });
     expect(await countReadings(user)).toBe(0);
   });
+
+  test('disconnecting during an upload also removes that upload', async () => {
+    const upload = delayNextUpload();
+    const { user } = await renderApp({ dependencies: createPhone(), path: '/health-store' });
+    await pressButton('Connect Apple Health');
+    await waitFor(() => expect(upload.hasStarted()).toBe(true));
+    await pressButton('Disconnect');
+
+    await upload.finish();
+
+    await screen.findByRole('button', { name: 'Connect Apple Health' });
+    expect(await countReadings(user)).toBe(0);
+  });
+
+  test('readings from another phone can be removed without connecting', async () => {
+    const { user } = await createUserWithMeal();
+    await renderApp({ user, path: '/health-store' });
+
+    await pressButton('Remove readings');
+
+    await screen.findByText('See glucose beside your meals');
+    expect(await countReadings(user)).toBe(0);
+  });
 });
 
 describe('the strap', () => {
+  test('4 hours in the foreground request a sync', async () => {
+    const runIntervals = captureQueryIntervals(4 * HOUR_MS);
+    await renderApp({ path: '/strap' });
+    await pressButton('Agree and connect');
+    await screen.findByText(/Connected · synced/);
+    const fetchSpy = jest.spyOn(globalThis, 'fetch');
+
+    // The sync request that follows connecting can still be running, and would absorb one interval.
+    await waitFor(() => {
+      runIntervals();
+      expect(fetchSpy).toHaveBeenCalledWith(expect.stringContaining('/v1/strap/syncs'), expect.anything());
+    });
+  });
+
   test('a redirect without a code reports the failure', async () => {
     const dependencies = createTestDependencies();
     jest

@@ -58,7 +58,7 @@ function StrapDetails({ integration }: { integration: StrapIntegration }) {
         {...summaryText}
       />
       {integration.status !== 'unavailable' && (
-        <DataUseSection importText="Sleep and workouts, from 6 months ago" />
+        <DataUseSection importText="Sleep and workouts, going back 6 months" />
       )}
     </>
   );

@@ -77,6 +77,15 @@ describe('importing', () => {
     expect(await user.listValues()).toEqual([120]);
   });
 
+  test('keeps the UTC offset of a reading that is resent from another time zone', async () => {
+    const user = await createUser();
+    await user.importReadings([buildSample('2027-01-13T20:00:00Z', { utcOffsetMinutes: 60 })]);
+
+    await user.importReadings([buildSample('2027-01-13T20:00:00Z', { utcOffsetMinutes: 9 * 60 })]);
+
+    expect(await user.listReadings()).toMatchObject([{ utcOffsetMinutes: 60 }]);
+  });
+
   test('deletes a reading only for the account that reports the deletion', async () => {
     const [user, otherUser] = [await createUser(), await createUser()];
     const sample = buildSample('2027-01-13T09:00:00Z');
@@ -143,6 +152,15 @@ describe('reading', () => {
 
     expect(readings).toMatchObject([{ measuredAt: '2027-01-13T00:00:00.000Z' }]);
   });
+});
+
+test('getGlucoseSummary reports only the caller’s readings', async () => {
+  const [user, otherUser] = [await createUser(), await createUser()];
+
+  await user.importReadings([buildSample('2027-01-13T09:00:00Z')]);
+
+  expect(await user.callEndpoint('getGlucoseSummary')).toEqual({ hasReadings: true });
+  expect(await otherUser.callEndpoint('getGlucoseSummary')).toEqual({ hasReadings: false });
 });
 
 test('deleteGlucoseReadings removes only the caller’s readings', async () => {

@@ -73,12 +73,32 @@ export async function insertGlucoseReadings(
   return rowCount ?? 0;
 }
 
-export async function deleteReadingsByExternalId(
+export async function hasStoredReadings(database: Database, userId: string): Promise<boolean> {
+  const rows = await database
+    .select({ measuredAt: glucoseReadings.measuredAt })
+    .from(glucoseReadings)
+    .where(eq(glucoseReadings.userId, userId))
+    .limit(1);
+  return rows.length > 0;
+}
+
+/** Serializes a user's writes until the transaction ends; overlapping batches would otherwise deadlock. */
+export async function lockUserReadings(database: Database, userId: string): Promise<void> {
+  await database.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`glucose:${userId}`}, 0))`);
+}
+
+export function deleteReadingsByExternalId(
   database: Database,
   userId: string,
   externalIds: string[],
-): Promise<void> {
-  await database
+): Promise<Pick<GlucoseSample, 'externalId' | 'utcOffsetMinutes'>[]> {
+  const { externalId, utcOffsetMinutes } = glucoseReadings;
+  return database
     .delete(glucoseReadings)
-    .where(and(eq(glucoseReadings.userId, userId), inArray(glucoseReadings.externalId, externalIds)));
+    .where(and(eq(glucoseReadings.userId, userId), inArray(externalId, externalIds)))
+    .returning({ externalId, utcOffsetMinutes });
+}
+
+export async function deleteUserReadings(database: Database, userId: string): Promise<void> {
+  await database.delete(glucoseReadings).where(eq(glucoseReadings.userId, userId));
 }

@@ -68,14 +68,16 @@ export async function connectStrap(
   }
   const tokens = await exchangeCode(context, source, code);
 
-  return runInTransaction(context, (transactionContext) =>
-    startSync(transactionContext, {
+  return runInTransaction(context, async (transactionContext) => {
+    await lockConnection(transactionContext.database, userId);
+    await detachStrapEntries(transactionContext.database, userId);
+    return startSync(transactionContext, {
       userId,
       encryptedTokens: encryptTokens(config.secretKey, userId, tokens),
       isDisconnected: false,
       lastSyncAt: null,
-    }),
-  );
+    });
+  });
 }
 
 export function requestStrapSync(requestContext: RequestContext): Promise<StrapIntegration> {
@@ -99,7 +101,6 @@ export function disconnectStrap(
       await enqueueStrapJob(database, revokeStrapAccessJob, userId);
     }
     if (shouldRemoveEntries) await deleteStrapEntries(database, userId);
-    else await detachStrapEntries(database, userId);
     return getStrapIntegration(context);
   });
 }

@@ -178,6 +178,17 @@ describe('a later sync', () => {
   });
 });
 
+test('reconnecting to another strap account after a revoked grant keeps the entries', async () => {
+  const { whoop, user, entry, connectStrap } = await importRun();
+  whoop.revokeGrant();
+  await syncStrap(server.dependencies, user.id);
+  whoop.workouts = [];
+
+  await connectStrap();
+
+  expect(await user.listEntries()).toEqual([entry]);
+});
+
 describe('disconnecting', () => {
   test('removes only the imported entries when asked to', async () => {
     const { user } = await importRun();

@@ -1,20 +1,22 @@
 import { useRouter } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { ListRow } from '../../../ui/list.tsx';
-import { useGlucoseSync } from '../sync/queries.ts';
+import { useGlucoseSync, useHasEarlierReadings } from '../sync/queries.ts';
 import { useHealthStoreText } from './use-health-store-text.ts';
 
 export function HealthStoreRow() {
   const router = useRouter();
   const { status } = useGlucoseSync();
+  const hasEarlierReadings = useHasEarlierReadings();
   const { name, statusText } = useHealthStoreText();
+  const offDetail = hasEarlierReadings ? 'earlier readings kept' : 'for glucose readings';
 
   return (
     <ListRow
       icon={HeartPulse}
       tone="glucose"
       title={name}
-      subtitle={status === 'off' ? 'Off · for glucose readings' : statusText}
+      subtitle={status === 'off' ? `${statusText} · ${offDetail}` : statusText}
       onPress={() => router.push('/health-store')}
     />
   );

@@ -5,13 +5,14 @@ import { Button } from '../../../ui/button.tsx';
 import { BackHeader } from '../../../ui/header.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { useShowToast } from '../../../ui/toast.tsx';
-import { confirmDisconnection } from '../../integrations/confirm-disconnection.ts';
+import { confirmDataRemoval, confirmDisconnection } from '../../integrations/confirm-disconnection.ts';
 import { DataUseSection } from '../../integrations/data-use-section.tsx';
 import { IntegrationSummary } from '../../integrations/integration-summary.tsx';
 import {
   useConnectHealthStore,
   useDisconnectHealthStore,
   useGlucoseSync,
+  useHasEarlierReadings,
   useOpenHealthSettings,
 } from '../sync/queries.ts';
 import { FIRST_IMPORT_DAY_COUNT } from '../sync/sync-state.ts';
@@ -33,10 +34,9 @@ export function HealthStoreScreen() {
         {...summaryText}
       />
       {status === 'importing' && <ImportProgress progress={importProgress} />}
-      {needsAccess ? (
-        <AccessSteps steps={accessSteps} />
-      ) : (
-        <DataUseSection importText={`Blood glucose only, from ${FIRST_IMPORT_DAY_COUNT} days ago`} />
+      {needsAccess && <AccessSteps steps={accessSteps} />}
+      {!needsAccess && status !== 'unavailable' && (
+        <DataUseSection importText={`Blood glucose only, going back ${FIRST_IMPORT_DAY_COUNT} days`} />
       )}
     </Screen>
   );
@@ -46,23 +46,40 @@ function HealthStoreActions({ name }: { name: string }) {
   const { dialogs } = useDependencies();
   const showToast = useShowToast();
   const { status, isSyncing, startSync } = useGlucoseSync();
+  const hasEarlierReadings = useHasEarlierReadings();
   const connection = useConnectHealthStore();
   const disconnection = useDisconnectHealthStore();
   const settingsLink = useOpenHealthSettings();
+  const integrationNames = { sourceName: name, dataName: 'readings' };
   const reportFailure = { onError: (error: Error) => showToast({ message: getErrorText(error) }) };
 
   async function handleDisconnect() {
-    const choice = await confirmDisconnection(dialogs, { sourceName: name, dataName: 'readings' });
+    const choice = await confirmDisconnection(dialogs, integrationNames);
     if (choice !== null) disconnection.mutate(choice, reportFailure);
   }
 
-  if (status === 'off' || status === 'unavailable') {
+  async function handleRemove() {
+    const isConfirmed = await confirmDataRemoval(dialogs, integrationNames);
+    if (isConfirmed) disconnection.mutate({ shouldRemoveData: true }, reportFailure);
+  }
+
+  if (status === 'off') {
     return (
-      <Button
-        label={`Connect ${name}`}
-        isLoading={connection.isPending}
-        onPress={() => connection.mutate(undefined, reportFailure)}
-      />
+      <>
+        <Button
+          label={`Connect ${name}`}
+          isLoading={connection.isPending}
+          onPress={() => connection.mutate(undefined, reportFailure)}
+        />
+        {hasEarlierReadings && (
+          <Button
+            label="Remove readings"
+            variant="plain"
+            isLoading={disconnection.isPending}
+            onPress={() => void handleRemove()}
+          />
+        )}
+      </>
     );
   }
   return (
@@ -73,6 +90,7 @@ function HealthStoreActions({ name }: { name: string }) {
       {status === 'connected' && (
         <Button label="Sync now" variant="secondary" isLoading={isSyncing} onPress={startSync} />
       )}
+      {status === 'unavailable' && <Button label="Check again" isLoading={isSyncing} onPress={startSync} />}
       {status === 'error' && <Button label="Try again" onPress={startSync} />}
       <Button
         label="Disconnect"

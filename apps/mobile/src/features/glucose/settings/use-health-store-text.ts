@@ -4,7 +4,7 @@ import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import type { HealthStoreProvider } from '../../../dependencies/health-store.ts';
 import type { IntegrationText } from '../../integrations/integration-summary.tsx';
 import { useConnectedText } from '../../integrations/use-connected-text.ts';
-import { useGlucoseSync } from '../sync/queries.ts';
+import { useGlucoseSync, useHasEarlierReadings } from '../sync/queries.ts';
 import type { GlucoseSyncStatus } from '../sync/sync-state.ts';
 
 const PROVIDER_TEXTS = {
@@ -19,7 +19,7 @@ const PROVIDER_TEXTS = {
   },
   health_connect: {
     name: 'Health Connect',
-    unavailableMessage: 'Install or update Health Connect from Google Play, then connect again.',
+    unavailableMessage: 'Install or update Health Connect from Google Play, then come back here.',
     accessSteps: [
       'In Health Connect, tap App permissions.',
       'Choose Food Journal and allow Blood glucose.',
@@ -32,13 +32,10 @@ const PROVIDER_TEXTS = {
 export function useHealthStoreText(): IntegrationText & { name: string; accessSteps: string[] } {
   const { name, unavailableMessage, accessSteps } = PROVIDER_TEXTS[useDependencies().healthStore.provider];
   const { status, lastSyncAt, error } = useGlucoseSync();
+  const offText = useHasEarlierReadings() ? getEarlierReadingsText(name) : getIntroductionText(name);
 
   const texts: Record<GlucoseSyncStatus, IntegrationText> = {
-    off: {
-      statusText: 'Off',
-      title: 'See glucose beside your meals',
-      message: `If your glucose monitor shares with ${name}, its readings can appear on Today.`,
-    },
+    off: offText,
     unavailable: {
       statusText: 'Off · not available',
       title: `${name} isn’t available`,
@@ -71,4 +68,20 @@ export function useHealthStoreText(): IntegrationText & { name: string; accessSt
     },
   };
   return { name, accessSteps, ...texts[status] };
+}
+
+function getIntroductionText(name: string): IntegrationText {
+  return {
+    statusText: 'Off',
+    title: 'See glucose beside your meals',
+    message: `If your glucose monitor shares with ${name}, its readings can appear on Today.`,
+  };
+}
+
+function getEarlierReadingsText(name: string): IntegrationText {
+  return {
+    statusText: 'Off on this phone',
+    title: 'Your earlier readings are kept',
+    message: `They were imported before, or on another phone. Connect ${name} to bring in new ones from this phone.`,
+  };
 }

@@ -1,10 +1,12 @@
+import type { GlucoseChanges } from '@food-journal/core';
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
-import { useDependencies, type AppDependencies } from '../../../dependencies/app-dependencies.ts';
+import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import { parseStoredJson } from '../../../storage/parse-stored-json.ts';
 import { useAccount } from '../../account/scope/account-provider.tsx';
 import type { AccountScope } from '../../account/scope/account-scope.ts';
 import { SYNC_TRIGGERS } from '../../integrations/sync-triggers.ts';
-import { syncGlucose } from './sync-glucose.ts';
+import { DERIVED_FROM_JOURNAL_KEY } from '../../journal/data/journal-cache.ts';
+import { syncGlucose, type GlucoseSyncContext } from './sync-glucose.ts';
 import {
   createInitialSyncState,
   getGlucoseSyncStatus,
@@ -14,7 +16,10 @@ import {
 
 const STATE_STORAGE_KEY = 'glucose-sync';
 const STATE_QUERY_KEY = ['glucose-sync-state'];
+const SUMMARY_QUERY_KEY = [...DERIVED_FROM_JOURNAL_KEY, 'glucose-summary'];
 const SYNC_QUERY_KEY = ['glucose-sync'];
+/** Mutations of one scope run in order, so an upload in flight cannot arrive after a removal. */
+const WRITE_SCOPE = { id: 'glucose' };
 
 function createStateQuery({ storage }: AccountScope) {
   return queryOptions({
@@ -36,10 +41,18 @@ async function storeState(
 }
 
 /** As a query, the sync runs once however many triggers coincide, and can be cancelled. */
-function createSyncQuery(scope: AccountScope, dependencies: AppDependencies) {
+function useSyncQueryOptions() {
+  const scope = useAccount();
+  const { clock, healthStore } = useDependencies();
+  const { mutateAsync: uploadChanges } = useMutation({
+    scope: WRITE_SCOPE,
+    async mutationFn(changes: GlucoseChanges) {
+      await scope.api.callEndpoint('importGlucoseReadings', changes);
+    },
+  });
   return queryOptions({
     queryKey: SYNC_QUERY_KEY,
-    queryFn: ({ signal }) => runSync(scope, dependencies, signal),
+    queryFn: ({ signal }) => runSync(scope, { clock, healthStore, uploadChanges }, signal),
     // The access check works offline.
     networkMode: 'always',
   });
@@ -47,7 +60,7 @@ function createSyncQuery(scope: AccountScope, dependencies: AppDependencies) {
 
 async function runSync(
   scope: AccountScope,
-  { clock, healthStore }: AppDependencies,
+  context: Omit<GlucoseSyncContext, 'saveState'>,
   signal: AbortSignal,
 ): Promise<null> {
   const state = await scope.queryClient.query(createStateQuery(scope));
@@ -61,11 +74,10 @@ async function runSync(
   try {
     await syncGlucose(
       {
-        clock,
-        healthStore,
+        ...context,
         async uploadChanges(changes) {
           requireNotCancelled();
-          await scope.api.callEndpoint('importGlucoseReadings', changes);
+          await context.uploadChanges(changes);
           uploadCount += 1;
         },
         async saveState(nextState) {
@@ -82,7 +94,7 @@ async function runSync(
 }
 
 export function useAutomaticGlucoseSync(): void {
-  useQuery({ ...createSyncQuery(useAccount(), useDependencies()), ...SYNC_TRIGGERS });
+  useQuery({ ...useSyncQueryOptions(), ...SYNC_TRIGGERS });
 }
 
 /** The status of the sync on this phone. Calling this hook starts no sync. */
@@ -90,7 +102,7 @@ export function useGlucoseSync() {
   const scope = useAccount();
   const { data: state = null } = useQuery(createStateQuery(scope));
   const { error, isFetching, refetch } = useQuery({
-    ...createSyncQuery(scope, useDependencies()),
+    ...useSyncQueryOptions(),
     enabled: false,
   });
 
@@ -102,6 +114,18 @@ export function useGlucoseSync() {
     isSyncing: isFetching,
     startSync: () => void refetch(),
   };
+}
+
+/** Whether sync is off while the journal has readings, from an earlier connection or another phone. */
+export function useHasEarlierReadings(): boolean {
+  const scope = useAccount();
+  const isSyncOff = useQuery(createStateQuery(scope)).data === null;
+  const { data: summary } = useQuery({
+    queryKey: SUMMARY_QUERY_KEY,
+    queryFn: () => scope.api.callEndpoint('getGlucoseSummary', {}),
+    enabled: isSyncOff,
+  });
+  return isSyncOff && summary?.hasReadings === true;
 }
 
 export function useConnectHealthStore() {
@@ -128,10 +152,12 @@ export function useOpenHealthSettings() {
 export function useDisconnectHealthStore() {
   const scope = useAccount();
   return useMutation({
+    scope: WRITE_SCOPE,
+    onMutate: () => scope.queryClient.cancelQueries({ queryKey: SYNC_QUERY_KEY }),
     async mutationFn({ shouldRemoveData }: { shouldRemoveData: boolean }) {
-      await scope.queryClient.cancelQueries({ queryKey: SYNC_QUERY_KEY });
       if (shouldRemoveData) {
         await scope.api.callEndpoint('deleteGlucoseReadings', {});
+        scope.queryClient.setQueryData(SUMMARY_QUERY_KEY, { hasReadings: false });
         void scope.journalCache.invalidate();
       }
       await storeState(scope, null);

@@ -32,9 +32,9 @@ async function createPhone(samples: GlucoseSample[], provider?: HealthStoreProvi
   await healthStore.requestAccess();
   const uploads: GlucoseChanges[] = [];
   const uploadChanges = vi.fn(async (changes: GlucoseChanges) => void uploads.push(changes));
-  let state = createInitialSyncState(clock.getCurrentTime());
+  let state: GlucoseSyncState | null = createInitialSyncState(clock.getCurrentTime());
 
-  async function saveState(nextState: GlucoseSyncState) {
+  async function saveState(nextState: GlucoseSyncState | null) {
     state = nextState;
   }
 
@@ -42,7 +42,9 @@ async function createPhone(samples: GlucoseSample[], provider?: HealthStoreProvi
     healthStore,
     uploads,
     uploadChanges,
-    runSync: () => syncGlucose({ clock, healthStore, uploadChanges, saveState }, state),
+    async runSync() {
+      if (state !== null) await syncGlucose({ clock, healthStore, uploadChanges, saveState }, state);
+    },
     getState: () => state,
     listUploadedSamples: () => uploads.flatMap((upload) => upload.readings),
     async setPermission(isAllowed: boolean) {
@@ -147,6 +149,26 @@ test('discards the cursor when access returns', async () => {
   await phone.runSync();
 
   expect(phone.uploads).toEqual([{ readings: samples }, { readings: samples }]);
+});
+
+test('switches sync off on a restored phone that has not asked for access', async () => {
+  const phone = await createPhone(buildSamples(1));
+  await phone.runSync();
+  vi.spyOn(phone.healthStore, 'getAccess').mockResolvedValue('not_requested');
+
+  await phone.runSync();
+
+  expect(phone.getState()).toBeNull();
+});
+
+test('switches sync off once Health Connect is installed, so that connecting asks for access', async () => {
+  const phone = await createPhone(buildSamples(1), 'health_connect');
+  vi.spyOn(phone.healthStore, 'getAccess').mockResolvedValueOnce('unavailable').mockResolvedValue('denied');
+  await phone.runSync();
+
+  await phone.runSync();
+
+  expect(phone.getState()).toBeNull();
 });
 
 test('a locked device changes nothing', async () => {

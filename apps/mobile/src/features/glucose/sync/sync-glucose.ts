@@ -6,13 +6,18 @@ export interface GlucoseSyncContext {
   clock: Clock;
   healthStore: HealthStore;
   uploadChanges: (changes: GlucoseChanges) => Promise<void>;
-  saveState: (state: GlucoseSyncState) => Promise<void>;
+  /** `null` switches sync off. */
+  saveState: (state: GlucoseSyncState | null) => Promise<void>;
 }
 
 /** Uploads what the health store has gained or lost since `state.cursor`. */
 export async function syncGlucose(context: GlucoseSyncContext, state: GlucoseSyncState): Promise<void> {
   const access = await context.healthStore.getAccess();
   if (access === 'locked') return;
+  // The settings link is of no use before the prompt, which only connecting shows.
+  const isNewlyInstalled = access === 'denied' && state.access === 'unavailable';
+  if (access === 'not_requested' || isNewlyInstalled) return context.saveState(null);
+
   // A cursor may skip the samples written while access was off, so each change of access discards it.
   const currentState =
     access === state.access ? state : { ...createInitialSyncState(context.clock.getCurrentTime()), access };

@@ -1,0 +1,25 @@
+import {
+  getLocalDate,
+  getMinuteOfDay,
+  type GlucoseReading,
+  type LocalDate,
+  type MealEntry,
+} from '@food-journal/core';
+
+/**
+ * Returns the meals on the line of `date`, whose `readings` are oldest first. A meal takes the UTC offset of
+ * the reading before it, because readings imported after travel can have another offset than the meal.
+ */
+export function locateMeals<Meal extends Pick<MealEntry, 'occurredAt' | 'utcOffsetMinutes'>>(
+  meals: readonly Meal[],
+  readings: readonly GlucoseReading[],
+  date: LocalDate,
+): { meal: Meal; minutes: number }[] {
+  return meals.flatMap((meal) => {
+    const mealTimeMs = Date.parse(meal.occurredAt);
+    const previousReading = readings.findLast((reading) => Date.parse(reading.measuredAt) <= mealTimeMs);
+    const { utcOffsetMinutes } = previousReading ?? readings[0] ?? meal;
+    if (getLocalDate(meal.occurredAt, utcOffsetMinutes) !== date) return [];
+    return [{ meal, minutes: getMinuteOfDay(meal.occurredAt, utcOffsetMinutes) }];
+  });
+}
