@@ -49,6 +49,6 @@ export default {
   maxWorkers: WORKER_COUNT,
   globalSetup: '<rootDir>/test/support/phone/global-setup.cjs',
   globalTeardown: '<rootDir>/test/support/phone/global-teardown.cjs',
-  // The first render of a file loads, and on a cold cache transpiles, the whole app.
+  // The first render of a file loads, and on a cold cache transpiles, most of React Native.
   testTimeout: 180_000,
 };

@@ -7,6 +7,9 @@ import { createUser } from './test-api.ts';
 
 const routeContext = getMockContext('apps/mobile/src/app');
 
+// The router loads a route as it renders, and on a cold cache transpiling it would exceed a query's timeout.
+for (const routePath of routeContext.keys()) routeContext(routePath);
+
 interface RenderOptions {
   path?: string;
   /** The signed-in user; by default a new one. `null` stores no session. */
