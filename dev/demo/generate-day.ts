@@ -75,7 +75,7 @@ function generateMeal(day: Day, hour: number, dishes: DishList, location: MealLo
       ? random.pickItem(['Ate slowly, without my phone.', 'Would make this again.'])
       : null,
   });
-  return meal.type === 'meal' ? { ...meal, photoId: photoName, recognitionStatus: 'done' } : meal;
+  return { ...meal, photoId: photoName, recognitionStatus: 'done' };
 }
 
 function generateWater(day: Day, usualHour: number): Entry {

@@ -32,7 +32,7 @@ export function createHeadlessPhone({ apiUrl, clock }) {
 
     fetchProfile() {
       const { queryClient, api } = phone.scope;
-      return queryClient.fetchQuery({
+      return queryClient.query({
         queryKey: PROFILE_QUERY_KEY,
         queryFn: () => api.callEndpoint('getProfile', {}),
       });
@@ -40,7 +40,7 @@ export function createHeadlessPhone({ apiUrl, clock }) {
 
     fetchWeek(localDate) {
       const query = createWeekQuery(phone.scope, currentUser.id, getWeekRange(localDate));
-      return phone.scope.queryClient.prefetchQuery({ ...query, staleTime: 0, retry: false });
+      return Promise.allSettled([phone.scope.queryClient.query({ ...query, staleTime: 0, retry: false })]);
     },
 
     /** The entries of the week of `localDate`, as a screen would show them. */
