@@ -76,6 +76,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ['react-native-permissions', { iosPermissions: ['Camera'] }],
       'expo-localization',
       ['expo-notifications', { color: BRAND_COLOR }],
+      '@food-journal/mobile/plugins/time-zone-receiver.cjs',
       'expo-iap',
       [
         '@kingstinct/react-native-healthkit',

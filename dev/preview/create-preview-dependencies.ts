@@ -6,8 +6,10 @@ import {
 } from '@food-journal/fakes/phone/billing-provider.ts';
 import { createFakeHealthStore, parseFakeHealthScenario } from '@food-journal/fakes/phone/health-store.ts';
 import { createFakeNotifications } from '@food-journal/fakes/phone/notifications.ts';
+import { PREVIEW_STORAGE_KEYS } from '@food-journal/fakes/phone/preview-storage-keys.ts';
 import { connectivity } from '@food-journal/mobile/adapters/connectivity.ts';
 import { getDeviceLocale } from '@food-journal/mobile/adapters/device-locale.ts';
+import { clearImageCache } from '@food-journal/mobile/adapters/image-cache.ts';
 import { openWebPage } from '@food-journal/mobile/adapters/open-web-page.ts';
 import type { AppDependencies } from '@food-journal/mobile/dependencies/app-dependencies.ts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -19,7 +21,7 @@ import { photoPicker } from './adapters/photo-picker.ts';
 import { sheetPresentation } from './adapters/sheet-presentation.tsx';
 import { openSystemSettings } from './adapters/system-settings.ts';
 import { textSharing } from './adapters/text-sharing.ts';
-import { tokenStore } from './adapters/token-store.ts';
+import { createTokenStore } from './adapters/token-store.ts';
 
 export async function createPreviewDependencies(apiUrl: string): Promise<AppDependencies> {
   const query = new URLSearchParams(location.search);
@@ -32,6 +34,7 @@ export async function createPreviewDependencies(apiUrl: string): Promise<AppDepe
       storage: AsyncStorage,
       scenario: parseFakeStoreScenario(query.get('store')),
     }),
+    clearImageCache,
     clock: systemClock,
     connectivity,
     DateTimePicker: BrowserDateTimePicker,
@@ -53,8 +56,9 @@ export async function createPreviewDependencies(apiUrl: string): Promise<AppDepe
     photoFiles: await loadPhotoFiles(),
     photoPicker,
     sheetPresentation,
+    signedOutTokenStore: createTokenStore(PREVIEW_STORAGE_KEYS.signedOutTokens),
     storage: AsyncStorage,
     textSharing,
-    tokenStore,
+    tokenStore: createTokenStore(PREVIEW_STORAGE_KEYS.session),
   };
 }

@@ -31,6 +31,7 @@ export function createTestDependencies() {
       dialogs,
       storage: createMemoryStorage(),
     }),
+    clearImageCache: jest.fn(async () => {}),
     clock,
     connectivity: createFakeConnectivity(),
     DateTimePicker: FakeDateTimePicker,
@@ -52,6 +53,7 @@ export function createTestDependencies() {
     photoFiles: createMemoryPhotoFiles(),
     photoPicker: createFakePhotoPicker(MEAL_PHOTO_PATH),
     sheetPresentation,
+    signedOutTokenStore: createMemoryTokenStore(),
     storage: createMemoryStorage(),
     textSharing: {
       copyText: jest.fn(async (_text: string) => {}),

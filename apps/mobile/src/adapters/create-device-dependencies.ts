@@ -15,19 +15,21 @@ import { haptics } from './haptics.ts';
 import { IosDateTimePicker } from './ios-date-time-picker.tsx';
 import { healthConnectStore } from './health-store/health-connect-store.ts';
 import { healthKitStore } from './health-store/health-kit-store.ts';
+import { clearImageCache } from './image-cache.ts';
 import { createNotifications } from './notifications.ts';
 import { openWebPage } from './open-web-page.ts';
 import { createPhotoFiles } from './photo-files.ts';
 import { photoPicker } from './photo-picker.ts';
 import { sheetPresentation } from './sheet-presentation.ts';
 import { textSharing } from './text-sharing.ts';
-import { tokenStore } from './token-store.ts';
+import { createTokenStore } from './token-store.ts';
 
 export function createDeviceDependencies(apiUrl: string): AppDependencies {
   return {
     apiUrl,
     authorizationBrowser,
     billingProvider: createBillingProvider(Constants.expoConfig?.android?.package),
+    clearImageCache,
     clock: systemClock,
     connectivity,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
@@ -44,8 +46,9 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     photoFiles: createPhotoFiles(),
     photoPicker,
     sheetPresentation,
+    signedOutTokenStore: createTokenStore('signed-out-tokens'),
     storage: AsyncStorage,
     textSharing,
-    tokenStore,
+    tokenStore: createTokenStore('session'),
   };
 }

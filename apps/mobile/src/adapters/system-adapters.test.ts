@@ -8,7 +8,7 @@ import { connectivity } from './connectivity.ts';
 import { getDeviceLocale } from './device-locale.ts';
 import { dialogs } from './dialogs.ts';
 import { haptics } from './haptics.ts';
-import { tokenStore } from './token-store.ts';
+import { createTokenStore } from './token-store.ts';
 
 jest.mock('expo-haptics');
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
@@ -103,6 +103,8 @@ describe('dialogs', () => {
 });
 
 describe('tokenStore', () => {
+  const tokenStore = createTokenStore('session');
+
   test('reads the token that was written', async () => {
     await tokenStore.writeToken('secret');
 

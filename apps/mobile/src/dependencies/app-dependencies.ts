@@ -22,6 +22,8 @@ export interface AppDependencies {
   apiUrl: string;
   authorizationBrowser: AuthorizationBrowser;
   billingProvider: BillingProvider;
+  /** Deletes the downloaded photos from the disk and from memory. */
+  clearImageCache: () => Promise<void>;
   clock: Clock;
   connectivity: Connectivity;
   DateTimePicker: DateTimePicker;
@@ -40,8 +42,11 @@ export interface AppDependencies {
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
   sheetPresentation: SheetPresentation;
+  /** Holds the tokens of signed-out sessions until the server has ended them. */
+  signedOutTokenStore: TokenStore;
   storage: KeyValueStorage;
   textSharing: TextSharing;
+  /** Holds the serialised session. */
   tokenStore: TokenStore;
 }
 

@@ -1,4 +1,4 @@
-/** Holds one secret, the serialised session, in the platform's secure storage. */
+/** Holds one secret in the platform's secure storage. */
 export interface TokenStore {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;

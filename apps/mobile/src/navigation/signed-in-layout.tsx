@@ -7,6 +7,7 @@ import { PendingInviteGate } from '../features/human-coaching/join/pending-invit
 import { useCoachLinksQuery } from '../features/human-coaching/link/queries.ts';
 import { useCoachingSync } from '../features/human-coaching/use-coaching-sync.ts';
 import { useIntegrationSync } from '../features/integrations/use-integration-sync.ts';
+import { useReminderCancellation } from '../features/reminders/use-reminders.ts';
 import { AccountLoadingScreen } from './account-loading-screen.tsx';
 import { AppStack } from './app-stack.tsx';
 
@@ -32,10 +33,13 @@ function AccountLoader() {
 /** When a guard removes the current route, the stack shows the first one that is allowed. */
 function SignedInStack() {
   const isOnboarded = useProfile().onboardingStep === 'complete';
-  const hasPlanAccess = usePlanAccess() === 'granted';
+  const planAccess = usePlanAccess();
+  const hasPlanAccess = planAccess === 'granted';
   useBillingSync();
   useCoachingSync();
   useIntegrationSync();
+  // Without a plan the user can neither add an entry nor reach the reminder settings.
+  useReminderCancellation(planAccess === 'denied');
 
   return (
     <AppStack>

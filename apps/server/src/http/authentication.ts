@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import type { ServerDependencies } from '../dependencies.ts';
 import { findSessionUserId } from '../features/auth/sessions.ts';
 import { ApiError } from './api-error.ts';
+import { getClientNetwork } from './client-network.ts';
 import type { PublicRequestContext, RequestContext } from './request-context.ts';
 
 export function createPublicContext(
@@ -10,7 +11,7 @@ export function createPublicContext(
 ): PublicRequestContext {
   return {
     ...dependencies,
-    clientIp: request.ip,
+    clientIp: getClientNetwork(request.ip),
     sessionToken: /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1],
     idempotencyKey: request.headers['idempotency-key']?.toString(),
   };

@@ -2,6 +2,7 @@ import type { Endpoint, InputOf, OutputOf } from '@food-journal/core';
 import type { ServerDependencies } from '../dependencies.ts';
 
 export interface PublicRequestContext extends ServerDependencies {
+  /** The subject of per-IP rate limits: an IPv4 address, or the first address of an IPv6 /64. */
   clientIp: string;
   /** The bearer token as sent. On a public endpoint it is unverified. */
   sessionToken: string | undefined;

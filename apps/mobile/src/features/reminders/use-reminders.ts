@@ -31,6 +31,14 @@ export function useReminderSchedule(): void {
   useEffect(() => replaceSchedule(), [scheduleJson, permission, timeZone]);
 }
 
+/** Cancels all reminders when `shouldCancel` is true. `useReminderSchedule` restores them when it mounts. */
+export function useReminderCancellation(shouldCancel: boolean): void {
+  const { notifications } = useDependencies();
+  useEffect(() => {
+    if (shouldCancel) void notifications.replaceSchedule([]);
+  }, [notifications, shouldCancel]);
+}
+
 /** Opens the route of each tapped notification, local or push. */
 export function useNotificationRouting(): void {
   const router = useRouter();

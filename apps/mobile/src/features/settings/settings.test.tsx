@@ -6,10 +6,19 @@ import { resumeApp } from '@food-journal/test/support/phone/resume-app.ts';
 import { createUser } from '@food-journal/test/support/phone/test-api.ts';
 import { waitForProfile } from '@food-journal/test/support/phone/wait-for-profile.ts';
 import { afterEach, describe, expect, jest, test } from '@jest/globals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function turnOnSwitch(name: string) {
   fireEvent(await screen.findByRole('switch', { name }), 'valueChange', true);
+}
+
+async function createDependenciesWithReminder() {
+  const dependencies = createTestDependencies();
+  const trigger = { type: 'daily', hour: 18, minute: 0 } as const;
+  await dependencies.notifications.replaceSchedule([
+    { id: 'daily', title: '', body: '', path: '/', trigger },
+  ]);
+  return dependencies;
 }
 
 const realFetch = globalThis.fetch;
@@ -88,6 +97,24 @@ describe('reminders', () => {
     expect(await screen.findByDisplayValue('By the river')).toBeOnTheScreen();
   });
 
+  test('stop when the plan has lapsed', async () => {
+    const dependencies = await createDependenciesWithReminder();
+
+    await renderApp({ user: await createUser({ productId: null }), dependencies });
+
+    await waitFor(() => expect(dependencies.notifications.schedule).toEqual([]));
+  });
+
+  test('stop when the account was deleted on another device', async () => {
+    const user = await createUser();
+    const dependencies = await createDependenciesWithReminder();
+    await user.callEndpoint('deleteAccount');
+
+    await renderApp({ user, dependencies });
+
+    await waitFor(() => expect(dependencies.notifications.schedule).toEqual([]));
+  });
+
   test('links to the system settings after a denied permission', async () => {
     const { dependencies } = await renderApp({ path: '/reminders' });
     dependencies.dialogs.shouldConfirm = false;
@@ -112,7 +139,24 @@ describe('leaving', () => {
     await waitFor(async () => expect((await user.sendRequest('getProfile')).statusCode).toBe(401));
     expect(await dependencies.tokenStore.readToken()).toBeNull();
     expect(await dependencies.storage.getAllKeys()).toEqual([]);
+    expect(dependencies.clearImageCache).toHaveBeenCalled();
     expect(dependencies.notifications.schedule).toEqual([]);
+  });
+
+  test('signing out offline ends the server session on reconnect', async () => {
+    const { user, dependencies } = await renderApp({ path: '/settings' });
+    await screen.findByRole('button', { name: 'Sign out' });
+    globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
+    await pressButton('Sign out');
+    await waitFor(async () =>
+      expect(await dependencies.signedOutTokenStore.readToken()).toContain(user.token),
+    );
+
+    globalThis.fetch = realFetch;
+    act(() => dependencies.connectivity.setOnline(true));
+
+    await waitFor(async () => expect(await dependencies.signedOutTokenStore.readToken()).toBeNull());
+    expect((await user.sendRequest('getProfile')).statusCode).toBe(401);
   });
 
   test('signing out with a pending entry warns first', async () => {

@@ -1,5 +1,5 @@
 import { readdir } from 'node:fs/promises';
-import { ENTRY_TYPES } from '@food-journal/core';
+import { DAY_MS, ENTRY_TYPES } from '@food-journal/core';
 import { TEST_WEEK } from '@food-journal/test/support/entries.ts';
 import {
   receiveMail,
@@ -23,6 +23,11 @@ async function findTablesContaining(pattern: string): Promise<string[]> {
   );
   const { rows } = await server.pool.query(queries.join(' union '), [pattern]);
   return rows.map(({ name }) => name);
+}
+
+async function retryFailedJobs(): Promise<void> {
+  await server.pool.query('update graphile_worker._private_jobs set run_at = now() where attempts > 0');
+  await server.runJobs();
 }
 
 function submitForm(url: string, fields: Record<string, string>) {
@@ -107,13 +112,28 @@ describe('the erasure job', () => {
     expect(revokeAccess).toHaveBeenCalledOnce();
   });
 
-  test('erases the account when the strap provider fails', async () => {
+  test('retries a failed revocation of the strap tokens', async () => {
+    const { user, connectStrap } = await createStrapUser(server);
+    await connectStrap();
+    const revokeAccess = vi.spyOn(server.dependencies.strapSource, 'revokeAccess');
+    revokeAccess.mockRejectedValueOnce(new Error('503'));
+    await user.callEndpoint('deleteAccount');
+    await server.runJobs();
+
+    await retryFailedJobs();
+
+    expect(revokeAccess.mock.settledResults.map(({ type }) => type)).toEqual(['rejected', 'fulfilled']);
+  });
+
+  test('erases the account when the strap provider still fails after a day', async () => {
     const { user, connectStrap } = await createStrapUser(server);
     await connectStrap();
     vi.spyOn(server.dependencies.strapSource, 'revokeAccess').mockRejectedValue(new Error('503'));
-
     await user.callEndpoint('deleteAccount');
     await server.runJobs();
+
+    server.clock.advanceTime(DAY_MS);
+    await retryFailedJobs();
 
     expect(await findTablesContaining(user.id)).toEqual([]);
   });

@@ -3,12 +3,13 @@ import { Readable } from 'node:stream';
 import { ZipArchive } from 'archiver';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { selectPhotoMealIds } from '../../journal/photos/queries.ts';
+import { getPhotoPath, readEntryPages } from './entry-export.ts';
 import { EXPORTED_TABLES } from './exported-tables.ts';
 import { readRowPages } from './table-export.ts';
 
 const FORMAT_VERSION = 1;
 
-/** Streams one JSON object with an array per table, holding one page of rows in memory at a time. */
+/** Streams one JSON object with the entries and an array per other table, holding one page of rows in memory at a time. */
 export function createJsonStream(dependencies: ServerDependencies, userId: string): Readable {
   return Readable.from(generateJson(dependencies, userId), { objectMode: false });
 }
@@ -27,16 +28,21 @@ async function* generateJson(
   userId: string,
 ): AsyncGenerator<string> {
   yield `{\n"formatVersion": ${FORMAT_VERSION},\n"exportedAt": "${clock.getCurrentTime().toISOString()}"`;
+  yield* generateArrayProperty('entries', readEntryPages(database, userId));
   for (const [key, tableExport] of Object.entries(EXPORTED_TABLES)) {
-    yield `,\n"${key}": [`;
-    let separator = '\n';
-    for await (const rows of readRowPages(database, tableExport, userId)) {
-      yield separator + rows.map((row) => JSON.stringify(row)).join(',\n');
-      separator = ',\n';
-    }
-    yield '\n]';
+    yield* generateArrayProperty(key, readRowPages(database, tableExport, userId));
   }
   yield '\n}\n';
+}
+
+async function* generateArrayProperty(key: string, pages: AsyncIterable<object[]>): AsyncGenerator<string> {
+  yield `,\n"${key}": [`;
+  let separator = '\n';
+  for await (const rows of pages) {
+    yield separator + rows.map((row) => JSON.stringify(row)).join(',\n');
+    separator = ',\n';
+  }
+  yield '\n]';
 }
 
 async function writeArchive(
@@ -56,7 +62,7 @@ async function writeArchive(
     if (archive.destroyed) return;
     const jpeg = await dependencies.photoStorage.readPhoto({ userId, mealId }, 'full');
     // The meal can have been deleted since the query.
-    if (jpeg !== null) await appendEntry(Readable.from(jpeg), { name: `photos/${mealId}.jpg`, store: true });
+    if (jpeg !== null) await appendEntry(Readable.from(jpeg), { name: getPhotoPath(mealId), store: true });
   }
   await archive.finalize();
 }

@@ -8,16 +8,15 @@ import { challengeMarks, challenges } from '../../challenges/tables.ts';
 import { glucoseReadings } from '../../glucose/tables.ts';
 import { humanCoachingExports } from '../../human-coaching/exported-tables.ts';
 import { pushTokens } from '../../human-coaching/tables.ts';
-import * as journalTables from '../../journal/tables.ts';
+import { entries, entryTombstones } from '../../journal/tables.ts';
 import * as strapTables from '../../strap/tables.ts';
 import { profiles } from '../tables.ts';
 import { exportChildRows, exportUserRows, type TableExport } from './table-export.ts';
 
-const { entries, mealEntries } = journalTables;
 const { strapConnections } = strapTables;
-const entriesExport = exportUserRows(entries, [entries.searchVector]);
+const entriesExport = exportUserRows(entries);
 
-/** The arrays of the export, by their JSON key. A table is either here or in `UNEXPORTED_TABLES`. */
+/** The arrays that follow `entries`, by JSON key. A table is here, in `ENTRY_TABLES` or in `UNEXPORTED_TABLES`. */
 export const EXPORTED_TABLES: Record<string, TableExport> = {
   users: {
     table: users,
@@ -25,13 +24,7 @@ export const EXPORTED_TABLES: Record<string, TableExport> = {
     omittedColumns: [users.passwordHash],
   },
   profiles: exportUserRows(profiles),
-  entries: entriesExport,
-  mealEntries: exportChildRows(entriesExport, mealEntries.id),
-  moodEntries: exportChildRows(entriesExport, journalTables.moodEntries.id),
-  waterEntries: exportChildRows(entriesExport, journalTables.waterEntries.id),
-  movementEntries: exportChildRows(entriesExport, journalTables.movementEntries.id),
-  sleepEntries: exportChildRows(entriesExport, journalTables.sleepEntries.id),
-  entryTombstones: exportUserRows(journalTables.entryTombstones),
+  entryTombstones: exportUserRows(entryTombstones),
   subscriptions: exportUserRows(subscriptions, [
     subscriptions.externalId,
     subscriptions.predecessorExternalId,
