@@ -31,8 +31,8 @@ test.each(['a\0b', 'a\uD83Db'])('rejects text that PostgreSQL cannot store: %j',
   expect(() => parseInput(schema, { note })).toThrow('note must not contain NUL');
 });
 
-test('converts an instant with an offset to UTC', () => {
-  expect(parseInput(schema, { occurredAt: '2027-01-14T21:00:00-05:00' })).toEqual({
+test.each(['2027-01-14T21:00:00-05:00', '2027-01-14 21:00-0500'])('converts %s to UTC', (occurredAt) => {
+  expect(parseInput(schema, { occurredAt })).toEqual({
     occurredAt: '2027-01-15T02:00:00.000Z',
   });
 });
