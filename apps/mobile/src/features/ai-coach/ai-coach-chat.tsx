@@ -7,6 +7,7 @@ import { getLoadStatus } from '../../api/query-client.ts';
 import { useDependencies } from '../../dependencies/app-dependencies.ts';
 import { useFormatter } from '../../format/use-formatter.ts';
 import { Badge } from '../../ui/badge.tsx';
+import { ChatPlaceholder } from '../../ui/chat/chat-placeholder.tsx';
 import { ChatScreen } from '../../ui/chat/chat-screen.tsx';
 import { ChatSkeleton } from '../../ui/chat/chat-skeleton.tsx';
 import { MessageComposer } from '../../ui/chat/message-composer.tsx';
@@ -32,7 +33,7 @@ export function AiCoachChat({ threadSwitcher }: { threadSwitcher?: ReactNode }) 
   const { allowance, isOffline } = useAllowance();
   const { query, messages } = useConversation();
   const sendMessage = useSendMessage();
-  const [draft, setDraft] = useDraft();
+  const [draft, changeDraft] = useDraft();
   const hasLargeText = useHasLargeText();
   const { width, fontScale } = useWindowDimensions();
 
@@ -45,26 +46,14 @@ export function AiCoachChat({ threadSwitcher }: { threadSwitcher?: ReactNode }) 
 
   function handleSend(body: string) {
     haptics.playSelection();
-    sendMessage.mutate({ body }, { onSuccess: () => setDraft('') });
+    sendMessage.mutate({ body }, { onSuccess: () => changeDraft('') });
   }
 
   function getDateLabel({ createdAt }: ConversationMessage): string {
     return formatRelativeDate(getDeviceDate(new Date(createdAt)), today);
   }
 
-  function renderContent() {
-    if (messages.length > 0) {
-      return (
-        <MessageList
-          messages={messages}
-          paging={query}
-          getDateLabel={getDateLabel}
-          renderMessage={(message) => (
-            <MessageExchange message={message} isOffline={isOffline} canRetry={canSend} />
-          )}
-        />
-      );
-    }
+  function renderPlaceholder() {
     const loadStatus = getLoadStatus(query);
     switch (loadStatus === 'loading' && isOffline ? 'offline' : loadStatus) {
       case 'loading':
@@ -107,17 +96,28 @@ export function AiCoachChat({ threadSwitcher }: { threadSwitcher?: ReactNode }) 
               label="Message to the AI coach"
               placeholder={isLocked ? 'No messages left' : placeholder}
               value={draft}
-              onChangeText={setDraft}
+              onChangeText={changeDraft}
               onSend={handleSend}
               isSendDisabled={isAwaitingReply}
               isLocked={isLocked}
             />
           )}
-          <SupportLink prefix="AI coach · not medical advice · " />
+          <SupportLink prefix={hasLargeText ? 'Not medical advice · ' : 'AI coach · not medical advice · '} />
         </>
       }
     >
-      {renderContent()}
+      {messages.length > 0 ? (
+        <MessageList
+          messages={messages}
+          paging={query}
+          getDateLabel={getDateLabel}
+          renderMessage={(message) => (
+            <MessageExchange message={message} isOffline={isOffline} canRetry={canSend} />
+          )}
+        />
+      ) : (
+        <ChatPlaceholder>{renderPlaceholder()}</ChatPlaceholder>
+      )}
     </ChatScreen>
   );
 }

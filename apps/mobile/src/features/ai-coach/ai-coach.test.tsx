@@ -12,6 +12,11 @@ async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
+async function setSmartFeatures(isEnabled: boolean): Promise<void> {
+  fireEvent(await screen.findByLabelText('Smart Features'), 'valueChange', isEnabled);
+  await screen.findByRole('switch', { name: 'Smart Features', checked: isEnabled });
+}
+
 async function renderReply(reply, user?) {
   const owner = user ?? (await createUser());
   await runServerCommand('insertAnsweredMessage', { userId: owner.id, reply });
@@ -49,6 +54,18 @@ test('prefills the question of a link without sending it', async () => {
   expect(await listMessages(user)).toEqual([]);
 });
 
+test('keeps the draft while Smart Features go off and on again', async () => {
+  await renderApp({ path: '/coach' });
+  fireEvent.changeText(await screen.findByLabelText(COMPOSER_LABEL), 'Why am I');
+
+  act(() => router.navigate('/settings'));
+  await setSmartFeatures(false);
+  await setSmartFeatures(true);
+  act(() => router.navigate('/coach'));
+
+  expect(await screen.findByDisplayValue('Why am I')).toBeOnTheScreen();
+});
+
 test('sends a message written offline once, on reconnecting', async () => {
   const { user, dependencies } = await renderQueuedMessage();
   expect(await listMessages(user)).toEqual([]);
@@ -72,8 +89,7 @@ test('cancels a message written offline', async () => {
 test('does not send a queued message after Smart Features went off', async () => {
   const { user, dependencies } = await renderQueuedMessage();
   act(() => router.navigate('/settings'));
-  fireEvent(await screen.findByLabelText('Smart Features'), 'valueChange', false);
-  await waitFor(() => expect(screen.getByLabelText('Smart Features')).not.toBeChecked());
+  await setSmartFeatures(false);
 
   act(() => dependencies.connectivity.setOnline(true));
 

@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getFailureText } from '../../api/error-text.ts';
+import type { FailureCode } from '../../api/request-error.ts';
 import { MessageBubble } from '../../ui/chat/message-bubble.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { spacing } from '../../ui/theme.ts';
@@ -13,6 +14,13 @@ import { useRemoveMessage, useSendMessage } from './data/queries.ts';
 import { CoachReply } from './reply/coach-reply.tsx';
 import { SupportCard } from './support/support-card.tsx';
 import { TypingIndicator } from './typing-indicator.tsx';
+
+// The general texts of these codes describe the present, but the message stays listed after the cause has ended.
+const PAST_FAILURE_TEXTS: Partial<Record<FailureCode, string>> = {
+  allowance_exhausted: 'Not sent, as you had no messages left',
+  plan_required: 'Not sent, as your plan had ended',
+  smart_features_off: 'Not sent, as Smart Features were off',
+};
 
 interface MessageExchangeProps {
   message: ConversationMessage;
@@ -56,7 +64,7 @@ function DeliveryStatus({ message, isOffline, canRetry }: MessageExchangeProps) 
         role="alert"
         tone="neutral"
         icon={CloudAlert}
-        title={getFailureText(message.failureCode)}
+        title={PAST_FAILURE_TEXTS[message.failureCode] ?? getFailureText(message.failureCode)}
         message="This didn’t use one of your messages."
         actions={[...(canRetry ? [retryAction] : []), { label: 'Remove', onPress: handleRemove }]}
       />

@@ -7,7 +7,7 @@ import Smile from 'lucide-react-native/icons/smile';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Zap from 'lucide-react-native/icons/zap';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TouchableCard } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
@@ -39,38 +39,31 @@ export function SuggestedPrompts({ isDisabled, onSelect }: SuggestedPromptsProps
     .map((goal) => PROMPTS[goal]);
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      contentContainerStyle={styles.content}
+    <EmptyState
+      icon={Sparkles}
+      title="What would you like to understand?"
+      message="Your coach reads up to six months of your journal to answer."
     >
-      <EmptyState
-        icon={Sparkles}
-        title="What would you like to understand?"
-        message="Your coach reads up to six months of your journal to answer."
-      >
-        <View style={styles.prompts}>
-          {prompts.map(({ question, icon, tone }) => (
-            <TouchableCard
-              key={question}
-              isDisabled={isDisabled}
-              onPress={() => onSelect(question)}
-              style={styles.prompt}
-            >
-              <IconCircle icon={icon} tone={tone} size="sm" />
-              <Text variant="labelStrong" style={styles.question}>
-                {question}
-              </Text>
-            </TouchableCard>
-          ))}
-        </View>
-      </EmptyState>
-    </ScrollView>
+      <View style={styles.prompts}>
+        {prompts.map(({ question, icon, tone }) => (
+          <TouchableCard
+            key={question}
+            isDisabled={isDisabled}
+            onPress={() => onSelect(question)}
+            style={styles.prompt}
+          >
+            <IconCircle icon={icon} tone={tone} size="sm" />
+            <Text variant="labelStrong" style={styles.question}>
+              {question}
+            </Text>
+          </TouchableCard>
+        ))}
+      </View>
+    </EmptyState>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
   prompts: { alignSelf: 'stretch', gap: spacing.sm },
   prompt: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   question: { flex: 1 },

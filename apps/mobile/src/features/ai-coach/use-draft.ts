@@ -1,22 +1,22 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { useMessageDraft } from '../account/scope/use-message-draft.ts';
 
 /** The composer's text. The route's `question` parameter is appended to it, never sent. */
 export function useDraft() {
   const router = useRouter();
   const { question } = useLocalSearchParams<{ question?: string }>();
-  const [draft, setDraft] = useState('');
-  const [appendedQuestion, setAppendedQuestion] = useState<string>();
+  const [draft, changeDraft] = useMessageDraft('ai-coach');
 
-  if (question !== appendedQuestion) {
-    setAppendedQuestion(question);
-    if (question && !draft.includes(question)) setDraft(`${draft}\n${question}`.trim());
-  }
+  const appendQuestion = useEffectEvent((text: string) => {
+    if (!draft.includes(text)) changeDraft(`${draft}\n${text}`.trim());
+    // Clearing the parameter lets the same question arrive again later.
+    router.setParams({ question: undefined });
+  });
 
-  // Clearing the parameter lets the same question arrive again later.
   useEffect(() => {
-    if (question) router.setParams({ question: undefined });
-  }, [router, question]);
+    if (question) appendQuestion(question);
+  }, [question]);
 
-  return [draft, setDraft] as const;
+  return [draft, changeDraft] as const;
 }

@@ -10,7 +10,7 @@ interface ChatScreenProps {
   footer?: ReactNode;
   /** Set on a tab, where the tab bar already covers the bottom inset. */
   hasTabBar?: boolean;
-  /** Content that scrolls itself, such as a `MessageList`. It gets no padding. */
+  /** A `MessageList` or a `ChatPlaceholder`. */
   children: ReactNode;
 }
 

@@ -14,6 +14,6 @@ export function ChatSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.md, paddingHorizontal: spacing.screenMargin, paddingTop: spacing.md },
+  group: { gap: spacing.md, paddingTop: spacing.md },
   own: { alignSelf: 'flex-end' },
 });

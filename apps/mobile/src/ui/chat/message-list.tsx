@@ -43,7 +43,9 @@ export function MessageList<Message extends { id: string }>({
   }, [newestMessageId, newestRowHeight]);
 
   function handleRowLayout(messageId: string, { nativeEvent }: LayoutChangeEvent) {
-    if (messageId === newestMessageId) setMeasuredRow({ messageId, height: nativeEvent.layout.height });
+    const { height } = nativeEvent.layout;
+    // A row that shrinks, as when its card is dismissed, must not scroll the reader back to its first line.
+    if (messageId === newestMessageId && height > newestRowHeight) setMeasuredRow({ messageId, height });
   }
 
   function handleEndReached() {

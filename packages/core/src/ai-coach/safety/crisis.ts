@@ -5,9 +5,12 @@ import { SELF_HARM_PATTERN } from './self-harm-pattern.ts';
 export const SUPPORT_REPLY = `I’m really glad you told me. That sounds hard to carry, and you deserve \
 support from a person, which is more than I can give.
 
-If you are in danger right now, call your local emergency number. You can also talk to someone for free: \
-Samaritans on 116 123 in the UK and Ireland, 988 in the US and Canada, or a helpline near you at \
-findahelpline.com. For worries about eating, Beat (beateatingdisorders.org.uk) or your doctor can help.`;
+**If you are in danger right now, call your local emergency number.**
+
+You can talk to someone for free on **116 123** (Samaritans, UK and Ireland) or **988** (US and Canada). \
+Elsewhere, see findahelpline.com.
+
+For worries about eating, your doctor or Beat (beateatingdisorders.org.uk) can help.`;
 
 /**
  * Whether `text` has a sign of self-harm or an eating disorder. The patterns are English, and the model

@@ -9,7 +9,7 @@ export interface ConversationMessage extends AiCoachMessage {
   failureCode: FailureCode | null;
 }
 
-/** Returns the queued messages followed by the stored ones, newest first. */
+/** Returns the stored and the queued messages, newest first. */
 export function buildConversation(
   storedMessages: readonly AiCoachMessage[],
   mutations: readonly Mutation[],
@@ -18,22 +18,32 @@ export function buildConversation(
   const answeredIds = new Set(storedMessages.filter(({ reply }) => reply !== null).map(({ id }) => id));
   const queuedMessages = filterMutationsByName(mutations, 'createAiCoachMessage')
     .filter(({ id }) => !answeredIds.has(id))
-    .map(convertMutationToMessage)
-    .reverse();
+    .map(convertMutationToMessage);
   const queuedIds = new Set(queuedMessages.map(({ id }) => id));
 
-  return [
-    ...queuedMessages,
-    ...storedMessages
-      .filter(({ id }) => !queuedIds.has(id))
-      .map((message): ConversationMessage => ({
-        ...message,
-        // The cached reply can be older than the macros setting.
-        reply: message.reply === null || showMacros ? message.reply : hideReplyNutrition(message.reply),
-        isQueued: false,
-        failureCode: message.status === 'failed' ? 'coach_busy' : null,
-      })),
-  ];
+  const conversation = storedMessages
+    .filter(({ id }) => !queuedIds.has(id))
+    .map((message) => convertStoredMessage(message, showMacros));
+  for (const message of queuedMessages)
+    conversation.splice(findInsertionIndex(conversation, message), 0, message);
+  return conversation;
+}
+
+/** A rejected message stays in the outbox, but must not remain the newest one as the conversation continues. */
+function findInsertionIndex(conversation: ConversationMessage[], message: ConversationMessage): number {
+  if (message.status === 'pending') return 0;
+  const index = conversation.findIndex(({ createdAt }) => createdAt <= message.createdAt);
+  return index === -1 ? conversation.length : index;
+}
+
+function convertStoredMessage(message: AiCoachMessage, showMacros: boolean): ConversationMessage {
+  return {
+    ...message,
+    // The cached reply can be older than the macros setting.
+    reply: message.reply === null || showMacros ? message.reply : hideReplyNutrition(message.reply),
+    isQueued: false,
+    failureCode: message.status === 'failed' ? 'coach_busy' : null,
+  };
 }
 
 function convertMutationToMessage({

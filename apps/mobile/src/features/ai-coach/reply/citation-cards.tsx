@@ -1,5 +1,5 @@
 import type { Entry } from '@food-journal/core';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { TouchableCard } from '../../../ui/card.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -11,7 +11,8 @@ import { hasPhoto, MealPhoto } from '../../journal/meal-photo.tsx';
 import { useOpenEntry } from '../../journal/use-open-entry.ts';
 
 const PHOTO_SIZE = 40;
-const MAX_CARD_WIDTH = 200;
+/** About the width of the date, which leaves a third card partly visible as a cue to scroll. */
+const MAX_TITLE_WIDTH = 104;
 
 export function CitationCards({ entries }: { entries: Entry[] }) {
   return (
@@ -33,6 +34,7 @@ function CitationCard({ entry }: { entry: Entry }) {
   const formatter = useFormatter();
   const openEntry = useOpenEntry();
   const { volumeUnit } = useProfile();
+  const { fontScale } = useWindowDimensions();
   const { title } = describeEntry(entry, formatter, volumeUnit);
   const time = `${formatter.formatDate(entry.localDate, 'shortWeekdayDayMonth')}, ${formatJournalTime(entry, formatter)}`;
 
@@ -48,8 +50,8 @@ function CitationCard({ entry }: { entry: Entry }) {
       ) : (
         <EntryIcon entry={entry} />
       )}
-      <View style={styles.texts}>
-        <Text variant="captionStrong" numberOfLines={1}>
+      <View>
+        <Text variant="captionStrong" numberOfLines={1} style={{ maxWidth: MAX_TITLE_WIDTH * fontScale }}>
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">
@@ -68,11 +70,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: MAX_CARD_WIDTH,
     padding: 6,
-    paddingRight: spacing.md,
+    paddingRight: spacing.sm,
     borderRadius: radius.input,
   },
   photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radius.small },
-  texts: { flexShrink: 1 },
 });

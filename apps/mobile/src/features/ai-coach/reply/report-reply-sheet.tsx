@@ -36,6 +36,7 @@ export function ReportReplySheet() {
           <ListRow
             key={reason}
             title={REASON_LABELS[reason]}
+            trailing={null}
             isDisabled={reportReply.isPending}
             onPress={() => reportReply.mutate(reason, { onSuccess: handleReported })}
           />

@@ -18,7 +18,7 @@ const HELPLINES = [
   },
   {
     title: 'Beat, for worries about eating',
-    subtitle: 'beateatingdisorders.org.uk',
+    subtitle: 'beateatingdisorders.org.uk · UK',
     icon: Globe,
     url: 'https://www.beateatingdisorders.org.uk',
   },
@@ -34,10 +34,7 @@ export function SupportSheet() {
 
   return (
     <Sheet title="Talk to someone">
-      <Text color="textSecondary">
-        These services are free and confidential. If you are in danger right now, call your local emergency
-        number.
-      </Text>
+      <Text color="textSecondary">If you are in danger right now, call your local emergency number.</Text>
       {hasOpenFailed && (
         <Notice
           role="alert"
@@ -45,7 +42,7 @@ export function SupportSheet() {
           message="That didn’t open here. Use the number or address on another phone."
         />
       )}
-      <ListSection>
+      <ListSection footer="These helplines are free and confidential.">
         {HELPLINES.map(({ url, ...row }) => (
           <ListRow key={url} {...row} onPress={() => openHelpline(url)} />
         ))}

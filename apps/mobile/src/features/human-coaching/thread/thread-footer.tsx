@@ -5,8 +5,8 @@ import { Notice } from '../../../ui/notice.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { useIsOnline } from '../../account/scope/use-is-online.ts';
+import { useMessageDraft } from '../../account/scope/use-message-draft.ts';
 import { STORAGE_ERROR_MESSAGE } from '../../journal/use-undo-toasts.ts';
-import { useMessageDraft } from './use-message-draft.ts';
 import { useSendMessage } from './use-send-message.ts';
 
 interface ThreadFooterProps {

@@ -2,8 +2,8 @@ import type { CoachMessage, Entry } from '@food-journal/core';
 import { useRouter } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useFormatter } from '../../../format/use-formatter.ts';
+import { ChatPlaceholder } from '../../../ui/chat/chat-placeholder.tsx';
 import { ChatScreen } from '../../../ui/chat/chat-screen.tsx';
 import { ChatSkeleton } from '../../../ui/chat/chat-skeleton.tsx';
 import { MessageList } from '../../../ui/chat/message-list.tsx';
@@ -44,9 +44,9 @@ export function ThreadView({ thread, header, hasTabBar, canOpenEntries = true }:
       {messages.length > 0 && !isUnavailable ? (
         <ThreadMessages thread={thread} canOpenEntries={canOpenEntries} />
       ) : (
-        <ScrollView contentContainerStyle={styles.placeholder} keyboardDismissMode="on-drag">
+        <ChatPlaceholder>
           <ThreadPlaceholder thread={thread} />
-        </ScrollView>
+        </ChatPlaceholder>
       )}
     </ChatScreen>
   );
@@ -55,7 +55,14 @@ export function ThreadView({ thread, header, hasTabBar, canOpenEntries = true }:
 function ThreadPlaceholder({ thread: { isUnavailable, hasEnded, status, peer, query } }: { thread: Thread }) {
   if (isUnavailable) return <LinkUnavailable />;
   if (peer === undefined) {
-    return <QueryFallback status={status} subject="your messages" skeleton={<ChatSkeleton />} onRetry={query.refetch} />;
+    return (
+      <QueryFallback
+        status={status}
+        subject="your messages"
+        skeleton={<ChatSkeleton />}
+        onRetry={query.refetch}
+      />
+    );
   }
   if (hasEnded) return <EmptyState icon={MessageCircle} tone="neutral" title="No messages" />;
   return (
@@ -100,5 +107,3 @@ function ThreadMessages({ thread, canOpenEntries }: { thread: Thread; canOpenEnt
     />
   );
 }
-
-const styles = StyleSheet.create({ placeholder: { flexGrow: 1 } });

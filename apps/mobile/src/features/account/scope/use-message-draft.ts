@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useAccount } from '../../account/scope/account-provider.tsx';
+import { useAccount } from './account-provider.tsx';
 
 /** The unsent text of a thread. It outlives the screen, in the account's in-memory cache. */
-export function useMessageDraft(linkId: string): [string, (text: string) => void] {
+export function useMessageDraft(threadId: string): [string, (text: string) => void] {
   const { queryClient } = useAccount();
-  const queryKey = ['message-draft', linkId];
+  const queryKey = ['message-draft', threadId];
   const [draft, setDraft] = useState(() => queryClient.getQueryData<string>(queryKey) ?? '');
 
   function changeDraft(text: string) {
