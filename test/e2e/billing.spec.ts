@@ -47,6 +47,23 @@ test('a user with a lapsed plan can read the journal', async ({ page, server, op
   await expect(page.getByRole('button', { name: 'Add entry' })).toBeHidden();
 });
 
+test('a user with a lapsed plan opens an earlier day from the month view', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser({ subscription: ENDED });
+  const items = [{ name: 'Lentil soup', portion: '1 bowl' }];
+  await user.createEntry('meal', { items, occurredAt: '2027-01-04T12:00:00.000Z' });
+  await openApp({ user });
+  await page.getByRole('button', { name: 'Read my journal' }).click();
+
+  await page.getByRole('tab', { name: 'Month' }).click();
+  await page.getByRole('button', { name: /4 January, 1 entry/ }).click();
+
+  await expect(page.getByText('Lentil soup')).toBeVisible();
+});
+
 test('a user with a lapsed plan can export the journal', async ({ page, server, openApp }) => {
   await openApp({ user: await server.createUser({ subscription: ENDED }) });
   await page.getByRole('button', { name: 'Export' }).click();

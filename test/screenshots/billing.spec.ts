@@ -23,6 +23,7 @@ test('Paywall', async ({ page, server, openApp, captureScreen }) => {
 });
 
 for (const [scenario, expectedText] of [
+  ['loading', 'Try everything'],
   ['trial_used', 'Subscribe for $9.99 a month'],
   ['unavailable', 'Purchases aren’t available'],
   ['unreachable', 'We couldn’t reach the store'],
@@ -78,6 +79,10 @@ test('Paywall of a lapsed plan, and its read-only journal', async ({
 
   await page.getByRole('button', { name: 'Previous day' }).click();
   await captureScreen('read-only-journal-empty');
+
+  await page.getByRole('tab', { name: 'Month' }).click();
+  await expect(page.getByText('You logged something on 1 day')).toBeVisible();
+  await captureScreen('read-only-journal-month', { hasVariants: true });
 });
 
 test('Paywall of a former client', async ({ page, server, openApp, captureScreen }) => {
@@ -169,6 +174,12 @@ test('seats before the trial, during it and after a purchase', async ({
   await page.getByRole('button', { name: 'Confirm' }).click();
   await expect(page.getByText('1 of 5 in use')).toBeVisible();
   await captureScreen('seats-subscribed');
+});
+
+test('seats of a coach who selects too few', async ({ page, openDemo, captureScreen }) => {
+  await openDemo(DEMO_EMAILS.coach, '/seats');
+  await page.getByRole('radio', { name: /Only 5 of your \d+ clients/ }).click();
+  await captureScreen('seats-downgrade');
 });
 
 test('seats that have ended', async ({ page, server, openApp, captureScreen }) => {

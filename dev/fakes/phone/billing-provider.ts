@@ -15,7 +15,15 @@ import type { KeyValueStorage } from '@food-journal/mobile/dependencies/key-valu
 import { formatFakeReceipt, type FakePurchase } from '../fake-receipt.ts';
 
 /** docs/billing.md describes each scenario. */
-const SCENARIOS = ['default', 'trial_used', 'pending', 'declined', 'unavailable', 'unreachable'] as const;
+const SCENARIOS = [
+  'default',
+  'trial_used',
+  'pending',
+  'declined',
+  'unavailable',
+  'unreachable',
+  'loading',
+] as const;
 const STORAGE_KEY = 'fake-store';
 const PRICES: Record<ProductId, string> = {
   base: '$4.99',
@@ -95,6 +103,7 @@ export function createFakeBillingProvider({
     store: 'app_store',
 
     fetchProducts(productIds) {
+      if (scenario === 'loading') return new Promise(() => {});
       if (scenario === 'unreachable') return Promise.reject(new Error('The fake store is unreachable'));
       const products = productIds.map((id) => ({
         id,

@@ -80,6 +80,7 @@ beforeEach(() => {
   jest.resetAllMocks();
   iap.purchaseUpdatedListener.mockReturnValue({ remove: jest.fn() });
   iap.purchaseErrorListener.mockReturnValue({ remove: jest.fn() });
+  iap.restorePurchases.mockResolvedValue();
   stubProduct({ isTrialEligible: true });
   stubPurchaseEvents(buildPurchase());
 });
@@ -147,6 +148,22 @@ test.each([
   expect(await provider.requestPurchase(REQUEST)).toEqual({ status });
 });
 
+test('starts no second subscription when the store account lacks the replaced one', async () => {
+  iap.getAvailablePurchases.mockResolvedValue([]);
+
+  const result = await provider.requestPurchase({ ...REQUEST, replacedProductId: 'base' });
+
+  expect(result).toEqual({ status: 'wrong_store_account' });
+  expect(iap.requestPurchase).not.toHaveBeenCalled();
+});
+
+test('restores the purchases on the phone when the password prompt is dismissed', async () => {
+  iap.restorePurchases.mockRejectedValue(createStoreError('user-cancelled'));
+  iap.getAvailablePurchases.mockResolvedValue([buildPurchase()]);
+
+  expect(await provider.restorePurchases()).toMatchObject([{ receipt: 'token' }]);
+});
+
 test('restores only paid purchases', async () => {
   iap.getAvailablePurchases.mockResolvedValue([buildPurchase({ purchaseState: 'pending' }), buildPurchase()]);
 
@@ -161,6 +178,14 @@ if (Platform.OS === 'ios') {
       expect(iap.requestPurchase.mock.lastCall?.[0].request).toEqual({
         apple: { sku: 'coach', appAccountToken: 'user-1' },
       });
+    });
+
+    test('requests a plan change when the store account has the replaced product', async () => {
+      iap.getAvailablePurchases.mockResolvedValue([buildPurchase({ productId: 'base' })]);
+
+      const result = await provider.requestPurchase({ ...REQUEST, replacedProductId: 'base' });
+
+      expect(result).toMatchObject({ status: 'purchased' });
     });
 
     test('finishes an unfinished transaction as a non-consumable', async () => {
@@ -198,15 +223,6 @@ if (Platform.OS === 'ios') {
         subscriptionOffers: [{ offerToken: 'base-plan' }],
         subscriptionProductReplacementParams: { oldProductId: replacedProductId, replacementMode },
       });
-    });
-
-    test('starts no second subscription when the store account lacks the replaced one', async () => {
-      iap.getAvailablePurchases.mockResolvedValue([]);
-
-      const result = await provider.requestPurchase({ ...REQUEST, replacedProductId: 'base' });
-
-      expect(result).toEqual({ status: 'wrong_store_account' });
-      expect(iap.requestPurchase).not.toHaveBeenCalled();
     });
 
     test('lists only unacknowledged purchases as unfinished', async () => {

@@ -52,6 +52,10 @@ function getPurchaseResult(reportedPurchase: Iap.Purchase): PurchaseResult {
   return purchase ? { status: 'purchased', purchase } : { status: 'pending' };
 }
 
+function isInSameGroup(purchase: Iap.Purchase, productId: ProductId): boolean {
+  return isProductId(purchase.productId) && isStorePlan(purchase.productId) === isStorePlan(productId);
+}
+
 /** The outcome can arrive through a listener, the promise or both. The first report counts. */
 async function waitForPurchase(
   productId: ProductId,
@@ -62,9 +66,7 @@ async function waitForPurchase(
     return await new Promise<PurchaseResult>((resolve, reject) => {
       function handlePurchase(purchase: Iap.Purchase): void {
         // A downgrade is reported with the product that stays in effect, so only the group has to match.
-        if (isProductId(purchase.productId) && isStorePlan(purchase.productId) === isStorePlan(productId)) {
-          resolve(getPurchaseResult(purchase));
-        }
+        if (isInSameGroup(purchase, productId)) resolve(getPurchaseResult(purchase));
       }
 
       listeners.push(Iap.purchaseUpdatedListener(handlePurchase), Iap.purchaseErrorListener(reject));
@@ -113,8 +115,17 @@ async function purchaseFromGoogle({
   });
 }
 
-function purchaseFromApple({ productId, userId }: PurchaseRequest): Promise<PurchaseResult> {
-  // Within a subscription group, the App Store replaces the active product by itself.
+async function purchaseFromApple({
+  productId,
+  userId,
+  replacedProductId,
+}: PurchaseRequest): Promise<PurchaseResult> {
+  // The App Store replaces a group's active product by itself, but only within one store account.
+  if (replacedProductId !== null) {
+    const purchases = await Iap.getAvailablePurchases();
+    if (!purchases.some((purchase) => isInSameGroup(purchase, productId)))
+      return { status: 'wrong_store_account' };
+  }
   return waitForPurchase(productId, { apple: { sku: productId, appAccountToken: userId } });
 }
 
@@ -145,7 +156,10 @@ export function createBillingProvider(androidPackageName: string | undefined): B
 
     async restorePurchases() {
       await connectToStore();
-      await Iap.restorePurchases();
+      await Iap.restorePurchases().catch((error: unknown) => {
+        // After a dismissed password prompt, the purchases that the phone already has are still valid.
+        if (getErrorStatus(error) !== 'cancelled') throw error;
+      });
       return parsePaidPurchases(await Iap.getAvailablePurchases());
     },
 

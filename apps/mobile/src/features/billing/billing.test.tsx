@@ -98,6 +98,17 @@ describe('Paywall', () => {
       await screen.findByText('This purchase belongs to another Food Journal account.'),
     ).toBeOnTheScreen();
   });
+
+  test('finishes the unfinished purchase of another account', async () => {
+    const dependencies = createTestDependencies();
+    await purchaseInStore(dependencies, (await createUser()).id);
+
+    await renderApp({ user: await createUser({ productId: null }), dependencies });
+
+    await waitFor(async () =>
+      expect(await dependencies.billingProvider.listUnfinishedPurchases()).toEqual([]),
+    );
+  });
 });
 
 describe('cached entitlement', () => {
@@ -170,6 +181,25 @@ describe('plan management', () => {
     await pressButton('Subscribe for $89.99 a month');
 
     expect(await screen.findByText('0 of 20 in use')).toBeOnTheScreen();
+  });
+
+  test('clears the unconfirmed notice when a background retry verifies the purchase', async () => {
+    const dependencies = createTestDependencies();
+    dependencies.billingProvider.store = 'google_play';
+    await renderApp({
+      user: await createUser({ isCoach: true, productId: null }),
+      dependencies,
+      path: '/seats',
+    });
+    await pressButton('Subscribe for $29.99 a month');
+    await screen.findByText(/There’s no need to pay again/);
+    dependencies.billingProvider.store = 'app_store';
+
+    act(() => dependencies.connectivity.setOnline(false));
+    act(() => dependencies.connectivity.setOnline(true));
+
+    await screen.findByText('0 of 5 in use');
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
   });
 
   test('warns a coach whose seats end within 3 days', async () => {

@@ -16,8 +16,10 @@ export function getProductName(productId: ProductId): string {
   return isStorePlan(productId) ? PLAN_NAMES[productId] : `${SEAT_COUNTS[productId]} seats`;
 }
 
-export function describeProduct(productId: ProductId): string {
-  return isStorePlan(productId)
-    ? `${MONTHLY_MESSAGE_LIMITS[productId]} coach messages a month`
-    : `Covers up to ${SEAT_COUNTS[productId]} clients`;
+export function describeProduct(productId: ProductId, usedSeatCount: number): string {
+  if (isStorePlan(productId)) return `${MONTHLY_MESSAGE_LIMITS[productId]} coach messages a month`;
+  const seatCount = SEAT_COUNTS[productId];
+  return usedSeatCount > seatCount
+    ? `Only ${seatCount} of your ${usedSeatCount} clients`
+    : `Covers up to ${seatCount} clients`;
 }

@@ -41,6 +41,8 @@ export function useEntitlementQuery() {
   return useQuery({
     queryKey: entitlementQueryKey,
     queryFn: async () => buildCachedEntitlement(await api.callEndpoint('getEntitlement', {}), clock),
+    // The user may be returning from a cancellation or a payment in the store's app.
+    refetchOnWindowFocus: 'always',
   });
 }
 

@@ -1,6 +1,6 @@
 import { isSubscriptionActive, type Subscription } from '@food-journal/core';
-import { useEntitlement } from './queries.ts';
 import { useTimeSelector } from '../../dependencies/use-time-selector.ts';
+import { useEntitlement } from './queries.ts';
 
 /** The account's own subscription while it is active, even if a coach also covers the account. */
 export function useActiveSubscription(): Subscription | null {

@@ -26,6 +26,7 @@ function describeLapse(subscription: Subscription | null, latestLink: CoachLink 
   if (latestLink?.coversBilling && latestLink.status === 'active') {
     return `${latestLink.coachName} has no seat for you at the moment.`;
   }
+  if (subscription?.status === 'on_hold') return 'Your plan is on hold.';
   if (subscription !== null) return 'Your plan has ended.';
   return latestLink?.coversBilling ? `${latestLink.coachName} no longer covers your plan.` : null;
 }

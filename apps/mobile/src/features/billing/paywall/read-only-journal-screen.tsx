@@ -1,65 +1,75 @@
 import type { LocalDate } from '@food-journal/core';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
+import type { Option } from '../../../ui/chip-group.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { ErrorState, OfflineState } from '../../../ui/error-state.tsx';
 import { BackHeader } from '../../../ui/header.tsx';
-import { IconButton } from '../../../ui/icon-button.tsx';
 import { Screen } from '../../../ui/screen.tsx';
+import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { useProfile } from '../../account/use-profile.ts';
 import { GlucoseCard } from '../../glucose/glucose-card.tsx';
 import { ReceivedFeedback } from '../../human-coaching/feedback/received-feedback.tsx';
+import { MonthView } from '../../journal/calendar/month-view.tsx';
 import { useJournalWeek, type JournalWeek } from '../../journal/data/queries.ts';
 import { useCurrentDate } from '../../journal/data/use-current-date.ts';
-import { convertToDeviceTime, createDeviceDate, getWallClock } from '../../journal/entry-time.ts';
 import { DayTiles } from '../../journal/timeline/day-tiles.tsx';
 import { TimelineSkeleton } from '../../journal/timeline/timeline-skeleton.tsx';
 import { Timeline } from '../../journal/timeline/timeline.tsx';
 import { WeekStrip } from '../../journal/today/week-strip.tsx';
 
+type Section = 'day' | 'month';
+
+const SECTION_OPTIONS: Option<Section>[] = [
+  { value: 'day', label: 'Day' },
+  { value: 'month', label: 'Month' },
+];
+
 export function ReadOnlyJournalScreen() {
-  const { DateTimePicker, clock } = useDependencies();
   const { formatDate } = useFormatter();
   const currentDate = useCurrentDate();
+  const [section, setSection] = useState<Section>('day');
   const [date, setDate] = useState(currentDate);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const week = useJournalWeek(date);
 
-  function handlePick(pickedDate: Date) {
-    setIsPickerOpen(false);
-    setDate(getWallClock(convertToDeviceTime(pickedDate)).localDate);
+  function openDay(selectedDate: LocalDate) {
+    setDate(selectedDate);
+    setSection('day');
   }
 
   return (
     <Screen
       header={
-        <BackHeader title={formatDate(date, 'dayMonthYear')} subtitle="Read-only without a plan">
-          <IconButton icon={CalendarDays} label="Choose a date" onPress={() => setIsPickerOpen(true)} />
-        </BackHeader>
+        <BackHeader
+          title={section === 'day' ? formatDate(date, 'dayMonthYear') : 'Your journal'}
+          subtitle="Read-only"
+        />
       }
+      contentKey={section}
       contentStyle={styles.content}
     >
-      <WeekStrip
-        selectedDate={date}
-        currentDate={currentDate}
-        datesWithEntries={week.entries.map((entry) => entry.localDate)}
-        onSelectDate={setDate}
+      <SegmentedControl
+        role="tablist"
+        label="Journal view"
+        options={SECTION_OPTIONS}
+        value={section}
+        onChange={setSection}
       />
-      <Day date={date} week={week} />
-      {isPickerOpen && (
-        <DateTimePicker
-          title="Date"
-          mode="date"
-          initialValue={createDeviceDate({ localDate: date, minuteOfDay: 0 })}
-          maximumValue={clock.getCurrentTime()}
-          onConfirm={handlePick}
-          onCancel={() => setIsPickerOpen(false)}
-        />
+      {section === 'month' ? (
+        <MonthView initialDate={date} emptyMessage="Nothing logged this month." onSelectDate={openDay} />
+      ) : (
+        <>
+          <WeekStrip
+            selectedDate={date}
+            currentDate={currentDate}
+            datesWithEntries={week.entries.map((entry) => entry.localDate)}
+            onSelectDate={setDate}
+          />
+          <Day date={date} week={week} />
+        </>
       )}
     </Screen>
   );
@@ -106,7 +116,7 @@ function DayStatus({ week: { status, refetch } }: { week: JournalWeek }) {
         <EmptyState
           icon={NotebookText}
           title="Nothing on this day"
-          message="Use the arrows or the calendar to go to another one."
+          message="The month view shows the days that have entries."
         />
       );
   }

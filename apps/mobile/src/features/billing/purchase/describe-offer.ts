@@ -39,9 +39,17 @@ export function describeOffer(
     };
   }
   if (id === current.productId) {
-    return { action: 'manage', label: `Keep ${name}`, terms: `Otherwise it ends on ${renewalDay}.` };
+    const outcome =
+      current.renewalProductId === null ? 'ends' : `changes to ${getProductName(current.renewalProductId)}`;
+    return { action: 'manage', label: `Keep ${name}`, terms: `Otherwise it ${outcome} on ${renewalDay}.` };
   }
-  return compareProductTiers(id, current.productId) > 0
-    ? { action: 'buy', label: `Upgrade to ${name}`, terms: `${price} from today. ${RENEWAL_TERMS}` }
-    : { action: 'buy', label: `Switch to ${name}`, terms: `${price} from ${renewalDay}. ${RENEWAL_TERMS}` };
+  if (compareProductTiers(id, current.productId) < 0) {
+    return {
+      action: 'buy',
+      label: `Switch to ${name}`,
+      terms: `${price} from ${renewalDay}. ${RENEWAL_TERMS}`,
+    };
+  }
+  const start = current.status === 'trial' ? 'from today, which ends your free trial' : 'from today';
+  return { action: 'buy', label: `Upgrade to ${name}`, terms: `${price} ${start}. ${RENEWAL_TERMS}` };
 }

@@ -10,6 +10,7 @@ import { Text } from '../../../ui/text.tsx';
 import { iconSizes, radius, spacing, useColors } from '../../../ui/theme.ts';
 import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { describeProduct, getProductName } from '../labels.ts';
+import { useEntitlement } from '../queries.ts';
 
 const CARD_HEIGHT = 70;
 const BORDER_WIDTH = 2;
@@ -57,6 +58,7 @@ interface ProductCardProps {
 function ProductCard({ product, isSelected, isCurrent, onPress }: ProductCardProps) {
   const colors = useColors();
   const hasLargeText = useHasLargeText();
+  const { seats } = useEntitlement();
   const radioColors = isSelected
     ? { borderColor: colors.accent, backgroundColor: colors.accent }
     : { borderColor: colors.textSecondary };
@@ -80,7 +82,7 @@ function ProductCard({ product, isSelected, isCurrent, onPress }: ProductCardPro
             {isCurrent && <Badge label="Current" tone="accent" />}
           </View>
           <Text variant="label" color="textSecondary">
-            {describeProduct(product.id)}
+            {describeProduct(product.id, seats?.usedSeatCount ?? 0)}
           </Text>
         </View>
         <View style={!hasLargeText && styles.inlinePrice}>

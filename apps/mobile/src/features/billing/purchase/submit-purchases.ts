@@ -1,4 +1,5 @@
 import type { Entitlement } from '@food-journal/core';
+import { hasErrorCode } from '../../../api/request-error.ts';
 import type { AppDependencies } from '../../../dependencies/app-dependencies.ts';
 import type { StorePurchase } from '../../../dependencies/billing-provider.ts';
 import type { AccountScope } from '../../account/scope/account-scope.ts';
@@ -26,6 +27,8 @@ export async function submitPurchases(
       await storeEntitlement(scope, entitlement, clock);
       await purchase.finish().catch(reportFinishError);
     } catch (error) {
+      // The server has stored the purchase for its owner, so the store need not deliver it again.
+      if (hasErrorCode(error, 'purchase_taken')) await purchase.finish().catch(reportFinishError);
       errors.push(error);
     }
   }
@@ -33,7 +36,7 @@ export async function submitPurchases(
   return entitlement;
 }
 
-// The user has the plan, and the store delivers an unfinished purchase again.
+// The server has the purchase, and the store delivers an unfinished purchase again.
 function reportFinishError(error: unknown): void {
   console.warn('Finishing a store purchase failed', error);
 }

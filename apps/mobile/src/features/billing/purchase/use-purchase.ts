@@ -1,5 +1,6 @@
 import { isSubscriptionActive, type ProductId } from '@food-journal/core';
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { isPermanentFailure, RequestError } from '../../../api/request-error.ts';
 import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import type { IncompletePurchaseStatus, StorePurchase } from '../../../dependencies/billing-provider.ts';
@@ -17,7 +18,7 @@ export function usePurchase() {
   const scope = useAccount();
   const dependencies = useDependencies();
   const { billingProvider, clock, haptics } = dependencies;
-  const replacedProductId = useActiveSubscription()?.productId ?? null;
+  const current = useActiveSubscription();
 
   /** Resolves to whether the account has an active subscription afterwards. */
   async function activatePurchases(purchases: StorePurchase[]): Promise<boolean> {
@@ -35,14 +36,14 @@ export function usePurchase() {
     const result = await billingProvider.requestPurchase({
       productId,
       userId: scope.userId,
-      replacedProductId,
+      replacedProductId: current?.productId ?? null,
     });
     if (result.status === 'already_owned') return restorePurchases();
     if (result.status !== 'purchased') return result.status;
     return (await activatePurchases([result.purchase])) ? 'verified' : 'pending';
   }
 
-  return useMutation({
+  const purchase = useMutation({
     mutationKey: PURCHASE_MUTATION_KEY,
     mutationFn: (action: PurchaseAction) =>
       action.type === 'buy' ? buyProduct(action.productId) : restorePurchases(),
@@ -50,6 +51,14 @@ export function usePurchase() {
       if (outcome === 'verified') haptics.playSuccess();
     },
   });
+
+  // A pending or unconfirmed purchase completes in the background, after which its outcome is out of date.
+  const resetStaleOutcome = useEffectEvent(() => {
+    if (!purchase.isPending && purchase.data !== 'verified') purchase.reset();
+  });
+  useEffect(() => resetStaleOutcome(), [current?.productId, current?.renewalProductId]);
+
+  return purchase;
 }
 
 export type PurchaseMutation = ReturnType<typeof usePurchase>;
