@@ -1,5 +1,7 @@
 import { DEMO_EMAILS } from '@food-journal/demo/fill-demo.ts';
 import type { Page } from '@playwright/test';
+import { NARROW_PHONE_VIEWPORT } from '../support/browser/phone.ts';
+import { setTextScale } from '../support/browser/text-scale.ts';
 import { buildGlucoseSamples, MEAL_RESPONSE_SAMPLES } from '../support/glucose.ts';
 import { insertRevokedStrapConnection } from '../support/server/strap-connection.ts';
 import { expect, test } from './fixtures.ts';
@@ -15,6 +17,13 @@ async function waitForText(page: Page, text: string | RegExp): Promise<void> {
   await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
 }
 
+async function scrollToChartAtLargeText(page: Page): Promise<void> {
+  const chart = page.getByRole('img', { name: /^Glucose (line|around)/ }).last();
+  await chart.waitFor();
+  await setTextScale(page, 2);
+  await chart.evaluate((element) => element.parentElement.scrollIntoView({ block: 'start' }));
+}
+
 test('glucose on Today and in Meal Entry', async ({ page, openDemo, captureScreen }) => {
   const user = await openDemo(DEMO_EMAILS.journaler, `/?date=${YESTERDAY.from}`);
   await page.getByRole('img', { name: /^Glucose line/ }).hover();
@@ -28,6 +37,20 @@ test('glucose on Today and in Meal Entry', async ({ page, openDemo, captureScree
   await page.goto(`/meal?id=${meal.id}`);
   await page.getByRole('img', { name: /^Glucose around this meal/ }).scrollIntoViewIfNeeded();
   await captureScreen('meal-response', { hasVariants: true });
+});
+
+test('the charts at 200% text', async ({ page, server, openApp, captureScreen }) => {
+  const user = await server.createUser();
+  await user.callEndpoint('importGlucoseReadings', { readings: MEAL_RESPONSE_SAMPLES });
+  const meal = await user.createPhotoMeal();
+  await page.setViewportSize(NARROW_PHONE_VIEWPORT);
+  await openApp({ user });
+  await scrollToChartAtLargeText(page);
+  await captureScreen('day-chart-large-text');
+
+  await page.goto(`/meal?id=${meal.id}`);
+  await scrollToChartAtLargeText(page);
+  await captureScreen('meal-chart-large-text');
 });
 
 test('incomplete readings', async ({ page, server, openApp, captureScreen }) => {
@@ -106,6 +129,13 @@ test('the health store with readings from another phone', async ({
   await page.goto('/health-store');
   await waitForText(page, 'Your earlier readings are kept');
   await captureScreen('health-earlier-readings', { hasVariants: true });
+
+  await pressButton(page, 'Connect Apple Health');
+  await pressButton(page, 'Don’t Allow');
+  await waitForText(page, 'Off · no readings found');
+  await page.goto('/');
+  await waitForText(page, /aren’t syncing/);
+  await captureScreen('health-no-access-on-today');
 });
 
 test('the strap', async ({ page, server, openApp, captureScreen }) => {

@@ -207,6 +207,19 @@ describe('the health store', () => {
     expect(await countReadings(user)).toBe(0);
   });
 
+  test('Today reports that access has ended', async () => {
+    const dependencies = createPhone();
+    const { user } = await renderApp({ dependencies, path: '/health-store' });
+    await pressButton('Connect Apple Health');
+    await screen.findByText(/Connected · synced/);
+    screen.unmount();
+    jest.spyOn(dependencies.healthStore, 'getAccess').mockResolvedValue('no_readings');
+
+    await renderApp({ user, dependencies });
+
+    expect(await screen.findByText('Glucose readings aren’t syncing on this phone.')).toBeOnTheScreen();
+  });
+
   test('readings from another phone can be removed without connecting', async () => {
     const { user } = await createUserWithMeal();
     await renderApp({ user, path: '/health-store' });

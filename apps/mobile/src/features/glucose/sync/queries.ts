@@ -116,16 +116,17 @@ export function useGlucoseSync() {
   };
 }
 
-/** Whether sync is off while the journal has readings, from an earlier connection or another phone. */
+/** Whether this phone imports nothing although the journal has readings, from it or from another phone. */
 export function useHasEarlierReadings(): boolean {
   const scope = useAccount();
-  const isSyncOff = useQuery(createStateQuery(scope)).data === null;
+  const { data: state } = useQuery(createStateQuery(scope));
+  const isSyncStopped = state === null || state?.access === 'denied' || state?.access === 'no_readings';
   const { data: summary } = useQuery({
     queryKey: SUMMARY_QUERY_KEY,
     queryFn: () => scope.api.callEndpoint('getGlucoseSummary', {}),
-    enabled: isSyncOff,
+    enabled: isSyncStopped,
   });
-  return isSyncOff && summary?.hasReadings === true;
+  return isSyncStopped && summary?.hasReadings === true;
 }
 
 export function useConnectHealthStore() {

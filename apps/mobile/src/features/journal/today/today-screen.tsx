@@ -8,6 +8,7 @@ import { useAccount } from '../../account/scope/account-provider.tsx';
 import { useProfile } from '../../account/use-profile.ts';
 import { ChallengeMarkBadges } from '../../challenges/challenge-mark-badges.tsx';
 import { GlucoseCard } from '../../glucose/glucose-card.tsx';
+import { HealthAccessNotice } from '../../glucose/health-access-notice.tsx';
 import { MealResponseBadge } from '../../glucose/meal-response-badge.tsx';
 import { ReceivedFeedback } from '../../human-coaching/feedback/received-feedback.tsx';
 import { StrapReconnectNotice } from '../../strap/strap-reconnect-notice.tsx';
@@ -88,6 +89,7 @@ export function TodayScreen() {
         />
         <GlucoseCard key={date} date={date} readings={week.glucoseReadings} meals={meals} />
         <UnsavedChangesNotice />
+        <HealthAccessNotice />
         <StrapReconnectNotice />
         {showMacros && <NutritionSummary entries={entries} />}
         <DayStatus
