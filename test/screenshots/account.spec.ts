@@ -52,7 +52,7 @@ test('sign-in by code', async ({ page, server, openApp, captureScreen }) => {
   const { email } = await signUp(server, 'sam@example.com');
   const { code } = await waitForMail(server, email);
   await openApp({ user: null, path: `/check-email?email=${email}` });
-  await waitForText(page, 'Check your e-mail');
+  await waitForText(page, 'Check your inbox');
   await captureScreen('check-email', { hasVariants: true });
 
   await page.getByLabel('6-digit code').fill(code === '123456' ? '654321' : '123456');

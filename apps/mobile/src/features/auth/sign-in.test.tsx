@@ -87,7 +87,7 @@ describe('a link opened while the app runs', () => {
     await renderApp({ user: null });
     await enterText('E-mail', email);
     await pressButton('E-mail me a sign-in link');
-    await screen.findByText('Check your e-mail');
+    await screen.findByText('Check your inbox');
     const { token } = await waitForMail(email);
 
     act(() => router.navigate(`/sign-in?token=${token}`));
@@ -113,7 +113,7 @@ test('a mailed code replaces a forgotten password', async () => {
   await user.callEndpoint('changePassword', { newPassword: 'forgotten password' });
   await renderApp({ user, path: '/password' });
 
-  await pressButton('Forgotten it? E-mail me a code');
+  await pressButton('Forgotten it? Send me a code');
   await enterText('6-digit code', (await waitForMail(user.email)).code);
   await enterText('New password', PASSWORD);
   await pressButton('Save password');

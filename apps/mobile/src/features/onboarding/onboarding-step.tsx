@@ -7,6 +7,7 @@ import { BackHeader } from '../../ui/header.tsx';
 import { Introduction } from '../../ui/introduction.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { radius, sizes, spacing, useColors } from '../../ui/theme.ts';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 import { useProfile } from '../account/use-profile.ts';
 
 const VISIBLE_STEPS = ONBOARDING_STEPS.filter((step) => step !== 'complete');
@@ -32,6 +33,7 @@ export function OnboardingStepScreen({
   children,
 }: OnboardingStepScreenProps) {
   const router = useRouter();
+  const hasLargeText = useHasLargeText();
   const stepIndex = VISIBLE_STEPS.indexOf(step);
   const previousStep = VISIBLE_STEPS[stepIndex - 1];
   const progress = <StepProgress stepIndex={stepIndex} />;
@@ -43,10 +45,14 @@ export function OnboardingStepScreen({
     <View style={styles.firstHeader}>{progress}</View>
   );
 
+  // With large text the button follows the content, so that nobody consents to text that is still off screen.
+  const continueButton = <Button label="Continue" onPress={onContinue} />;
+
   return (
-    <Screen header={header} footer={<Button label="Continue" onPress={onContinue} />}>
+    <Screen header={header} footer={hasLargeText ? undefined : continueButton}>
       <Introduction title={title} message={message} />
       {children}
+      {hasLargeText && continueButton}
     </Screen>
   );
 }

@@ -97,7 +97,7 @@ function PasswordForm({ isCurrentPasswordRequired }: { isCurrentPasswordRequired
       </Text>
       {isCurrentPasswordRequired && (
         <Button
-          label="Forgotten it? E-mail me a code"
+          label="Forgotten it? Send me a code"
           variant="plain"
           isLoading={mailRequest.isPending}
           onPress={handleForgottenPassword}

@@ -3,6 +3,7 @@ import { hasErrorCode } from '../../../api/request-error.ts';
 import { BackHeader } from '../../../ui/header.tsx';
 import { Introduction } from '../../../ui/introduction.tsx';
 import { Screen } from '../../../ui/screen.tsx';
+import { LegalLinks } from '../../settings/legal-links.tsx';
 import { useMailSignIn, useRequestSignInMail } from '../queries.ts';
 import { CodeForm } from './code-form.tsx';
 import { UnconfirmedAccountScreen } from './unconfirmed-account-screen.tsx';
@@ -20,7 +21,7 @@ export function CheckEmailScreen() {
   return (
     <Screen header={<BackHeader />}>
       <Introduction
-        title="Check your e-mail"
+        title="Check your inbox"
         message={`We’ve sent a link and a code to ${email}. Open the link on this phone, or type the code here.`}
       />
       <CodeForm
@@ -30,6 +31,7 @@ export function CheckEmailScreen() {
         onSubmit={(code) => signIn.mutate({ email, code })}
         onResend={() => mailRequest.mutateAsync({ email, role }, { onSuccess: signIn.reset })}
       />
+      <LegalLinks message="A new address starts a new journal. By continuing, you agree to our terms." />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { hasErrorCode } from '../../../api/request-error.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Introduction } from '../../../ui/introduction.tsx';
 import { Notice } from '../../../ui/notice.tsx';
@@ -75,6 +76,11 @@ export function WelcomeScreen() {
         />
         <RequestFailure error={signIn.error ?? mailRequest.error} />
         <Button label="Sign in" isLoading={signIn.isPending} onPress={() => void handleSignIn()} />
+        {hasErrorCode(signIn.error, 'invalid_credentials') && (
+          <Text variant="label" color="textSecondary" align="center">
+            Forgotten your password? A link signs you in, and you can then set a new one.
+          </Text>
+        )}
         <Button
           label="E-mail me a sign-in link"
           variant="secondary"
