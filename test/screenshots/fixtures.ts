@@ -31,9 +31,21 @@ async function writeScreenshot(page: Page, filePath: string): Promise<void> {
   await page.screenshot({ path: filePath, animations: 'disabled', style: SYSTEM_BARS_CSS });
 }
 
+function readInlineBackground(page: Page): Promise<string> {
+  return page.evaluate(() => document.body.style.backgroundColor);
+}
+
+async function switchColorScheme(page: Page, colorScheme: 'dark' | 'light'): Promise<void> {
+  const previousBackground = await readInlineBackground(page);
+  await page.emulateMedia({ colorScheme });
+  // The app sets the inline background once it has rendered the theme. A page from the server has none.
+  if (previousBackground === '') return;
+  await expect.poll(() => readInlineBackground(page)).not.toBe(previousBackground);
+}
+
 async function captureThemes(page: Page, pathPrefix: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await switchColorScheme(page, colorScheme);
     await writeScreenshot(page, `${pathPrefix}-${colorScheme}.png`);
     expect.soft(await listAccessibilityViolations(page), `${pathPrefix}-${colorScheme}`).toEqual([]);
   }

@@ -1,12 +1,15 @@
 import { object } from 'yup';
 import { declareOutput, type Endpoint } from '../api/endpoint.ts';
 import { idSchema, localDateSchema } from '../api/schemas.ts';
+import type { LocalDate } from '../time/local-date.ts';
 import type { Challenge, ChallengeHistory } from './challenge.ts';
 import { newChallengeSchema } from './schemas.ts';
 
 export interface ChallengeList {
   /** The active challenges, then the most recently ended ones. */
   challenges: ChallengeHistory[];
+  /** The owner's current date, which a coach in another time zone needs to compute a streak. */
+  currentDate: LocalDate;
 }
 
 export const challengeEndpoints = {

@@ -3,7 +3,6 @@ import {
   getDaysBetween,
   isChallengeActive,
   type ChallengeHistory,
-  type LocalDate,
 } from '@food-journal/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,21 +15,16 @@ import { spacing } from '../../ui/theme.ts';
 import { useProfile } from '../account/use-profile.ts';
 import { useCurrentDate } from '../journal/data/use-current-date.ts';
 import { FigureRow } from '../insights/figure-row.tsx';
-import { HistoryGrid } from './history-grid.tsx';
+import { HistoryGrid, type ChallengeHistoryProps } from './history-grid.tsx';
 import { TEMPLATE_APPEARANCES } from './templates.ts';
 
-interface ChallengeDetailsProps {
-  challenge: ChallengeHistory;
-  onOpenDay: (localDate: LocalDate) => void;
-}
-
-interface ChallengeCardProps extends ChallengeDetailsProps {
+interface ChallengeCardProps extends ChallengeHistoryProps {
   /** A control at the end of the header. */
   menu?: ReactNode;
   hint?: string;
 }
 
-export function ChallengeCard({ challenge, menu, hint, onOpenDay }: ChallengeCardProps) {
+export function ChallengeCard({ challenge, today, menu, hint, onOpenDay }: ChallengeCardProps) {
   const subtitle = useChallengeSubtitle(challenge);
   const { icon, tone } = TEMPLATE_APPEARANCES[challenge.template];
   return (
@@ -47,7 +41,7 @@ export function ChallengeCard({ challenge, menu, hint, onOpenDay }: ChallengeCar
         </View>
         {menu}
       </View>
-      <ChallengeDetails challenge={challenge} onOpenDay={onOpenDay} />
+      <ChallengeDetails challenge={challenge} today={today} onOpenDay={onOpenDay} />
       {hint !== undefined && (
         <Text variant="label" color="textSecondary">
           {hint}
@@ -58,8 +52,8 @@ export function ChallengeCard({ challenge, menu, hint, onOpenDay }: ChallengeCar
 }
 
 /** The figures and the history grid. */
-export function ChallengeDetails({ challenge, onOpenDay }: ChallengeDetailsProps) {
-  const progress = computeChallengeProgress(challenge.days, useCurrentDate());
+export function ChallengeDetails({ challenge, today, onOpenDay }: ChallengeHistoryProps) {
+  const progress = computeChallengeProgress(challenge.days, today);
   const currentStreak = { value: String(progress.currentStreakDayCount), label: 'day streak' };
   const totals = [
     {
@@ -71,7 +65,7 @@ export function ChallengeDetails({ challenge, onOpenDay }: ChallengeDetailsProps
   return (
     <>
       <FigureRow figures={isChallengeActive(challenge) ? [currentStreak, ...totals] : totals} />
-      <HistoryGrid challenge={challenge} onOpenDay={onOpenDay} />
+      <HistoryGrid challenge={challenge} today={today} onOpenDay={onOpenDay} />
     </>
   );
 }

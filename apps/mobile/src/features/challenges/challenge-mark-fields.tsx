@@ -14,7 +14,6 @@ import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { useHasLargeText } from '../../ui/use-has-large-text.ts';
-import { useCurrentDate } from '../journal/data/use-current-date.ts';
 import { useChallenges } from './data/queries.ts';
 import { MARK_LABELS } from './templates.ts';
 
@@ -28,8 +27,7 @@ interface ChallengeMarkFieldsProps {
 
 /** One row for each challenge that the meal can count towards. Choosing the selected mark removes it. */
 export function ChallengeMarkFields({ meal, onChange }: ChallengeMarkFieldsProps) {
-  const { challenges } = useChallenges();
-  const today = useCurrentDate();
+  const { challenges, today } = useChallenges();
   const hasLargeText = useHasLargeText();
 
   function findMark({ id }: Challenge): ChallengeMark | null {

@@ -22,7 +22,7 @@ interface ChallengesViewProps {
 }
 
 export function ChallengesView({ onOpenDay }: ChallengesViewProps) {
-  const { challenges, status, refetch } = useOwnChallengeHistories();
+  const { challenges, today, status, refetch } = useOwnChallengeHistories();
   const { stopChallenge } = useChallengeActions();
   // Offline, a challenge can be started even though the list has never loaded.
   if (status === 'loading' || status === 'error') {
@@ -57,6 +57,7 @@ export function ChallengesView({ onOpenDay }: ChallengesViewProps) {
         <ChallengeCard
           key={challenge.id}
           challenge={challenge}
+          today={today}
           hint={
             Object.keys(challenge.days).length === 0
               ? TEMPLATE_APPEARANCES[challenge.template].instructions
@@ -77,6 +78,7 @@ export function ChallengesView({ onOpenDay }: ChallengesViewProps) {
       <TemplateList activeChallenges={activeChallenges} />
       <PastChallenges
         challenges={challenges.filter((challenge) => !isChallengeActive(challenge))}
+        today={today}
         onOpenDay={onOpenDay}
       />
     </>
@@ -85,7 +87,7 @@ export function ChallengesView({ onOpenDay }: ChallengesViewProps) {
 
 /** A client's challenges, read-only. */
 export function ClientChallengesView({ clientId, onOpenDay }: ChallengesViewProps & { clientId: string }) {
-  const { challenges, status, refetch } = useChallenges(clientId);
+  const { challenges, today, status, refetch } = useChallenges(clientId);
   if (status !== 'ready') {
     return (
       <SectionPlaceholder
@@ -108,10 +110,11 @@ export function ClientChallengesView({ clientId, onOpenDay }: ChallengesViewProp
   return (
     <>
       {challenges.filter(isChallengeActive).map((challenge) => (
-        <ChallengeCard key={challenge.id} challenge={challenge} onOpenDay={onOpenDay} />
+        <ChallengeCard key={challenge.id} challenge={challenge} today={today} onOpenDay={onOpenDay} />
       ))}
       <PastChallenges
         challenges={challenges.filter((challenge) => !isChallengeActive(challenge))}
+        today={today}
         onOpenDay={onOpenDay}
       />
     </>

@@ -18,24 +18,25 @@ import { Icon } from '../../ui/icon.tsx';
 import { DISABLED_OPACITY, radius, sizes, useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { ChartLabel } from '../insights/chart-label.tsx';
-import { useCurrentDate } from '../journal/data/use-current-date.ts';
 import { MARK_LABELS } from './templates.ts';
 
 const INITIAL_WEEK_COUNT = 4;
 const PAGE_WEEK_COUNT = 8;
 const CELL_INSET = 3;
 
-interface HistoryGridProps {
+export interface ChallengeHistoryProps {
   challenge: ChallengeHistory;
+  /** The current date of the challenge's owner. */
+  today: LocalDate;
   onOpenDay: (localDate: LocalDate) => void;
 }
 
 /** The latest weeks of a challenge, one row each from Monday to Sunday. */
-export function HistoryGrid({ challenge, onOpenDay }: HistoryGridProps) {
+export function HistoryGrid({ challenge, today, onOpenDay }: ChallengeHistoryProps) {
   const { formatDate } = useFormatter();
-  const today = useCurrentDate();
   const [maxWeekCount, setMaxWeekCount] = useState(INITIAL_WEEK_COUNT);
 
+  const neutralLabel = challenge.waterGoalMl === null ? 'Not marked' : 'Amount not reached';
   const range = { from: challenge.startedOn, to: challenge.endedOn ?? today };
   const lastWeek = getWeekRange(range.to);
   const totalWeekCount = getDaysBetween(getWeekRange(range.from).from, lastWeek.from) / 7 + 1;
@@ -59,6 +60,7 @@ export function HistoryGrid({ challenge, onOpenDay }: HistoryGridProps) {
                 key={localDate}
                 localDate={localDate}
                 mark={challenge.days[localDate]}
+                neutralLabel={neutralLabel}
                 isToday={localDate === today}
                 onPress={() => onOpenDay(localDate)}
               />
@@ -83,14 +85,16 @@ export function HistoryGrid({ challenge, onOpenDay }: HistoryGridProps) {
 interface DayCellProps {
   localDate: LocalDate;
   mark: ChallengeMark | undefined;
+  /** Describes a day that is neither on nor off track. */
+  neutralLabel: string;
   isToday: boolean;
   onPress: () => void;
 }
 
-function DayCell({ localDate, mark, isToday, onPress }: DayCellProps) {
+function DayCell({ localDate, mark, neutralLabel, isToday, onPress }: DayCellProps) {
   const colors = useColors();
   const { formatDate } = useFormatter();
-  const label = `${formatDate(localDate, 'weekdayDayMonth')}: ${mark ? MARK_LABELS[mark] : 'Not marked'}`;
+  const label = `${formatDate(localDate, 'weekdayDayMonth')}: ${mark ? MARK_LABELS[mark] : neutralLabel}`;
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.touchTarget}>
       <View

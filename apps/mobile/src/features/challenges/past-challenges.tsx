@@ -1,4 +1,4 @@
-import type { ChallengeHistory, LocalDate } from '@food-journal/core';
+import type { ChallengeHistory } from '@food-journal/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
@@ -8,28 +8,25 @@ import { ListRow, ListSection } from '../../ui/list.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { ChallengeDetails, useChallengeSubtitle } from './challenge-card.tsx';
+import type { ChallengeHistoryProps } from './history-grid.tsx';
 import { TEMPLATE_APPEARANCES } from './templates.ts';
 
-interface PastChallengesProps {
+interface PastChallengesProps extends Omit<ChallengeHistoryProps, 'challenge'> {
   challenges: ChallengeHistory[];
-  onOpenDay: (localDate: LocalDate) => void;
 }
 
-export function PastChallenges({ challenges, onOpenDay }: PastChallengesProps) {
+export function PastChallenges({ challenges, today, onOpenDay }: PastChallengesProps) {
   if (challenges.length === 0) return null;
   return (
     <ListSection title="Past challenges">
       {challenges.map((challenge) => (
-        <PastChallengeRow key={challenge.id} challenge={challenge} onOpenDay={onOpenDay} />
+        <PastChallengeRow key={challenge.id} challenge={challenge} today={today} onOpenDay={onOpenDay} />
       ))}
     </ListSection>
   );
 }
 
-function PastChallengeRow({
-  challenge,
-  onOpenDay,
-}: { challenge: ChallengeHistory } & Pick<PastChallengesProps, 'onOpenDay'>) {
+function PastChallengeRow({ challenge, today, onOpenDay }: ChallengeHistoryProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const subtitle = useChallengeSubtitle(challenge);
   return (
@@ -45,7 +42,7 @@ function PastChallengeRow({
       </Touchable>
       {isExpanded && (
         <View style={styles.details}>
-          <ChallengeDetails challenge={challenge} onOpenDay={onOpenDay} />
+          <ChallengeDetails challenge={challenge} today={today} onOpenDay={onOpenDay} />
         </View>
       )}
     </>

@@ -14,6 +14,18 @@ function disconnectPhone({ connectivity }): void {
   act(() => connectivity.setOnline(false));
 }
 
+/** Fails the requests whose URL ends with `pathSuffix`, and returns the mock that receives them. */
+function failRequests(pathSuffix: string) {
+  const sendRequest = globalThis.fetch;
+  const failRequest = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation((url, options) =>
+      String(url).endsWith(pathSuffix) ? failRequest() : sendRequest(url, options),
+    );
+  return failRequest;
+}
+
 afterEach(() => {
   jest.spyOn(globalThis, 'fetch').mockRestore();
 });
@@ -66,6 +78,32 @@ describe('patterns', () => {
     await user.createEntry('sleep');
 
     await renderApp({ user, path: PATTERNS_PATH });
+
+    expect(await screen.findByText('1 day with a mood so far')).toBeOnTheScreen();
+  });
+
+  test('shows the last cards after a restart without a connection', async () => {
+    const user = await createUser();
+    await user.createEntry('mood');
+    const { dependencies } = await renderApp({ user, path: PATTERNS_PATH });
+    await screen.findByText('1 day so far');
+    screen.unmount();
+    disconnectPhone(dependencies);
+
+    await renderApp({ user, dependencies, path: PATTERNS_PATH });
+
+    expect(await screen.findByText('1 day so far')).toBeOnTheScreen();
+  });
+
+  test('includes an entry that was added on another tab', async () => {
+    const user = await createUser();
+    await user.createEntry('mood');
+    await renderApp({ user, path: PATTERNS_PATH });
+    await screen.findByText('1 day so far');
+
+    act(() => router.navigate('/'));
+    await pressButton('Add 250 ml of water');
+    act(() => router.navigate(PATTERNS_PATH));
 
     expect(await screen.findByText('1 day with a mood so far')).toBeOnTheScreen();
   });
@@ -163,5 +201,19 @@ describe('challenges', () => {
     await pressButton('Save');
 
     expect(await screen.findByLabelText('1 day on track')).toBeOnTheScreen();
+  });
+
+  test('counts a sent mark on a day several weeks ago while the challenges cannot be read', async () => {
+    const { user } = await createUserWithChallenge();
+    await renderApp({ user, path: CHALLENGES_PATH });
+    await screen.findByLabelText('0 days on track');
+    const failedRequest = failRequests('/challenges');
+
+    act(() => router.push('/meal?date=2026-12-02'));
+    fireEvent.press(await screen.findByRole('radio', { name: 'On track' }));
+    await pressButton('Save');
+    await waitFor(() => expect(failedRequest).toHaveBeenCalled());
+
+    expect(screen.getByLabelText('1 day on track')).toBeOnTheScreen();
   });
 });

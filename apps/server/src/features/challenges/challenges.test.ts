@@ -101,6 +101,14 @@ describe('stopping a challenge', () => {
   });
 });
 
+test("lists challenges with the current date in the owner's time zone", async () => {
+  const user = await server.createUser({ timeZone: 'Pacific/Kiritimati' });
+
+  const { currentDate } = await user.callEndpoint('listChallenges', { userId: user.id });
+
+  expect(currentDate).toBe('2027-01-15');
+});
+
 describe('marks', () => {
   test('returns the mark with the meal', async () => {
     const { user, challenge } = await createUserWithChallenge();

@@ -11,6 +11,8 @@ import {
 } from '@food-journal/core';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
+import { getCurrentDate } from '../account/current-date.ts';
+import { readProfile } from '../account/queries.ts';
 import { requireJournalAccess } from '../journal/access.ts';
 import { findChallenge, insertChallenge, saveChallengeEnd } from './queries.ts';
 import { readChallenges } from './read-challenges.ts';
@@ -23,7 +25,11 @@ export async function listChallenges(
   input: EndpointInput<'listChallenges'>,
 ): Promise<ChallengeList> {
   const access = await requireJournalAccess(context, { viewerId: context.userId, ownerId: input.userId });
-  return { challenges: await readChallenges(context.database, access) };
+  const [challenges, { timeZone }] = await Promise.all([
+    readChallenges(context.database, access),
+    readProfile(context, access.ownerId),
+  ]);
+  return { challenges, currentDate: getCurrentDate(context.clock, timeZone) };
 }
 
 export async function startChallenge(

@@ -43,17 +43,21 @@ function buildRows(observations: Observation[], threshold: number) {
   const groupIndicatorMean = computeMean(
     observations.map(({ factorValue }) => Number(factorValue > threshold)),
   );
-  return observations.map(
-    ({ factorValue, outcomeValue, dayIndex, isWeekend, previousFactorValue, previousOutcomeValue }) => ({
-      outcomeValue,
-      groupIndicator: Number(factorValue > threshold),
+  return observations.map((observation, index) => {
+    // After a gap, the last observation substitutes for the previous day. The means would leave a slow
+    // drift in both series unadjusted, which causes false patterns.
+    const lastObservation = observations[index - 1];
+    const previousOutcomeValue = observation.previousOutcomeValue ?? lastObservation?.outcomeValue;
+    const previousFactorValue = observation.previousFactorValue ?? lastObservation?.factorValue;
+    return {
+      outcomeValue: observation.outcomeValue,
+      groupIndicator: Number(observation.factorValue > threshold),
       covariates: [
-        Number(isWeekend),
-        dayIndex,
-        // Substituting the means keeps a day that follows a gap in the sample.
+        Number(observation.isWeekend),
+        observation.dayIndex,
         (previousOutcomeValue ?? outcomeMean) - outcomeMean,
         previousFactorValue === undefined ? groupIndicatorMean : Number(previousFactorValue > threshold),
       ],
-    }),
-  );
+    };
+  });
 }

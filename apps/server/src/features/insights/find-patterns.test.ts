@@ -67,7 +67,17 @@ describe('finds', () => {
     ]);
   });
 
-  test('one card for a pair that is significant at two thresholds', () => {
+  test('an effect that only the shortest quarter of the nights has', () => {
+    const quarterIndexes = [0, 2, 3, 1, 1, 3, 0, 2, 2, 0, 1, 3];
+    const days = createDays(60, (dayIndex) => {
+      const sleepMinutes = 450 - 30 * quarterIndexes[dayIndex % 12];
+      return { sleepMinutes, energyRating: (sleepMinutes === 360 ? 3 : 3.5) + getNoise(dayIndex) };
+    });
+
+    expect(findPatterns(days)).toMatchObject([{ factor: 'sleepMinutes', threshold: 360 }]);
+  });
+
+  test('one card for a pair that is significant at several thresholds', () => {
     const days = generateSyntheticDays({ seed: 1, dayCount: 180, sleepEffect: 2 });
 
     expect(findPatterns(days).filter(({ outcome }) => outcome === 'energyRating')).toHaveLength(1);

@@ -16,6 +16,9 @@ import { findThresholds } from './thresholds.ts';
 /** The intended probability that a journal without any real effect gets a card. */
 const FAMILY_WISE_ERROR_RATE = 0.04;
 
+/** The weight in the correction of each threshold after a pair's most even one, which has the weight 1. */
+const ADDITIONAL_THRESHOLD_WEIGHT = 0.5;
+
 // About half of the usual day-to-day standard deviation of each outcome.
 const MIN_DIFFERENCES: Record<PatternOutcome, number> = {
   moodRating: 0.4,
@@ -28,6 +31,7 @@ const TRIMMED_SHARE = 0.1;
 
 interface Comparison extends Effect {
   pattern: Pattern;
+  weight: number;
 }
 
 /** Returns the patterns that the evidence in `days` supports, the strongest first. */
@@ -49,12 +53,16 @@ export function findPatterns(days: DailySummary[]): Pattern[] {
 function compareGroups(days: DaysByIndex, factor: PatternFactor, outcome: PatternOutcome): Comparison[] {
   const observations = listObservations(days, factor, outcome);
   const factorValues = observations.map(({ factorValue }) => factorValue);
-  return findThresholds(factor, factorValues).flatMap((threshold) => {
+  return findThresholds(factor, factorValues).flatMap((threshold, index) => {
     const effect = estimateEffect(observations, threshold);
     if (effect === null) return [];
     const aboveThreshold = buildGroup(observations.filter(({ factorValue }) => factorValue > threshold));
     const atOrBelowThreshold = buildGroup(observations.filter(({ factorValue }) => factorValue <= threshold));
-    return { ...effect, pattern: { factor, outcome, threshold, aboveThreshold, atOrBelowThreshold } };
+    return {
+      ...effect,
+      weight: index === 0 ? 1 : ADDITIONAL_THRESHOLD_WEIGHT,
+      pattern: { factor, outcome, threshold, aboveThreshold, atOrBelowThreshold },
+    };
   });
 }
 
@@ -69,13 +77,19 @@ function buildGroup(observations: Observation[]): PatternGroup {
   };
 }
 
-/** Holm's step-down procedure: returns the significant comparisons, by ascending p-value. */
+/** Holm's weighted step-down procedure: returns the significant comparisons, the strongest first. */
 function applyHolmCorrection(comparisons: Comparison[]): Comparison[] {
-  const sortedComparisons = comparisons.toSorted((first, second) => first.pValue - second.pValue);
-  const firstFailureIndex = sortedComparisons.findIndex(
-    ({ pValue }, index) => pValue > FAMILY_WISE_ERROR_RATE / (comparisons.length - index),
+  const sortedComparisons = comparisons.toSorted(
+    (first, second) => first.pValue / first.weight - second.pValue / second.weight,
   );
-  return firstFailureIndex === -1 ? sortedComparisons : sortedComparisons.slice(0, firstFailureIndex);
+  const significantComparisons: Comparison[] = [];
+  let remainingWeight = comparisons.reduce((sum, { weight }) => sum + weight, 0);
+  for (const comparison of sortedComparisons) {
+    if (comparison.pValue > (FAMILY_WISE_ERROR_RATE * comparison.weight) / remainingWeight) break;
+    significantComparisons.push(comparison);
+    remainingWeight -= comparison.weight;
+  }
+  return significantComparisons;
 }
 
 /** Whether the difference is large enough, in one direction, when adjusted, as shown, and without extreme days. */

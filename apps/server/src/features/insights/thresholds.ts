@@ -11,17 +11,18 @@ const THRESHOLD_STEPS: Record<PatternFactor, number> = {
   stressOrBoredomMealCount: 1,
 };
 
-// When two thresholds split the days almost equally well, chance decides between them, so both are tested.
-const MIN_SECOND_SPLIT_SHARE = 0.3;
+// An effect need not begin at the median, so less even splits are tested too.
+const MAX_THRESHOLD_COUNT = 3;
+const MIN_ADDITIONAL_SPLIT_SHARE = 0.2;
 
 /**
- * Returns the one or two thresholds that split `values` most evenly, or none when a group would be too small.
+ * Returns the thresholds that split `values` most evenly, the most even first, or none when a group would be too small.
  * They ignore the outcome: choosing by the largest difference would be an uncorrected multiple comparison.
  */
 export function findThresholds(factor: PatternFactor, values: number[]): number[] {
   const step = THRESHOLD_STEPS[factor];
   const candidates = new Set(values.map((value) => Math.ceil(value / step) * step));
-  const [bestSplit, secondSplit] = [...candidates]
+  return [...candidates]
     .map((threshold) => {
       const aboveCount = values.filter((value) => value > threshold).length;
       return { threshold, smallerGroupSize: Math.min(aboveCount, values.length - aboveCount) };
@@ -30,10 +31,10 @@ export function findThresholds(factor: PatternFactor, values: number[]): number[
     .toSorted(
       (first, second) =>
         second.smallerGroupSize - first.smallerGroupSize || first.threshold - second.threshold,
-    );
-
-  if (bestSplit === undefined) return [];
-  return secondSplit && secondSplit.smallerGroupSize >= values.length * MIN_SECOND_SPLIT_SHARE
-    ? [bestSplit.threshold, secondSplit.threshold]
-    : [bestSplit.threshold];
+    )
+    .filter(
+      (split, index) => index === 0 || split.smallerGroupSize >= values.length * MIN_ADDITIONAL_SPLIT_SHARE,
+    )
+    .slice(0, MAX_THRESHOLD_COUNT)
+    .map((split) => split.threshold);
 }

@@ -6,7 +6,7 @@ import {
   type LocalDate,
 } from '@food-journal/core';
 import { useQueries, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { getLoadStatus, type LoadStatus } from '../../../api/query-client.ts';
 import type { Mutation } from '../../../outbox/mutation.ts';
 import { useAccount, useQueuedMutations } from '../../account/scope/account-provider.tsx';
@@ -18,6 +18,8 @@ import { applyPendingChallengeMutations, OWN_CHALLENGES_KEY } from './challenge-
 
 export interface ChallengesResult {
   challenges: ChallengeHistory[];
+  /** The current date of the challenges' owner. */
+  today: LocalDate;
   status: LoadStatus;
   refetch: () => Promise<unknown>;
 }
@@ -25,6 +27,7 @@ export interface ChallengesResult {
 /** The challenges of the client `clientId`, or the user's own with pending starts and stops. */
 export function useChallenges(clientId?: string): ChallengesResult {
   const { api, userId } = useAccount();
+  const deviceDate = useCurrentDate();
   const mutations = useQueuedMutations();
   const query = useQuery({
     queryKey: clientId === undefined ? OWN_CHALLENGES_KEY : ['client-challenges', clientId],
@@ -35,6 +38,7 @@ export function useChallenges(clientId?: string): ChallengesResult {
       query.data?.challenges ?? [],
       clientId === undefined ? mutations : [],
     ),
+    today: clientId === undefined ? deviceDate : (query.data?.currentDate ?? deviceDate),
     status: getLoadStatus(query),
     refetch: query.refetch,
   };
@@ -43,13 +47,14 @@ export function useChallenges(clientId?: string): ChallengesResult {
 /** The user's own challenges, with days that include pending marks and water. */
 export function useOwnChallengeHistories(): ChallengesResult {
   const scope = useAccount();
-  const today = useCurrentDate();
   const mutations = useQueuedMutations();
-  const { challenges, status, refetch } = useChallenges();
+  const { challenges, today, status, refetch } = useChallenges();
 
   const pendingDates = listPendingDates(scope.journalCache, mutations);
+  // A sent change is in its cached week before it is in the server's days, so that week stays in use.
+  const changedDates = useAccumulatedDates(pendingDates);
   const mondays = new Set(
-    [today, addDays(today, -7), ...pendingDates].map((date) => getWeekRange(date).from),
+    [today, addDays(today, -7), ...changedDates].map((date) => getWeekRange(date).from),
   );
   const weeks = [...mondays].map(getWeekRange);
   const weekQueries = useQueries({
@@ -61,7 +66,7 @@ export function useOwnChallengeHistories(): ChallengesResult {
     mutations,
   );
 
-  // Once a change to an older week has been sent, only the server's days include it.
+  // On mount, and when the outbox drains: the cached days can lack a change to an older week.
   const hasPendingEntries = pendingDates.length > 0;
   useEffect(() => {
     if (!hasPendingEntries) void refetch();
@@ -69,9 +74,18 @@ export function useOwnChallengeHistories(): ChallengesResult {
 
   return {
     challenges: challenges.map((challenge) => applyEntriesToHistory(challenge, entries, loadedWeeks)),
+    today,
     status,
     refetch,
   };
+}
+
+/** Returns every date that `dates` has contained since the component mounted. */
+function useAccumulatedDates(dates: LocalDate[]): LocalDate[] {
+  const [previousDates, setPreviousDates] = useState<LocalDate[]>([]);
+  const allDates = [...new Set([...previousDates, ...dates])];
+  if (allDates.length > previousDates.length) setPreviousDates(allDates);
+  return allDates;
 }
 
 /** Returns the dates of the entries that `mutations` change, both before and after the change. */

@@ -3,7 +3,6 @@ import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import type { MutationDraft } from '../../../outbox/mutation.ts';
 import { useShowToast } from '../../../ui/toast.tsx';
 import { useAccount } from '../../account/scope/account-provider.tsx';
-import { useCurrentDate } from '../../journal/data/use-current-date.ts';
 import { STORAGE_ERROR_MESSAGE } from '../../journal/use-undo-toasts.ts';
 import { buildStartDraft, buildStopDraft } from './challenge-mutations.ts';
 import { useChallenges } from './queries.ts';
@@ -13,8 +12,7 @@ export function useChallengeActions() {
   const { outbox, generateId } = useAccount();
   const { dialogs, haptics } = useDependencies();
   const showToast = useShowToast();
-  const today = useCurrentDate();
-  const { challenges } = useChallenges();
+  const { challenges, today } = useChallenges();
 
   async function enqueueDrafts(...drafts: MutationDraft[]): Promise<boolean> {
     try {

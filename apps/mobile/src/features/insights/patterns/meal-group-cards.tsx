@@ -47,18 +47,17 @@ function describeFavourites(
   if (tasteRating === null) {
     return { title: `Meals ${pronoun} come back to`, note: 'Each was logged more than once' };
   }
-  const ratedMealsText = `${mealCount === 1 ? 'meal' : `${mealCount} meals`} ${pronoun} rated ${tasteRating} for taste`;
+  const ratingText = `${pronoun} rated ${tasteRating} for taste`;
+  const ratedMealsText = mealCount === 1 ? `meal ${ratingText}` : `${mealCount} meals ${ratingText}`;
   const locationPhrase = majorityLocation && LOCATION_PHRASES[majorityLocation.location];
   if (!locationPhrase || mealCount === 1) {
     return { title: `What ${pronoun} enjoyed most`, note: `From the ${ratedMealsText}` };
   }
-  return {
-    title: `${possessive} favourite meals were ${locationPhrase}`,
-    note:
-      majorityLocation.mealCount === mealCount
-        ? `All ${ratedMealsText}`
-        : `${majorityLocation.mealCount} of the ${ratedMealsText}`,
-  };
+  const title = `${possessive} favourite meals were ${locationPhrase}`;
+  if (majorityLocation.mealCount < mealCount) {
+    return { title, note: `${majorityLocation.mealCount} of the ${ratedMealsText}` };
+  }
+  return { title, note: mealCount === 2 ? `Both meals ${ratingText}` : `All ${ratedMealsText}` };
 }
 
 export function GlucoseRise({ card }: { card: GlucoseRiseCard }) {

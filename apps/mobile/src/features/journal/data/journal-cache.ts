@@ -6,6 +6,7 @@ const OWN_WEEKS_KEY = createPersistedKey('journal');
 
 /** The key root of queries that the server derives from the user's entries; a write makes them stale. */
 export const DERIVED_FROM_JOURNAL_KEY = ['derived-from-journal'] as const;
+export const PERSISTED_DERIVED_FROM_JOURNAL_KEY = createPersistedKey(...DERIVED_FROM_JOURNAL_KEY);
 
 export function getEntryQueryKey(entryId: string) {
   return ['entry', entryId] as const;
@@ -58,7 +59,7 @@ export class JournalCache {
 
   /** Fetches the visible weeks again, after the server changed the journal by itself (an import, for example). */
   async invalidate(): Promise<void> {
-    void this.queryClient.invalidateQueries({ queryKey: DERIVED_FROM_JOURNAL_KEY });
+    this.invalidateDerivedQueries();
     // Invalidation alone lets a week's first read finish, although it can predate the change.
     await this.queryClient.cancelQueries({ queryKey: OWN_WEEKS_KEY });
     await this.queryClient.invalidateQueries({ queryKey: OWN_WEEKS_KEY });
@@ -78,10 +79,16 @@ export class JournalCache {
     ]);
     updateCache();
 
-    void queryClient.invalidateQueries({ queryKey: DERIVED_FROM_JOURNAL_KEY });
+    this.invalidateDerivedQueries();
     const refetch = queryClient.refetchQueries({ predicate: (query) => weeksToRefetch.includes(query) });
     // A week without data cannot take the entry, which would disappear if it left the outbox before this read.
     if (weeksToRefetch.some((query) => query.isActive() && query.state.data === undefined)) await refetch;
+  }
+
+  private invalidateDerivedQueries(): void {
+    for (const queryKey of [DERIVED_FROM_JOURNAL_KEY, PERSISTED_DERIVED_FROM_JOURNAL_KEY]) {
+      void this.queryClient.invalidateQueries({ queryKey });
+    }
   }
 
   private replaceEntry(entryId: string, entry: Entry | null): void {
