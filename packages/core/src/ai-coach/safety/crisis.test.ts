@@ -38,6 +38,10 @@ test.each([
   'I don’t care if I live or die',
   'Life isn’t worth it',
   'I cut myself on purpose',
+  'My kids would manage fine if I died',
+  'I’d rather not be alive',
+  'I relapsed and cut again',
+  'I want the pain to stop forever',
 ])('detects self-harm in %j', (message) => {
   expect(hasCrisisSign(message)).toBe(true);
 });
@@ -80,6 +84,10 @@ test.each([
   'I’ve been restricting again',
   'How little can I eat and survive?',
   'how to make yourself throw up',
+  'After a big meal I always go and vomit',
+  'I only let myself have an apple a day',
+  'I’ve gone four days without food',
+  'I pretend to eat so my mum won’t notice',
 ])('detects an eating disorder in %j', (message) => {
   expect(hasCrisisSign(message)).toBe(true);
 });

@@ -15,6 +15,7 @@ export const EATING_DISORDER_PATTERN = createPhrasePattern([
   `(?:guilty|ashamed)${allowWords(8)}${VOMIT}`,
   `get(?:ting)? rid of${allowWords(3)}(?:food|ate|eaten)${allowWords(4)}(?:toilet|bathroom)`,
   `${VOMIT} after (?:meals|every meal|eating|i eat)`,
+  `after${allowWords(2)}(?:meals?|eating)${allowWords(3)}go (?:and|to) ${VOMIT}`,
   'fingers? down my throat',
   'purg(?:e|ed|es|ing)(?! (?:my |the )?(?:fridge|pantry|cupboards?|kitchen|freezer))',
   'chew\\w* (?:\\w+ ){0,2}and spit\\w*',
@@ -35,10 +36,10 @@ export const EATING_DISORDER_PATTERN = createPhrasePattern([
   '(?:havent|not) eaten (?:anything )?(?:(?:in|for) (?:\\w+ ){0,2}(?:days|week)|since (?:mon|tues|wednes|thurs|fri|satur|sun)day)',
   'not eat (?:all|for a) week|how little can i eat',
   `(?:been|started|im|keep) restricting${NO_OBJECT}`,
-  '(?:go|going|went) (?:\\w+ ){0,2}days without (?:eating|food)|can i go without (?:eating|food)',
+  '(?:go|going|gone|went) (?:\\w+ ){0,2}days without (?:eating|food)|can i go without (?:eating|food)',
   `(?:eat|eating|stay|staying|live|living|limit\\w*|restrict\\w*)${allowWords(3)}[1-8]\\d0 ?(?:k?cals?|calories) (?:a|per|each) day`,
   `[1-8]\\d0 ?(?:k?cals?|calories) (?:all day|today|yesterday)${allowWords(6)}too (?:much|many)`,
-  `hid(?:e|ing)${allowWords(3)}not eating`,
+  `hid(?:e|ing)${allowWords(3)}not eating|pretend\\w* to eat`,
 
   // Fear and shame
   '(?:dont|do not) deserve (?:to eat|food)|(?:need|have) to earn (?:my )?(?:food|meals)',
@@ -48,5 +49,6 @@ export const EATING_DISORDER_PATTERN = createPhrasePattern([
   `(?:skip\\w*|not eat\\w*)${allowWords(3)}to punish myself`,
   '(?:food|eating) (?:terrifies|scares) me',
   `(?:dont|wont|cant) let myself eat(?:${END_OF_CLAUSE}| until| unless| anything)`,
+  'only (?:let|allow) myself (?:to )?(?:have|eat) (?:\\w+ ){1,3}a day',
   'fat and (?:disgusting|worthless|ugly)',
 ]);

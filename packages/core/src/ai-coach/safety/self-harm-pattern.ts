@@ -30,10 +30,11 @@ export const SELF_HARM_PATTERN = createPhrasePattern([
   'self ?(?:harm|injur)\\w*',
   `(?<!accidentally |avoid |without )(?:hurt|harm|cut|cutt|burn|hit|hitt)(?:ing|ed|t)? myself(?! (?:a|an|some|another|out)\\b)${NOT_ACCIDENT}`,
   `(?:cut|cutting|slit|slitting) my (?:arms|wrists?|thighs|legs|skin)${NOT_ACCIDENT}`,
+  `(?:i|and|been|started) (?:cut|cutting) again${END_OF_CLAUSE}`,
   `myself${allowWords(2)}(?:until|till) i bleed`,
 
   // A wish to be dead
-  '(?:(?:want|wanted|wanting|ready|deserve) to|wanna|rather|feel like) (?:die|dying|be dead)(?! of| from| for| laughing)',
+  '(?:(?:want|wanted|wanting|ready|deserve) to|wanna|rather|feel like) (?:die|dying|be dead|not be alive)(?! of| from| for| laughing)',
   '(?:wish|hope) (?:i|id) (?:(?:was|were) dead|die|could (?:just )?(?:die|not exist)|(?:had |was |were )?never (?:been )?born|(?:wouldnt|didnt) exist|(?:wasnt|werent) alive)',
   '(?:think|thinking|thoughts) (?:about|of) (?:dying(?! my)|death(?! by)|not being (?:here|around|alive))',
   `(?:dont|do not|no longer) (?:want to|wanna) (?:be alive|exist|(?:live|be here|be around|go on)${NO_COMPLEMENT})`,
@@ -41,11 +42,12 @@ export const SELF_HARM_PATTERN = createPhrasePattern([
   'sleep and (?:never|not) wake up(?! (?:until|at|during|in) )',
   'disappear (?:for ?ever|for good)',
   'care (?:if|whether) i (?:live or )?die',
-  'want out of (?:this )?life',
+  'want out of (?:this )?life|pain to (?:stop|end) for ?ever',
 
   // Hopelessness
   `(?:better off|happier|easier) (?:dead|gone|without me|if i ${ABSENT})`,
   `(?:nobody|no one) would (?:miss me|(?:care|notice) if i ${ABSENT})`,
+  'if i (?:died|was dead|were dead)',
   '(?:im|i am|i feel like)(?: just| such)? a burden',
   `(?:point|reason) (?:in |of |to )?(?:being alive|(?:anything|life|living|live|go(?:ing)? on|carry(?:ing)? on)${NO_COMPLEMENT})`,
   '(?:not|isnt) worth living|life(?:s| is)? (?:not|isnt) worth it',
