@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, jest, test } from '@jest/globals';
+import { requireNativeModule } from 'expo';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { createPhotoFiles } from './photo-files.ts';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), requireNativeModule: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -35,6 +38,9 @@ function stubDecodedImage(uprightSize: { width: number; height: number }) {
     return { uri: file.uri };
   }
 
+  jest.mocked(requireNativeModule).mockReturnValue({
+    saveJpeg: async () => (await saveImage({ format: 'jpeg' })).uri,
+  });
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
   return nativeObjects;
 }
@@ -65,6 +71,17 @@ test.each(['heic', 'png'])(
     expect(await readPhotoText('converted.jpg')).toBe('jpeg 800x600');
   },
 );
+
+test('encodes with the JpegEncoder module only on Android, where the default background is black', async () => {
+  stubDecodedImage({ width: 800, height: 600 });
+  jest.mocked(requireNativeModule).mockClear();
+
+  await createPhotoFiles().importPhoto('file:///tmp/transparent.png', 'opaque.jpg');
+
+  expect(jest.mocked(requireNativeModule).mock.calls).toEqual(
+    Platform.OS === 'android' ? [['JpegEncoder']] : [],
+  );
+});
 
 test('releases every native object of an import', async () => {
   const nativeObjects = stubDecodedImage({ width: 4032, height: 3024 });

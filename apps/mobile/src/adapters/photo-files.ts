@@ -1,9 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 import type { PhotoFiles } from '../dependencies/photo-files.ts';
 import { getPhotoSize } from './get-photo-size.ts';
-
-const JPEG_QUALITY = 0.8;
+import { saveJpeg } from './save-jpeg.ts';
 
 /** Writes the image at `sourceUri` to a temporary, upright JPEG without metadata, and returns its URI. */
 async function encodePhoto(sourceUri: string): Promise<string> {
@@ -16,8 +15,7 @@ async function encodePhoto(sourceUri: string): Promise<string> {
     nativeObjects.push(original);
     const resized = await context.resize(getPhotoSize(original)).renderAsync();
     nativeObjects.push(resized);
-    const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    return uri;
+    return await saveJpeg(resized);
   } finally {
     for (const nativeObject of nativeObjects) nativeObject.release();
   }

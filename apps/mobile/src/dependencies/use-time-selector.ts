@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useDependencies } from './app-dependencies.ts';
 
 /** Returns `select` of the current time, and renders again when it changes. It must return a primitive. */
-export function useTimeSelector<Value extends boolean | number | string>(
+export function useTimeSelector<Value extends boolean | number | string | null>(
   select: (now: Date) => Value,
 ): Value {
   const { clock } = useDependencies();

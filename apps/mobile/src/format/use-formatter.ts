@@ -1,7 +1,6 @@
-import { useDependencies } from '../dependencies/app-dependencies.ts';
 import { createFormatter, type Formatter } from './formatter.ts';
+import { useLocale } from './locale-provider.tsx';
 
 export function useFormatter(): Formatter {
-  const { getDeviceLocale } = useDependencies();
-  return createFormatter(getDeviceLocale());
+  return createFormatter(useLocale());
 }

@@ -19,6 +19,7 @@ export class Outbox {
   private readonly failureCounts = new Map<string, number>();
   private readonly retryTimeouts = new Map<string, TimeoutId>();
   private readonly undoTimeouts = new Map<string, TimeoutId>();
+  private readonly failureListeners = new Set<() => void>();
   private isRunning = false;
 
   constructor(
@@ -30,6 +31,17 @@ export class Outbox {
   readonly getMutations = (): readonly Mutation[] => this.queue.getMutations();
 
   readonly subscribe = (listener: () => void): (() => void) => this.queue.subscribe(listener);
+
+  /** Whether an attempt to send the mutation has failed temporarily since the last `retryNow`. */
+  hasFailedAttempt(mutationId: string): boolean {
+    return this.failureCounts.has(mutationId);
+  }
+
+  /** Calls `listener` when a result of `hasFailedAttempt` can have changed. */
+  readonly subscribeToFailures = (listener: () => void): (() => void) => {
+    this.failureListeners.add(listener);
+    return () => this.failureListeners.delete(listener);
+  };
 
   start(): void {
     this.isRunning = true;
@@ -84,6 +96,7 @@ export class Outbox {
   retryNow(): void {
     clearTimeouts(this.retryTimeouts);
     this.failureCounts.clear();
+    this.notifyFailureListeners();
     this.sendUnblockedMutations();
   }
 
@@ -115,6 +128,7 @@ export class Outbox {
       if (this.isRunning) this.delayMutation(this.retryTimeouts, mutation.id, getRetryDelayMs(failureCount));
     }
     this.inFlightMutations.delete(mutation);
+    this.notifyFailureListeners();
     this.sendUnblockedMutations();
   }
 
@@ -134,6 +148,10 @@ export class Outbox {
   private async removeMutation(mutation: Mutation): Promise<void> {
     await this.queue.remove(mutation.id);
     await this.getHandler(mutation).release?.(mutation);
+  }
+
+  private notifyFailureListeners(): void {
+    for (const listener of this.failureListeners) listener();
   }
 
   private getHandler<Name extends MutationName>({ name }: { name: Name }): MutationHandler<Name> {

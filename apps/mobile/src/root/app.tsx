@@ -10,6 +10,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DependenciesContext, type AppDependencies } from '../dependencies/app-dependencies.ts';
 import { SessionProvider } from '../features/auth/session-provider.tsx';
 import { PendingInviteCodeProvider } from '../features/human-coaching/join/pending-invite-code.tsx';
+import { LocaleProvider } from '../format/locale-provider.tsx';
 import { fonts } from '../ui/fonts.ts';
 import { ToastProvider } from '../ui/toast.tsx';
 import { AppThemeProvider } from './app-theme-provider.tsx';
@@ -40,13 +41,15 @@ export function App({ dependencies, routeContext, initialPath }: AppProps) {
             <AppThemeProvider>
               <StatusBar style="auto" />
               <ErrorBoundary onReset={() => setStartPath('/')}>
-                <ToastProvider>
-                  <SessionProvider>
-                    <PendingInviteCodeProvider>
-                      <ExpoRoot context={routeContext} location={startPath} />
-                    </PendingInviteCodeProvider>
-                  </SessionProvider>
-                </ToastProvider>
+                <LocaleProvider>
+                  <ToastProvider>
+                    <SessionProvider>
+                      <PendingInviteCodeProvider>
+                        <ExpoRoot context={routeContext} location={startPath} />
+                      </PendingInviteCodeProvider>
+                    </SessionProvider>
+                  </ToastProvider>
+                </LocaleProvider>
               </ErrorBoundary>
             </AppThemeProvider>
           </KeyboardProvider>

@@ -1,6 +1,6 @@
 import { parseDecimal } from '@food-journal/core';
 import { useState } from 'react';
-import { useDependencies } from '../dependencies/app-dependencies.ts';
+import { useLocale } from '../format/locale-provider.tsx';
 import { useFormatter } from '../format/use-formatter.ts';
 import { TextField, type TextFieldProps } from './text-field.tsx';
 
@@ -15,13 +15,13 @@ interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | '
 }
 
 export function NumberField({ value, onChange, conversion, ...props }: NumberFieldProps) {
-  const { getDeviceLocale } = useDependencies();
+  const { languageTag } = useLocale();
   const { formatNumberInput } = useFormatter();
   const [lastInput, setLastInput] = useState<{ text: string; value: number | null } | null>(null);
 
   function parseText(text: string): number | null {
     if (text.trim() === '') return null;
-    const amount = parseDecimal(text, getDeviceLocale().languageTag) ?? NaN;
+    const amount = parseDecimal(text, languageTag) ?? NaN;
     return conversion?.toStoredUnit(amount) ?? amount;
   }
 

@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string | number>({
             <View
               style={[
                 styles.segment,
-                isSelected && { backgroundColor: colors.surface, boxShadow: shadows.raised },
+                isSelected && { backgroundColor: colors.surfaceSelected, boxShadow: shadows.raised },
               ]}
             >
               <Text variant="labelStrong" color={isSelected ? 'text' : 'textSecondary'} align="center">

@@ -1,10 +1,20 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type HostInstance,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './text.tsx';
 import { radius, sizes, spacing, useColors } from './theme.ts';
 import { useHideToastOnMount } from './toast.tsx';
+
+const FIELD_ERROR_HEIGHT = spacing.xxxl;
 
 interface SheetProps {
   title: string;
@@ -24,27 +34,41 @@ export function Sheet({ title, accessory, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
   useHideToastOnMount();
   const maxHeight = windowHeight - insets.top - keyboardHeight - spacing.xxl;
   const paddingBottom = spacing.md + (keyboardHeight > 0 ? 0 : insets.bottom);
+
+  // The keyboard shrinks the scroll view, and iOS then leaves the focused input out of view.
+  function scrollToFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (keyboardHeight === 0 || contentRef.current === null) return;
+    const input: HostInstance | null = TextInput.State.currentlyFocusedInput();
+    input?.measureLayout(contentRef.current, (_x, y, _width, height) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, y + height + FIELD_ERROR_HEIGHT - layout.height) }),
+    );
+  }
 
   return (
     <View style={[styles.sheet, { backgroundColor: colors.background, maxHeight, paddingBottom }]}>
       <View style={[styles.grabber, { backgroundColor: colors.border }]} />
       <ScrollView
+        ref={scrollViewRef}
+        onLayout={scrollToFocusedInput}
         nestedScrollEnabled
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
-        contentContainerStyle={styles.content}
       >
-        <View style={styles.header}>
-          <Text variant="title" role="heading" style={styles.title}>
-            {title}
-          </Text>
-          {accessory}
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <View style={styles.header}>
+            <Text variant="title" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            {accessory}
+          </View>
+          {children}
         </View>
-        {children}
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>

@@ -5,17 +5,17 @@ import {
   GLUCOSE_UNIT_LABELS,
   type GlucoseUnit,
 } from '@food-journal/core';
-import { useDependencies } from '../../dependencies/app-dependencies.ts';
+import { useLocale } from '../../format/locale-provider.tsx';
 import { useProfile } from '../account/use-profile.ts';
 
 /** The signed-in user's setting, or the default of the device's region. */
 export function useGlucoseUnit(): GlucoseUnit {
-  const { getDeviceLocale } = useDependencies();
-  return useProfile().glucoseUnit ?? getDefaultGlucoseUnit(getDeviceLocale().regionCode);
+  const { regionCode } = useLocale();
+  return useProfile().glucoseUnit ?? getDefaultGlucoseUnit(regionCode);
 }
 
 export function useGlucoseFormatter() {
-  const { languageTag } = useDependencies().getDeviceLocale();
+  const { languageTag } = useLocale();
   const unit = useGlucoseUnit();
   return {
     unitLabel: GLUCOSE_UNIT_LABELS[unit],

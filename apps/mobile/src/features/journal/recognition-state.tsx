@@ -8,6 +8,7 @@ import { spacing } from '../../ui/theme.ts';
 import { useIsOnline } from '../account/scope/use-is-online.ts';
 import { useProfile } from '../account/use-profile.ts';
 import type { JournalMeal } from './data/apply-pending-mutations.ts';
+import { useHasFailedAttempt } from './data/queries.ts';
 
 export const RECOGNITION_FAILED_MESSAGE = "Couldn't recognise — add items yourself";
 
@@ -15,12 +16,13 @@ export type RecognitionState = 'none' | 'awaiting_connection' | 'recognizing' | 
 
 export function useRecognitionState(meal: JournalMeal): RecognitionState {
   const isOnline = useIsOnline();
+  const hasFailedAttempt = useHasFailedAttempt(meal.id);
   const profile = useProfile();
   if (meal.queuedPhoto) {
     const willRecognize =
       meal.queuedPhoto.shouldRecognize && allowsAiProcessing(profile) && meal.syncStatus !== 'rejected';
     if (!willRecognize) return 'none';
-    return isOnline ? 'recognizing' : 'awaiting_connection';
+    return isOnline && !hasFailedAttempt ? 'recognizing' : 'awaiting_connection';
   }
   return meal.recognitionStatus === 'pending' ? 'recognizing' : meal.recognitionStatus;
 }

@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useDependencies } from '../../dependencies/app-dependencies.ts';
 import { useTimeSelector } from '../../dependencies/use-time-selector.ts';
+import { useLocale } from '../../format/locale-provider.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { useRecentEntries } from '../journal/data/queries.ts';
 import { buildReminderSchedule } from './build-reminder-schedule.ts';
@@ -10,7 +11,7 @@ import { useNotificationPermission, useReminderSettings } from './queries.ts';
 
 /** Keeps the scheduled notifications equal to the reminder settings and the recent meals. */
 export function useReminderSchedule(): void {
-  const { clock, getDeviceLocale, notifications } = useDependencies();
+  const { clock, notifications } = useDependencies();
   const showToast = useShowToast();
   const { data: settings } = useReminderSettings();
   const permission = useNotificationPermission();
@@ -20,7 +21,7 @@ export function useReminderSchedule(): void {
     JSON.stringify(settings ? buildReminderSchedule(settings, meals, now) : null),
   );
   // Android converts a daily trigger to an instant when it is scheduled, so a new time zone needs a new trigger.
-  const timeZone = useTimeSelector(() => getDeviceLocale().timeZone ?? '');
+  const { timeZone } = useLocale();
 
   const replaceSchedule = useEffectEvent(() => {
     if (settings === undefined || permission !== 'granted') return;

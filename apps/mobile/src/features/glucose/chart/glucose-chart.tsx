@@ -18,9 +18,10 @@ interface GlucoseChartProps extends GlucosePlotProps {
 
 export function GlucoseChart({ timeLabels, summary, ...plotProps }: GlucoseChartProps) {
   const colors = useColors();
+  const unit = useGlucoseUnit();
   const valueAxis = createValueAxis(
     [plotProps.points, ...(plotProps.backgroundCurves ?? [])].flat().map((point) => point.glucoseMgDl),
-    useGlucoseUnit(),
+    unit,
   );
 
   return (

@@ -13,7 +13,7 @@ import { getLoadStatus, type LoadStatus } from '../../../api/query-client.ts';
 import { hasErrorCode } from '../../../api/request-error.ts';
 import { useAccount, useQueuedMutations } from '../../account/scope/account-provider.tsx';
 import type { AccountScope } from '../../account/scope/account-scope.ts';
-import { applyPendingMutations, type JournalEntry } from './apply-pending-mutations.ts';
+import { applyPendingMutations, getMutationEntryId, type JournalEntry } from './apply-pending-mutations.ts';
 import { getEntryQueryKey } from './journal-cache.ts';
 import { storeEntry } from './mutation-handlers.ts';
 import { useCurrentDate } from './use-current-date.ts';
@@ -35,14 +35,15 @@ export function useJournalWeek(localDate: LocalDate, clientId?: string): Journal
   const scope = useAccount();
   const ownerId = clientId ?? scope.userId;
   const isOwnJournal = ownerId === scope.userId;
-  const week = getWeekRange(localDate);
-  const query = useQuery(createWeekQuery(scope, ownerId, week));
+  const query = useQuery(createWeekQuery(scope, ownerId, getWeekRange(localDate)));
   const mutations = useQueuedMutations();
   const journal = query.data ?? EMPTY_JOURNAL;
 
-  useAdjacentWeekPrefetch(week.from, isOwnJournal && query.isSuccess);
+  useAdjacentWeekPrefetch(getWeekRange(localDate).from, isOwnJournal && query.isSuccess);
   useRecognitionPolling(isOwnJournal ? journal.entries : []);
 
+  // Declared after the hooks, because React Compiler cannot memoise a computation that spans one.
+  const week = getWeekRange(localDate);
   const entries = applyPendingMutations(journal.entries, isOwnJournal ? mutations : []);
   return {
     entries: entries.filter((entry) => isDateInRange(entry.localDate, week)),
@@ -86,6 +87,16 @@ export function useEntry(entryId: string): EntryResult {
 
   const entry = applyPendingMutations(storedEntries, mutations).find(({ id }) => id === entryId);
   return { entry, status: entry ? 'ready' : getLoadStatus(query), refetch: query.refetch };
+}
+
+/** Whether a mutation of the entry has failed temporarily, as it does while the API is unreachable. */
+export function useHasFailedAttempt(entryId: string): boolean {
+  const { outbox } = useAccount();
+  return useSyncExternalStore(outbox.subscribeToFailures, () =>
+    outbox
+      .getMutations()
+      .some((mutation) => getMutationEntryId(mutation) === entryId && outbox.hasFailedAttempt(mutation.id)),
+  );
 }
 
 /** Returns the function to call when an image fails to load, which happens once its signed URL has expired. */

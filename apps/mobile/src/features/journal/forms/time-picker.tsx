@@ -16,7 +16,8 @@ export function TimePicker({ title, mode, value, onChange, onClose }: TimePicker
   const currentTime = clock.getCurrentTime();
   const currentWallClock = getWallClock({ ...value, occurredAt: currentTime.toISOString() });
   // An hour's difference across a clock change must not put the current time out of range.
-  const maximumMs = Math.max(currentTime.getTime(), createDeviceDate(currentWallClock).getTime());
+  const wallClockLimit = createDeviceDate(currentWallClock);
+  const maximumValue = wallClockLimit > currentTime ? wallClockLimit : currentTime;
 
   function handleConfirm(pickedDate: Date) {
     const pickedWallClock = getWallClock(convertToDeviceTime(pickedDate));
@@ -34,7 +35,7 @@ export function TimePicker({ title, mode, value, onChange, onClose }: TimePicker
       title={title}
       mode={mode}
       initialValue={createDeviceDate(wallClock)}
-      maximumValue={mode === 'time' ? undefined : new Date(maximumMs)}
+      maximumValue={mode === 'time' ? undefined : maximumValue}
       onConfirm={handleConfirm}
       onCancel={onClose}
     />

@@ -3,7 +3,7 @@ import { pressButton } from '@food-journal/test/support/phone/press-button.ts';
 import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
 import { createUser } from '@food-journal/test/support/phone/test-api.ts';
 import { MEAL_PHOTO_PATH } from '@food-journal/test/support/server/test-client.ts';
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function addPhotoMeal(optionName = 'Meal photo'): Promise<void> {
@@ -64,6 +64,17 @@ test('says that the photo waits for a connection while offline', async () => {
 
   expect(await screen.findByText('Waiting for a connection')).toBeOnTheScreen();
   act(() => dependencies.connectivity.setOnline(true));
+});
+
+test('says that the photo waits for a connection while the API is unreachable', async () => {
+  await renderApp();
+  await screen.findByRole('button', { name: 'Take a photo' });
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+
+  await addPhotoMeal();
+
+  expect(await screen.findByText('Waiting for a connection')).toBeOnTheScreen();
+  fetchSpy.mockRestore();
 });
 
 test('"Recognise now" names the items of an unanalysed photo', async () => {

@@ -1,20 +1,24 @@
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useDependencies } from '../../../dependencies/app-dependencies.ts';
+import { useLocale } from '../../../format/locale-provider.tsx';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { Text } from '../../../ui/text.tsx';
 import { radius, spacing, useColors } from '../../../ui/theme.ts';
 import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { formatJournalTime } from '../describe-entry.ts';
+import type { JournalEntry } from '../data/apply-pending-mutations.ts';
 import { EntryCard, type EntryCardOptions } from './entry-card.tsx';
 import { groupTimelineRows } from './group-timeline-rows.ts';
-import type { JournalEntry } from '../data/apply-pending-mutations.ts';
 import { WaterGroupCard } from './water-group-card.tsx';
+
+// About as many rows as fit below the tiles and the glucose card.
+const INITIAL_ROW_COUNT = 3;
 
 /** The width of "20:00" and of "10:00 PM" in the caption style, with the gap to the card. */
 export function useTimeColumnWidth(): number {
-  const { getDeviceLocale } = useDependencies();
+  const { uses24HourClock } = useLocale();
   const { fontScale } = useWindowDimensions();
-  return (getDeviceLocale().uses24HourClock ? 46 : 64) * fontScale;
+  return (uses24HourClock ? 46 : 64) * fontScale;
 }
 
 interface TimelineProps extends EntryCardOptions {
@@ -22,34 +26,49 @@ interface TimelineProps extends EntryCardOptions {
   entries: readonly JournalEntry[];
 }
 
+/** On mounting, it renders the first rows at once and the others in an interruptible render. */
 export function Timeline({ entries, ...cardOptions }: TimelineProps) {
+  const maxRowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
+  const rows = groupTimelineRows(entries).slice(0, maxRowCount);
+  return (
+    <View role="list" aria-label="Timeline" style={styles.timeline}>
+      {rows.map((row) =>
+        // The oldest entry is the key, so that a group stays mounted and expanded when water is added to it.
+        row.length > 1 ? (
+          <Row key={row.at(-1)?.id} newestEntry={row[0]}>
+            <WaterGroupCard entries={row} {...cardOptions} />
+          </Row>
+        ) : (
+          <EntryRow key={row[0].id} entry={row[0]} {...cardOptions} />
+        ),
+      )}
+    </View>
+  );
+}
+
+// React Compiler does not memoise the elements of a list one by one.
+const EntryRow = memo(function EntryRow(props: EntryCardOptions & { entry: JournalEntry }) {
+  return (
+    <Row newestEntry={props.entry}>
+      <EntryCard {...props} />
+    </Row>
+  );
+});
+
+function Row({ newestEntry, children }: { newestEntry: JournalEntry; children: ReactNode }) {
   const colors = useColors();
   const formatter = useFormatter();
   const hasLargeText = useHasLargeText();
   const timeColumnWidth = useTimeColumnWidth();
-
   return (
-    <View role="list" aria-label="Timeline" style={styles.timeline}>
-      {groupTimelineRows(entries).map((row) => {
-        const [newestEntry] = row;
-        return (
-          <View key={newestEntry.id} role="listitem" style={hasLargeText ? styles.stackedRow : styles.row}>
-            <View style={!hasLargeText && [styles.timeColumn, { width: timeColumnWidth }]}>
-              <Text variant="captionStrong" color="textSecondary">
-                {formatJournalTime(newestEntry, formatter)}
-              </Text>
-              {!hasLargeText && <View style={[styles.line, { backgroundColor: colors.border }]} />}
-            </View>
-            <View style={!hasLargeText && styles.card}>
-              {row.length > 1 ? (
-                <WaterGroupCard entries={row} {...cardOptions} />
-              ) : (
-                <EntryCard entry={newestEntry} {...cardOptions} />
-              )}
-            </View>
-          </View>
-        );
-      })}
+    <View role="listitem" style={hasLargeText ? styles.stackedRow : styles.row}>
+      <View style={!hasLargeText && [styles.timeColumn, { width: timeColumnWidth }]}>
+        <Text variant="captionStrong" color="textSecondary">
+          {formatJournalTime(newestEntry, formatter)}
+        </Text>
+        {!hasLargeText && <View style={[styles.line, { backgroundColor: colors.border }]} />}
+      </View>
+      <View style={!hasLargeText && styles.card}>{children}</View>
     </View>
   );
 }

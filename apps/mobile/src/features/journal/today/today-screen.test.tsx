@@ -6,7 +6,7 @@ import { resumeApp } from '@food-journal/test/support/phone/resume-app.ts';
 import { createUser } from '@food-journal/test/support/phone/test-api.ts';
 import { createTestClock } from '@food-journal/test/support/test-clock.ts';
 import { expect, test } from '@jest/globals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function openForm(name: string): Promise<void> {
   await pressButton('Add entry');
@@ -52,6 +52,27 @@ test('saves a meal to the date that is being viewed', async () => {
   await pressButton('Save');
 
   await waitForEntries(user, [{ type: 'meal', occurredAt: '2027-01-13T19:00:00.000Z' }]);
+});
+
+test.each([
+  ['the link of a reminder', '/', /Thursday 14 January/],
+  ['a repeated link to a date', '/?date=2027-01-12', /Tuesday 12 January/],
+])('%s replaces the selected date', async (_description, path, expectedDate) => {
+  const { dependencies } = await renderApp({ path });
+  await pressButton('Previous day');
+
+  act(() => dependencies.notifications.tapNotification(path));
+
+  expect(await screen.findByRole('tab', { name: expectedDate, selected: true })).toBeOnTheScreen();
+});
+
+test('pressing the Today tab selects the current date', async () => {
+  await renderApp();
+  await pressButton('Previous day');
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Today' }));
+
+  expect(screen.getByRole('tab', { name: /Thursday 14 January/ })).toBeSelected();
 });
 
 test('stores 16,9 fl oz as 500 ml', async () => {

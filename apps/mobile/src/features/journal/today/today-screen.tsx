@@ -1,4 +1,4 @@
-import { computeMealResponses, filterEntriesByType, type LocalDate } from '@food-journal/core';
+import { computeMealResponses, filterEntriesByType, type MealEntry } from '@food-journal/core';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,17 +13,17 @@ import { MealResponseBadge } from '../../glucose/meal-response-badge.tsx';
 import { ReceivedFeedback } from '../../human-coaching/feedback/received-feedback.tsx';
 import { StrapReconnectNotice } from '../../strap/strap-reconnect-notice.tsx';
 import { useJournalWeek } from '../data/queries.ts';
-import { useCurrentDate } from '../data/use-current-date.ts';
 import { UnsavedChangesNotice } from '../sync/unsaved-changes-notice.tsx';
 import { DayTiles, type TileType } from '../timeline/day-tiles.tsx';
 import { NutritionSummary } from '../timeline/nutrition-summary.tsx';
 import { Timeline } from '../timeline/timeline.tsx';
 import { useOpenEntry } from '../use-open-entry.ts';
-import { usePastDateParam } from '../use-past-date-param.ts';
 import { DayStatus } from './day-status.tsx';
 import { FLOATING_ACTIONS_HEIGHT, FloatingActions } from './floating-actions.tsx';
 import { TodayHeader } from './today-header.tsx';
 import { useAddWaterAction } from './use-add-water-action.ts';
+import { useSelectedDate } from './use-selected-date.ts';
+import { useStableValue } from './use-stable-value.ts';
 import { WeekStrip } from './week-strip.tsx';
 
 // The height of the week strip.
@@ -34,29 +34,31 @@ export function TodayScreen() {
   const { outbox } = useAccount();
   const { volumeUnit, showMacros } = useProfile();
   const openEntry = useOpenEntry();
-  const currentDate = useCurrentDate();
-  const pastDate = usePastDateParam();
-  const date = pastDate ?? currentDate;
+  const { date, pastDate, currentDate, selectDate } = useSelectedDate();
   const week = useJournalWeek(date);
   const addWaterAction = useAddWaterAction(pastDate);
   const [isScrolled, setIsScrolled] = useState(false);
   const entries = week.entries.filter((entry) => entry.localDate === date);
-  const meals = filterEntriesByType(entries, 'meal');
+  const meals = useStableValue(filterEntriesByType(entries, 'meal'));
+  const sleep = entries.find((entry) => entry.type === 'sleep');
   const mealResponses = computeMealResponses(week.glucoseReadings, meals);
-
-  function selectDate(selectedDate: LocalDate) {
-    // Without the parameter the screen follows the current date past midnight.
-    router.setParams({ date: selectedDate === currentDate ? undefined : selectedDate });
-  }
 
   function openForDate(pathname: `/${string}`) {
     router.push({ pathname, params: pastDate ? { date: pastDate } : {} });
   }
 
   function handleTilePress(type: TileType) {
-    const sleep = type === 'sleep' && entries.find((entry) => entry.type === 'sleep');
-    if (sleep) openEntry(sleep);
+    if (type === 'sleep' && sleep) openEntry(sleep);
     else openForDate(`/${type}`);
+  }
+
+  function renderMealBadges(meal: MealEntry) {
+    return (
+      <>
+        <ChallengeMarkBadges meal={meal} />
+        <MealResponseBadge response={mealResponses.get(meal.id)} />
+      </>
+    );
   }
 
   function handleRefresh() {
@@ -87,7 +89,7 @@ export function TodayScreen() {
           onPressTile={handleTilePress}
           addWaterAction={addWaterAction}
         />
-        <GlucoseCard key={date} date={date} readings={week.glucoseReadings} meals={meals} />
+        <GlucoseCard key={`glucose-${date}`} date={date} readings={week.glucoseReadings} meals={meals} />
         <UnsavedChangesNotice />
         <HealthAccessNotice />
         <StrapReconnectNotice />
@@ -101,17 +103,13 @@ export function TodayScreen() {
         />
         {entries.length > 0 && (
           <Timeline
+            key={`timeline-${date}`}
             entries={entries}
             volumeUnit={volumeUnit}
             showMacros={showMacros}
             onOpenEntry={openEntry}
             renderFooter={(entry) => <ReceivedFeedback entry={entry} isInset canReply />}
-            renderMealBadges={(meal) => (
-              <>
-                <ChallengeMarkBadges meal={meal} />
-                <MealResponseBadge response={mealResponses.get(meal.id)} />
-              </>
-            )}
+            renderMealBadges={renderMealBadges}
           />
         )}
       </Screen>

@@ -2,16 +2,18 @@ import { addDays, getWeekRange, listDates, type LocalDate } from '@food-journal/
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { Icon } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { radius, spacing, useColors } from '../../../ui/theme.ts';
+import { radius, sizes, spacing, useColors } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
 
 // Seven columns cannot wrap, so their text grows only as far as two digits fit.
 const MAX_DAY_FONT_SCALE = 1.4;
-const ARROW_WIDTH = 36;
+// With its hit slop, an arrow is a full touch target.
+const ARROW_WIDTH = sizes.touchTarget - 2 * spacing.xs;
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 9 * sizes.touchTarget - 2 * spacing.xs;
 
 interface WeekStripProps {
   selectedDate: LocalDate;
@@ -20,33 +22,63 @@ interface WeekStripProps {
   onSelectDate: (date: LocalDate) => void;
 }
 
+/** In a window too narrow for nine touch targets, the arrows move to a row above the days. */
 export function WeekStrip({ selectedDate, currentDate, datesWithEntries, onSelectDate }: WeekStripProps) {
+  const { formatDate } = useFormatter();
+  const { width } = useWindowDimensions();
+
+  const previousArrow = (
+    <Arrow icon={ChevronLeft} label="Previous day" onPress={() => onSelectDate(addDays(selectedDate, -1))} />
+  );
+  const nextArrow = (
+    <Arrow
+      icon={ChevronRight}
+      label="Next day"
+      isDisabled={selectedDate >= currentDate}
+      onPress={() => onSelectDate(addDays(selectedDate, 1))}
+    />
+  );
+  const days = (
+    <View role="tablist" aria-label="Days of the week" style={styles.days}>
+      {listDates(getWeekRange(selectedDate)).map((date) => (
+        <Day
+          key={date}
+          date={date}
+          isSelected={date === selectedDate}
+          isCurrent={date === currentDate}
+          isFuture={date > currentDate}
+          hasEntries={datesWithEntries.includes(date)}
+          onSelect={onSelectDate}
+        />
+      ))}
+    </View>
+  );
+
+  if (width >= MIN_SINGLE_ROW_WINDOW_WIDTH) {
+    return (
+      <View style={[styles.strip, styles.row]}>
+        {previousArrow}
+        {days}
+        {nextArrow}
+      </View>
+    );
+  }
   return (
     <View style={styles.strip}>
-      <Arrow
-        icon={ChevronLeft}
-        label="Previous day"
-        onPress={() => onSelectDate(addDays(selectedDate, -1))}
-      />
-      <View role="tablist" aria-label="Days of the week" style={styles.days}>
-        {listDates(getWeekRange(selectedDate)).map((date) => (
-          <Day
-            key={date}
-            date={date}
-            isSelected={date === selectedDate}
-            isCurrent={date === currentDate}
-            isFuture={date > currentDate}
-            hasEntries={datesWithEntries.includes(date)}
-            onSelect={onSelectDate}
-          />
-        ))}
+      <View style={[styles.row, styles.arrowRow]}>
+        {previousArrow}
+        <Text
+          variant="labelStrong"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+          style={styles.dateLabel}
+        >
+          {formatDate(selectedDate, 'weekdayDayMonth')}
+        </Text>
+        {nextArrow}
       </View>
-      <Arrow
-        icon={ChevronRight}
-        label="Next day"
-        isDisabled={selectedDate >= currentDate}
-        onPress={() => onSelectDate(addDays(selectedDate, 1))}
-      />
+      <View style={styles.row}>{days}</View>
     </View>
   );
 }
@@ -113,7 +145,10 @@ function Day({ date, isSelected, isCurrent, isFuture, hasEntries, onSelect }: Da
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', marginHorizontal: -spacing.screenMargin + spacing.xs },
+  strip: { marginHorizontal: -spacing.screenMargin + spacing.xs },
+  row: { flexDirection: 'row' },
+  arrowRow: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
+  dateLabel: { flex: 1, alignSelf: 'center' },
   arrow: { width: ARROW_WIDTH, alignItems: 'center', justifyContent: 'center' },
   days: { flex: 1, flexDirection: 'row' },
   day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: radius.input },
