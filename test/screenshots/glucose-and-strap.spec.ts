@@ -123,7 +123,7 @@ test('the health store with readings from another phone', async ({
   const user = await server.createUser();
   await user.callEndpoint('importGlucoseReadings', { readings: MEAL_RESPONSE_SAMPLES });
   await openApp({ user, path: '/settings' });
-  await page.getByText('earlier readings kept').scrollIntoViewIfNeeded();
+  await page.getByText('readings kept').scrollIntoViewIfNeeded();
   await captureScreen('health-earlier-readings-in-settings');
 
   await page.goto('/health-store');

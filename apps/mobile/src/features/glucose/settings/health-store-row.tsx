@@ -9,7 +9,7 @@ export function HealthStoreRow() {
   const { status } = useGlucoseSync();
   const hasEarlierReadings = useHasEarlierReadings();
   const { name, statusText } = useHealthStoreText();
-  const offDetail = hasEarlierReadings ? 'earlier readings kept' : 'for glucose readings';
+  const offDetail = hasEarlierReadings ? 'readings kept' : 'for glucose readings';
 
   return (
     <ListRow
