@@ -4,7 +4,7 @@ import { insertLink } from '@food-journal/server/features/human-coaching/links/q
 import {
   coachMessages,
   coachReactions,
-  type LinkRow,
+  type NewLinkRow,
 } from '@food-journal/server/features/human-coaching/tables.ts';
 import { entries } from '@food-journal/server/features/journal/tables.ts';
 import { eq } from 'drizzle-orm';
@@ -54,7 +54,7 @@ async function fillClient(
   if (client.hasGlucose) await storeDemoGlucose(dependencies, clientId, journal);
   if (client.hasChallenges) await storeDemoChallenges(dependencies, clientId);
 
-  const link: LinkRow = {
+  const link: NewLinkRow = {
     id: deriveId(`link:${email}`),
     coachId,
     clientId,
@@ -76,7 +76,7 @@ async function fillClient(
 
 async function storeMessage(
   { clock, database }: ServerDependencies,
-  link: LinkRow,
+  link: NewLinkRow,
   journal: Entry[],
   { sender, ageHours, body, isComment, isUnread }: DemoMessage,
 ): Promise<void> {

@@ -59,7 +59,7 @@ test("acceptance 6: a new user with a new coach's code lands on Today and has th
   await expect(page.getByText('AI coach')).toBeHidden();
 });
 
-test('a mailed sign-in link carries the code across a restart', async ({ page, server, openApp }) => {
+test('a mailed sign-in link carries the code to another phone', async ({ page, server, openApp }) => {
   const coach = await server.createUser({ isCoach: true, displayName: 'Dana' });
   const { code } = await coach.callEndpoint('createInvite');
   const { email } = await server.createUser({ productId: null });
@@ -68,7 +68,8 @@ test('a mailed sign-in link carries the code across a restart', async ({ page, s
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await getButton(page, 'E-mail me a sign-in link').click();
 
-  await page.goto(`/sign-in?token=${(await waitForMail(server, email)).token}`);
+  const { token } = await waitForMail(server, email);
+  await openApp({ user: null, path: `/sign-in?token=${token}` });
   await getButton(page, 'Agree and connect').click();
 
   await expect(page.getByText(EMPTY_TODAY_TEXT)).toBeVisible();

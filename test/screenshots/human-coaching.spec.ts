@@ -1,5 +1,7 @@
+import { addDays } from '@food-journal/core';
 import { DEMO_EMAILS } from '@food-journal/demo/fill-demo.ts';
 import { getButton } from '../support/browser/get-button.ts';
+import { TEST_WEEK } from '../support/entries.ts';
 import { linkClient, listClients, sendMessage } from '../support/server/coaching.ts';
 import { expect, pickPhoto, test } from './fixtures.ts';
 
@@ -33,7 +35,12 @@ test("a client's journal", async ({ page, openDemo, captureScreen }) => {
 
   await page.getByRole('tab', { name: 'Week' }).click();
   await expect(page.getByText('Mood and meals')).toBeVisible();
-  await captureScreen('client-week');
+  await captureScreen('client-week', { hasVariants: true });
+
+  await page
+    .getByRole('heading', { name: 'Challenges', exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
+  await captureScreen('client-challenges');
 
   await page.getByRole('tab', { name: 'Patterns' }).click();
   await captureScreen('client-patterns');
@@ -41,6 +48,27 @@ test("a client's journal", async ({ page, openDemo, captureScreen }) => {
   await getButton(page, /^Messages/).click();
   await expect(page.getByText('Could we talk about breakfasts')).toBeVisible();
   await captureScreen('thread-of-coach', { hasVariants: true });
+});
+
+test('a review of several pages', async ({ page, server, openApp, captureScreen }) => {
+  const coach = await server.createUser({ isCoach: true });
+  const client = await server.createUser({ displayName: 'Sam L.' });
+  const link = await linkClient(coach, client);
+  for (const ageDays of [1, 2, 3, 4, 5, 6, 7]) {
+    await client.createEntry('mood', { occurredAt: `${addDays(TEST_WEEK.from, -ageDays)}T12:00:00.000Z` });
+  }
+
+  await openApp({ user: coach, path: `/clients/${link.id}` });
+  await expect(getButton(page, 'Review 2 more days')).toBeEnabled();
+  await captureScreen('client-first-page', { hasVariants: true });
+
+  await getButton(page, 'Review 2 more days').click();
+  await expect(getButton(page, 'Finish review')).toBeEnabled();
+  await captureScreen('client-last-page');
+
+  await page.getByRole('tab', { name: 'Week' }).click();
+  await expect(page.getByText('No challenges yet')).toBeVisible();
+  await captureScreen('client-week-empty');
 });
 
 test('a new coach', async ({ page, server, openApp, captureScreen }) => {

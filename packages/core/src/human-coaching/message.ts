@@ -17,8 +17,8 @@ export interface CoachMessage {
 }
 
 export interface ThreadPage {
-  /** The other participant. */
-  peer: { userId: string; name: string };
+  /** The other participant. `userId` is `null` once that account is erased. */
+  peer: { userId: string | null; name: string };
   linkStatus: CoachLinkStatus;
   /** Newest first. */
   messages: CoachMessage[];

@@ -3,8 +3,12 @@ import { pressButton } from '@food-journal/test/support/phone/press-button.ts';
 import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
 import { createUser } from '@food-journal/test/support/phone/test-api.ts';
 import { linkClient, sendMessage } from '@food-journal/test/support/server/coaching.ts';
-import { expect, jest, test } from '@jest/globals';
+import { afterEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+afterEach(() => {
+  jest.spyOn(globalThis, 'fetch').mockRestore();
+});
 
 async function createLink(inviteOptions = {}, profile = {}) {
   const coach = await createUser({ isCoach: true, displayName: 'Dana' });
@@ -93,6 +97,48 @@ test('sends a message that was written offline once connected', async () => {
   expect((await coach.callEndpoint('getThread', { linkId })).messages).toMatchObject([
     { body: 'On the train' },
   ]);
+});
+
+async function restartWithoutServer(user, dependencies): Promise<void> {
+  await screen.unmountAsync();
+  jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+  await renderApp({ user, dependencies, path: '/coach' });
+}
+
+test('shows the thread after a restart without the server', async () => {
+  const { coach, user, linkId } = await createLink();
+  await sendMessage(coach, linkId, { body: 'See you on Monday' });
+  const { dependencies } = await renderApp({ user, path: '/coach' });
+  await screen.findByText('See you on Monday');
+
+  await restartWithoutServer(user, dependencies);
+
+  expect(await screen.findByText('See you on Monday')).toBeOnTheScreen();
+});
+
+test('keeps an unsent draft across a restart', async () => {
+  const { user } = await createLink();
+  const { dependencies } = await renderApp({ user, path: '/coach' });
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'About breakfast');
+
+  await restartWithoutServer(user, dependencies);
+
+  expect(await screen.findByDisplayValue('About breakfast')).toBeOnTheScreen();
+});
+
+test('asks for consent to a code that was entered before a restart', async () => {
+  const coach = await createUser({ isCoach: true, displayName: 'Dana' });
+  const { code } = await coach.callEndpoint('createInvite');
+  const { dependencies } = await renderApp({ user: null });
+  await pressButton('I have a code from my coach');
+  fireEvent.changeText(await screen.findByLabelText('Invite code'), code);
+  await pressButton('Continue');
+  await screen.findByText(/to connect with Dana/);
+
+  await screen.unmountAsync();
+  await renderApp({ user: await createUser(), dependencies });
+
+  expect(await screen.findByText('Share your journal with Dana?')).toBeOnTheScreen();
 });
 
 test('shows a self-paying journaler the human thread with Smart Features off', async () => {

@@ -1,9 +1,14 @@
+import { addDays } from '@food-journal/core';
 import { pressButton } from '@food-journal/test/support/phone/press-button.ts';
 import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
 import { createUser } from '@food-journal/test/support/phone/test-api.ts';
 import { linkClient, listClients, sendMessage } from '@food-journal/test/support/server/coaching.ts';
-import { expect, test } from '@jest/globals';
+import { afterEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+afterEach(() => {
+  jest.spyOn(globalThis, 'fetch').mockRestore();
+});
 
 /** Links a client who has one new meal, named `dishName`. */
 async function addClient(coach, displayName: string, dishName: string) {
@@ -49,15 +54,79 @@ test('returns to the list after the last client with new entries', async () => {
   expect(await screen.findByRole('radio', { name: 'New entries 0' })).toBeOnTheScreen();
 });
 
+/** Links a client with one new meal on each of 6 days, which is one day more than a page. */
+async function addClientWithTwoPages(coach) {
+  const ada = await addClient(coach, 'Ada', 'Porridge');
+  for (const ageDays of [1, 2, 3, 4, 5]) {
+    await ada.client.createEntry('meal', {
+      occurredAt: `${addDays(ada.meal.localDate, -ageDays)}T12:00:00.000Z`,
+      items: [{ name: `Dish ${ageDays}`, portion: '' }],
+    });
+  }
+  return ada;
+}
+
+test('offers to finish a review only on its last page', async () => {
+  const coach = await createUser({ isCoach: true });
+  const ada = await addClientWithTwoPages(coach);
+  await renderApp({ user: coach, path: `/clients/${ada.linkId}` });
+  await screen.findByText('Dish 4');
+  expect(screen.queryByText('Finish review')).not.toBeOnTheScreen();
+
+  await pressButton('Review 1 more day');
+
+  expect(await screen.findByText('Dish 5')).toBeOnTheScreen();
+  expect(screen.getByText('Finish review')).toBeOnTheScreen();
+});
+
+test('offers the other new days when the journal opens on one date', async () => {
+  const coach = await createUser({ isCoach: true });
+  const ada = await addClientWithTwoPages(coach);
+
+  await renderApp({ user: coach, path: `/clients/${ada.linkId}?date=${ada.meal.localDate}` });
+
+  expect(await screen.findByText('Review 5 more days')).toBeOnTheScreen();
+});
+
+test('disables "Next client" when a day with new entries fails to load', async () => {
+  const { coach, ada } = await createCoachWithClients();
+  const sendRequest = globalThis.fetch;
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation((url, options) =>
+      String(url).includes(ada.client.id)
+        ? Promise.reject(new TypeError('Network request failed'))
+        : sendRequest(url, options),
+    );
+
+  await renderApp({ user: coach, path: `/clients/${ada.linkId}` });
+
+  await screen.findByText('Connect to see this day.');
+  expect(screen.getByRole('button', { name: 'Next client' })).toBeDisabled();
+});
+
+async function readStoredText(storage): Promise<string> {
+  const keys = await storage.getAllKeys();
+  return (await Promise.all(keys.map((key) => storage.getItem(key)))).join();
+}
+
+test("stores nothing of a client's thread on the phone", async () => {
+  const { coach, ben } = await createCoachWithClients();
+  await sendMessage(ben.client, ben.linkId, { body: 'Can we talk?' });
+
+  const { dependencies } = await renderApp({ user: coach, path: `/threads/${ben.linkId}` });
+
+  await screen.findByText('Can we talk?');
+  expect(await readStoredText(dependencies.storage)).not.toContain('Can we talk?');
+});
+
 test("stores nothing of a client's journal on the phone", async () => {
   const { coach, ada } = await createCoachWithClients();
+
   const { dependencies } = await renderApp({ user: coach, path: `/clients/${ada.linkId}` });
+
   await screen.findByText('Porridge');
-
-  const keys = await dependencies.storage.getAllKeys();
-  const values = await Promise.all(keys.map((key) => dependencies.storage.getItem(key)));
-
-  expect(values.join()).not.toMatch(new RegExp(`Porridge|${ada.client.id}`));
+  expect(await readStoredText(dependencies.storage)).not.toMatch(new RegExp(`Porridge|${ada.client.id}`));
 });
 
 test("hides nutrition by the coach's own setting", async () => {
@@ -68,6 +137,16 @@ test("hides nutrition by the coach's own setting", async () => {
 
   await screen.findByText('Porridge');
   expect(screen.queryByText(/520/)).toBeNull();
+});
+
+test('offers no week before the first shared date', async () => {
+  const coach = await createUser({ isCoach: true });
+  const link = await linkClient(coach, await createUser(), { sharingScope: 'from_today' });
+  await renderApp({ user: coach, path: `/clients/${link.id}` });
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Week' }));
+
+  expect(await screen.findByRole('button', { name: 'Previous week' })).toBeDisabled();
 });
 
 test('filters the clients by unread messages', async () => {

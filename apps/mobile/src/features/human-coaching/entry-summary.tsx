@@ -14,12 +14,13 @@ export function EntrySummary({ entry }: { entry: Entry }) {
   const colors = useColors();
   const formatter = useFormatter();
   const { title } = describeEntry(entry, formatter, useProfile().volumeUnit);
-  const time = joinDetails([formatter.formatDate(entry.localDate, 'shortWeekdayDayMonth'), formatJournalTime(entry, formatter)]);
+  const time = joinDetails([
+    formatter.formatDate(entry.localDate, 'shortWeekdayDayMonth'),
+    formatJournalTime(entry, formatter),
+  ]);
 
   return (
-    <View
-      style={[styles.card, { backgroundColor: colors.surfaceMuted }]}
-    >
+    <View style={[styles.card, { backgroundColor: colors.surfaceMuted }]}>
       {entry.type === 'meal' && hasPhoto(entry) ? (
         <MealPhoto meal={entry} size="thumbnail" style={styles.photo} />
       ) : (

@@ -1,4 +1,5 @@
 import { createWhoopRecord } from '@food-journal/test/mocks/whoop.ts';
+import { TEST_WEEK } from '@food-journal/test/support/entries.ts';
 import { buildNewMessage } from '@food-journal/test/support/server/ai-coach.ts';
 import {
   createLinkedUsers,
@@ -101,5 +102,47 @@ describe.each([
     await finishDeletion();
 
     expect((await server.createClient().sendRequest('previewInvite', { code })).statusCode).toBe(404);
+  });
+});
+
+describe("erasing the coach's account", () => {
+  async function eraseAccount(user) {
+    await user.callEndpoint('deleteAccount');
+    await server.runJobs();
+  }
+
+  test("keeps only the client's own messages in the thread", async () => {
+    const { coach, client, linkId } = await createLinkedUsers(server);
+    await sendMessage(coach, linkId);
+    const ownMessage = await sendMessage(client, linkId);
+
+    await eraseAccount(coach);
+
+    expect(await client.callEndpoint('getThread', { linkId })).toMatchObject({
+      linkStatus: 'revoked',
+      messages: [ownMessage],
+    });
+  });
+
+  test("removes the coach's name from the link", async () => {
+    const { coach, client } = await createLinkedUsers(server);
+
+    await eraseAccount(coach);
+
+    expect((await client.callEndpoint('listCoachLinks')).links).toMatchObject([
+      { coachName: 'Former coach' },
+    ]);
+  });
+
+  test("removes the coach's comments and reactions", async () => {
+    const { coach, client, linkId } = await createLinkedUsers(server);
+    const meal = await client.createEntry('meal');
+    await sendMessage(coach, linkId, { entryId: meal.id });
+    await coach.callEndpoint('addReaction', { linkId, entryId: meal.id });
+
+    await eraseAccount(coach);
+
+    const feedback = await client.callEndpoint('getCoachFeedback', { userId: client.id, ...TEST_WEEK });
+    expect(feedback).toEqual({ comments: [], reactions: [] });
   });
 });

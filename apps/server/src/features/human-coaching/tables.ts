@@ -15,7 +15,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../../database/columns.ts';
-import { createUserIdColumn, sessions } from '../auth/tables.ts';
+import { createUserIdColumn, sessions, users } from '../auth/tables.ts';
 import { createEntryIdColumn, entries } from '../journal/tables.ts';
 
 export const coachLinkStatusEnum = pgEnum('coach_link_status', COACH_LINK_STATUSES);
@@ -38,7 +38,8 @@ export const coachLinks = pgTable(
   'coach_links',
   {
     id: uuid().primaryKey(),
-    coachId: createUserIdColumn(),
+    /** `null` once the coach's account is erased; the link then holds the client's own messages. */
+    coachId: uuid().references(() => users.id, { onDelete: 'set null' }),
     clientId: createUserIdColumn(),
     status: coachLinkStatusEnum().notNull(),
     inviteCode: char({ length: INVITE_CODE_LENGTH }).notNull(),
@@ -61,6 +62,7 @@ export const coachLinks = pgTable(
 );
 
 export type LinkRow = typeof coachLinks.$inferSelect;
+export type NewLinkRow = LinkRow & { coachId: string };
 
 function createLinkIdColumn() {
   return uuid()

@@ -1,4 +1,10 @@
-import { getDaysBetween, MAX_NEW_ENTRY_COUNT, RECENT_PHOTO_COUNT, type ClientSummary, type LocalDate } from '@food-journal/core';
+import {
+  getDaysBetween,
+  MAX_NEW_ENTRY_COUNT,
+  RECENT_PHOTO_COUNT,
+  type ClientSummary,
+  type LocalDate,
+} from '@food-journal/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import type { Formatter } from '../../../format/formatter.ts';
@@ -34,7 +40,9 @@ export function ClientCard({ client, currentDate, onPress }: ClientCardProps) {
           <Text variant="label" color="textSecondary">
             {describeLastEntry(client, currentDate, formatter)}
           </Text>
-          {badgeLabel !== null && hasLargeText && <Badge label={badgeLabel} tone="solid" style={styles.stackedBadge} />}
+          {badgeLabel !== null && hasLargeText && (
+            <Badge label={badgeLabel} tone="solid" style={styles.stackedBadge} />
+          )}
         </View>
         {badgeLabel !== null && !hasLargeText && <Badge label={badgeLabel} tone="solid" />}
         {badgeLabel === null && <Icon icon={ChevronRight} color="textSecondary" />}
@@ -66,7 +74,11 @@ function getBadgeLabel({ unreadMessageCount, newEntryCount }: ClientSummary): st
   return newEntryCount > 0 ? `${newEntryCount} new` : null;
 }
 
-function describeLastEntry({ lastEntry }: ClientSummary, currentDate: LocalDate, formatter: Formatter): string {
+function describeLastEntry(
+  { lastEntry }: ClientSummary,
+  currentDate: LocalDate,
+  formatter: Formatter,
+): string {
   if (lastEntry === null) return 'No entries yet';
   const { localDate, occurredAt, utcOffsetMinutes } = lastEntry;
   const ageDays = getDaysBetween(localDate, currentDate);

@@ -1,4 +1,10 @@
-import { CLIENT_FILTERS, matchesClientFilter, type ClientFilter, type ClientSummary, type LocalDate } from '@food-journal/core';
+import {
+  CLIENT_FILTERS,
+  matchesClientFilter,
+  type ClientFilter,
+  type ClientSummary,
+  type LocalDate,
+} from '@food-journal/core';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../ui/chip.tsx';
 import { spacing } from '../../../ui/theme.ts';
@@ -29,7 +35,9 @@ export function ClientFilterChips({ clients, currentDate, value, onChange }: Cli
       contentContainerStyle={styles.chips}
     >
       {CLIENT_FILTERS.map((filter) => {
-        const clientCount = clients.filter((client) => matchesClientFilter(client, filter, currentDate)).length;
+        const clientCount = clients.filter((client) =>
+          matchesClientFilter(client, filter, currentDate),
+        ).length;
         return (
           <Chip
             key={filter}

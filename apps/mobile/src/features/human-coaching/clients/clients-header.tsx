@@ -33,7 +33,11 @@ export function ClientsHeader({ canSearch, searchText, onChangeSearchText }: Cli
             onPress={() => onChangeSearchText(isSearching ? null : '')}
           />
         )}
-        {hasLargeText ? <IconButton {...inviteAction} variant="primary" /> : <Button {...inviteAction} size="small" />}
+        {hasLargeText ? (
+          <IconButton {...inviteAction} variant="primary" />
+        ) : (
+          <Button {...inviteAction} size="small" />
+        )}
       </Header>
       {isSearching && (
         <TextField

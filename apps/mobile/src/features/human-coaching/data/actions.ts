@@ -14,13 +14,26 @@ export function sendCoachMessage(
   return outbox.enqueue({ id, name: 'createCoachMessage', input, orderingKeys: [`thread/${fields.linkId}`] });
 }
 
-export function setReaction({ outbox, generateId }: AccountScope, input: MutationInputs['setReaction']): Promise<void> {
-  return outbox.enqueue({ id: generateId(), name: 'setReaction', input, orderingKeys: [`reaction/${input.entryId}`] });
+export function setReaction(
+  { outbox, generateId }: AccountScope,
+  input: MutationInputs['setReaction'],
+): Promise<void> {
+  return outbox.enqueue({
+    id: generateId(),
+    name: 'setReaction',
+    input,
+    orderingKeys: [`reaction/${input.entryId}`],
+  });
 }
 
 export function markClientReviewed(
   { outbox, generateId }: AccountScope,
   input: MutationInputs['markClientReviewed'],
 ): Promise<void> {
-  return outbox.enqueue({ id: generateId(), name: 'markClientReviewed', input, orderingKeys: [`review/${input.linkId}`] });
+  return outbox.enqueue({
+    id: generateId(),
+    name: 'markClientReviewed',
+    input,
+    orderingKeys: [`review/${input.linkId}`],
+  });
 }

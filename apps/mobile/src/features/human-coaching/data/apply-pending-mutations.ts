@@ -16,18 +16,32 @@ export function listQueuedMessages(
     .filter((mutation) => !storedMessages.some(({ id }) => id === mutation.id))
     .map((mutation) => {
       const { newMessage, queuedAt } = mutation.input;
-      return { ...newMessage, entryId: newMessage.entryId ?? null, senderId, createdAt: queuedAt, readAt: null, mutation };
+      return {
+        ...newMessage,
+        entryId: newMessage.entryId ?? null,
+        senderId,
+        createdAt: queuedAt,
+        readAt: null,
+        mutation,
+      };
     });
 }
 
 /** Returns the outcome of the entry's last queued reaction change, or `undefined` without one. */
 export function findQueuedReaction(mutations: readonly Mutation[], entryId: string): boolean | undefined {
-  const changes = filterMutationsByName(mutations, 'setReaction').filter(({ input }) => input.entryId === entryId);
+  const changes = filterMutationsByName(mutations, 'setReaction').filter(
+    ({ input }) => input.entryId === entryId,
+  );
   return changes.at(-1)?.input.hasReaction;
 }
 
-export function applyQueuedReviews(clients: ClientSummary[], mutations: readonly Mutation[]): ClientSummary[] {
-  const reviewedLinkIds = filterMutationsByName(mutations, 'markClientReviewed').map(({ input }) => input.linkId);
+export function applyQueuedReviews(
+  clients: ClientSummary[],
+  mutations: readonly Mutation[],
+): ClientSummary[] {
+  const reviewedLinkIds = filterMutationsByName(mutations, 'markClientReviewed').map(
+    ({ input }) => input.linkId,
+  );
   return clients
     .map((client) => (reviewedLinkIds.includes(client.linkId) ? { ...client, newEntryCount: 0 } : client))
     .sort(compareClients);

@@ -6,7 +6,10 @@ import { CLIENT_FEEDBACK_KEY, CLIENTS_KEY, getThreadKey } from './query-keys.ts'
 type CoachingMutationName = 'createCoachMessage' | 'setReaction' | 'markClientReviewed';
 
 /** Each handler awaits the refetch, so that its change is cached before the mutation leaves the outbox. */
-export function createCoachingMutationHandlers({ api, queryClient }: AccountScope): MutationHandlers<CoachingMutationName> {
+export function createCoachingMutationHandlers({
+  api,
+  queryClient,
+}: AccountScope): MutationHandlers<CoachingMutationName> {
   return {
     createCoachMessage: {
       async send({ input: { newMessage } }) {
@@ -20,7 +23,9 @@ export function createCoachingMutationHandlers({ api, queryClient }: AccountScop
 
     setReaction: {
       async send({ input: { hasReaction, ...target } }) {
-        await api.callEndpoint(hasReaction ? 'addReaction' : 'removeReaction', target).catch(ignoreMissingTarget);
+        await api
+          .callEndpoint(hasReaction ? 'addReaction' : 'removeReaction', target)
+          .catch(ignoreMissingTarget);
         await queryClient.invalidateQueries({ queryKey: CLIENT_FEEDBACK_KEY });
       },
     },

@@ -1,6 +1,6 @@
 import { createPersistedKey } from '../../../storage/query-persister.ts';
 
-// Only what belongs to the signed-in user's own journal is persisted; a client's data never is.
+// Only the signed-in user's own data is persisted; on a coach's phone, a client's data never is.
 export const COACH_LINKS_KEY = createPersistedKey('coach-links');
 export const OWN_FEEDBACK_KEY = createPersistedKey('coach-feedback');
 export const CLIENT_FEEDBACK_KEY = ['client-feedback'] as const;
@@ -10,4 +10,8 @@ export const UNREAD_COUNT_KEY = ['unread-message-count'] as const;
 
 export function getThreadKey(linkId: string) {
   return ['coach-thread', linkId] as const;
+}
+
+export function getNewestThreadPageKey(linkId: string) {
+  return createPersistedKey('coach-thread-page', linkId);
 }

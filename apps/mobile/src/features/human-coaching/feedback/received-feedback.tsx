@@ -29,12 +29,29 @@ export function ReceivedFeedback({ entry, isInset = false, canReply = false }: R
 
   return (
     <View style={[styles.feedback, isInset && styles.inset]}>
-      {reaction && <Badge icon={Heart} tone="accent" label={`${reaction.coachName} liked this`} style={styles.reaction} />}
+      {reaction && (
+        <Badge
+          icon={Heart}
+          tone="accent"
+          label={`${reaction.coachName} liked this`}
+          style={styles.reaction}
+        />
+      )}
       {comments.map(({ id, linkId, coachName, createdAt, body }) => {
-        const bubble = <CommentBubble key={id} heading={joinDetails([coachName, formatCommentTime(createdAt)])} body={body} />;
+        const bubble = (
+          <CommentBubble
+            key={id}
+            heading={joinDetails([coachName, formatCommentTime(createdAt)])}
+            body={body}
+          />
+        );
         if (!canReply) return bubble;
         return (
-          <Touchable key={id} accessibilityHint="Opens your messages" onPress={() => router.push(getThreadPath(linkId))}>
+          <Touchable
+            key={id}
+            accessibilityHint="Opens your messages"
+            onPress={() => router.push(getThreadPath(linkId))}
+          >
             {bubble}
           </Touchable>
         );

@@ -7,6 +7,8 @@ export function useFormatCommentTime(): (instant: string) => string {
   const currentDate = useCurrentDate();
   return function formatCommentTime(instant) {
     const localDate = getDeviceDate(new Date(instant));
-    return localDate === currentDate ? formatTime(instant) : formatRelativeDate(localDate, currentDate, 'shortDayMonth');
+    return localDate === currentDate
+      ? formatTime(instant)
+      : formatRelativeDate(localDate, currentDate, 'shortDayMonth');
   };
 }

@@ -64,11 +64,30 @@ export function InviteCard({ invite: { id, code, label, coversBilling, expiresAt
         />
       </View>
       <Text variant="label" color="textSecondary">
-        {joinDetails([coversBilling ? 'You cover their plan' : 'They pay for their plan', `Expires ${formatDay(expiresAt)}`])}
+        {joinDetails([
+          coversBilling ? 'You cover their plan' : 'They pay for their plan',
+          `Expires ${formatDay(expiresAt)}`,
+        ])}
       </Text>
       <View style={styles.actions}>
-        <Button label="Copy" aria-label={`Copy ${code}`} icon={Copy} variant="secondary" size="small" onPress={handleCopy} style={styles.action} />
-        <Button label="Share" aria-label={`Share ${code}`} icon={Share} variant="secondary" size="small" onPress={handleShare} style={styles.action} />
+        <Button
+          label="Copy"
+          aria-label={`Copy ${code}`}
+          icon={Copy}
+          variant="secondary"
+          size="small"
+          onPress={handleCopy}
+          style={styles.action}
+        />
+        <Button
+          label="Share"
+          aria-label={`Share ${code}`}
+          icon={Share}
+          variant="secondary"
+          size="small"
+          onPress={handleShare}
+          style={styles.action}
+        />
       </View>
     </Card>
   );

@@ -27,14 +27,21 @@ export function InvitesScreen() {
           Open invites
         </Text>
         {query.data === undefined && (
-          <QueryFallback status={getLoadStatus(query)} subject="your invites" skeleton={skeleton} onRetry={query.refetch} />
+          <QueryFallback
+            status={getLoadStatus(query)}
+            subject="your invites"
+            skeleton={skeleton}
+            onRetry={query.refetch}
+          />
         )}
         {query.data?.length === 0 && (
           <Text variant="label" color="textSecondary">
             {`None at the moment. A code works once and lasts ${INVITE_LIFETIME_DAYS} days.`}
           </Text>
         )}
-        {query.data?.map((invite) => <InviteCard key={invite.id} invite={invite} />)}
+        {query.data?.map((invite) => (
+          <InviteCard key={invite.id} invite={invite} />
+        ))}
       </View>
     </Screen>
   );

@@ -14,8 +14,13 @@ import { useValidateInviteCode } from './queries.ts';
 /** A screen that asks for a code, and calls `onValidCode` once the server has accepted it. */
 export function InviteCodeForm({ onValidCode }: { onValidCode: (code: string) => void }) {
   const validation = useValidateInviteCode();
-  const { control, handleSubmit } = useForm({ resolver: yupResolver(inviteCodeInputSchema), defaultValues: { code: '' } });
-  const submitCode = handleSubmit(({ code }) => validation.mutate(code, { onSuccess: () => onValidCode(code) }));
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(inviteCodeInputSchema),
+    defaultValues: { code: '' },
+  });
+  const submitCode = handleSubmit(({ code }) =>
+    validation.mutate(code, { onSuccess: () => onValidCode(code) }),
+  );
 
   return (
     <Screen

@@ -9,7 +9,8 @@ import { useInvitePreviewQuery } from './queries.ts';
 export function InviteCodeLink() {
   const router = useRouter();
   const { inviteCode, setInviteCode } = usePendingInviteCode();
-  if (inviteCode !== null) return <AcceptedCodeNotice code={inviteCode} onRemove={() => setInviteCode(null)} />;
+  if (inviteCode !== null)
+    return <AcceptedCodeNotice code={inviteCode} onRemove={() => setInviteCode(null)} />;
   return (
     <Button
       label="I have a code from my coach"

@@ -1,4 +1,7 @@
-import { createContext, use, useState, type PropsWithChildren } from 'react';
+import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
+import { useDependencies } from '../../../dependencies/app-dependencies.ts';
+
+const STORAGE_KEY = 'pending-invite-code';
 
 interface PendingInviteCode {
   /** A code that was entered before sign-in and awaits the user's consent. */
@@ -14,8 +17,29 @@ export function usePendingInviteCode(): PendingInviteCode {
   return value;
 }
 
-/** Holds the code in memory only: across a restart, the mailed sign-in link carries it. */
+/** Keeps the code across a restart. Renders `children` once the stored code has been read. */
 export function PendingInviteCodeProvider({ children }: PropsWithChildren) {
-  const [inviteCode, setInviteCode] = useState<string | null>(null);
-  return <PendingInviteCodeContext value={{ inviteCode, setInviteCode }}>{children}</PendingInviteCodeContext>;
+  const { storage } = useDependencies();
+  const [inviteCode, setCurrentCode] = useState<string | null>();
+
+  useEffect(() => {
+    void storage.getItem(STORAGE_KEY).catch(reportStorageError).then(setCurrentCode);
+  }, [storage]);
+
+  function setInviteCode(code: string | null) {
+    setCurrentCode(code);
+    const write = code === null ? storage.removeItem(STORAGE_KEY) : storage.setItem(STORAGE_KEY, code);
+    write.catch(reportStorageError);
+  }
+
+  if (inviteCode === undefined) return null;
+  return (
+    <PendingInviteCodeContext value={{ inviteCode, setInviteCode }}>{children}</PendingInviteCodeContext>
+  );
+}
+
+// A storage failure must not block sign-in: the user can enter the code again on the Paywall.
+function reportStorageError(error: unknown): null {
+  console.warn(`Storage of ${STORAGE_KEY} failed`, error);
+  return null;
 }

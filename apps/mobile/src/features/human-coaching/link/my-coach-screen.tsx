@@ -55,7 +55,7 @@ function ActiveLinkDetails({ link: { id, coachName, sharedFrom } }: { link: Coac
   const { formatDate } = useFormatter();
   const isCovered = useProfile().role === 'client';
   const confirmEndLink = useConfirmEndLink();
-  const sharedPeriod = sharedFrom ? `your journal from ${formatDate(sharedFrom, 'dayMonthYear')}` : 'your whole journal';
+  const sharingStart = sharedFrom ? formatDate(sharedFrom, 'dayMonthYear') : 'the start';
   const planText = isCovered ? ' To keep logging, you’ll need your own plan.' : '';
   const consequences = `They lose access straight away. You keep your journal, messages and comments.${planText}`;
 
@@ -64,11 +64,16 @@ function ActiveLinkDetails({ link: { id, coachName, sharedFrom } }: { link: Coac
       <CoachHeading
         coachName={coachName}
         title={coachName}
-        message={`Sees ${sharedPeriod}${isCovered ? ' and pays for your plan' : ''}.`}
+        message={`Sees your journal from ${sharingStart}${isCovered ? ' and pays for your plan' : ''}.`}
       />
       {isCovered && <StoreBillingNotice />}
       <SharingSummary />
-      <Button label="Open messages" icon={MessageCircle} variant="secondary" onPress={() => router.push(`/my-coach/${id}`)} />
+      <Button
+        label="Open messages"
+        icon={MessageCircle}
+        variant="secondary"
+        onPress={() => router.push(`/my-coach/${id}`)}
+      />
       <Button
         label="End coaching"
         variant="destructive"

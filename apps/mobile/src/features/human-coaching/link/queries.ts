@@ -18,7 +18,10 @@ export async function refetchAfterLinkChange(queryClient: QueryClient): Promise<
   );
 }
 
-/** The user's links to coaches: the active one first, then the ended ones. The signed-in layout waits for them. */
+/**
+ * The user's links to coaches: the active one first, then the ended ones. The signed-in layout waits for the
+ * first result, because a linked user's photo meal must be saved as private.
+ */
 export function useCoachLinksQuery() {
   const { api } = useAccount();
   return useQuery({

@@ -19,7 +19,7 @@ export function PushPrompt() {
     <Button
       label={hasLargeText ? 'Notify me' : 'Notify me of new messages'}
       icon={Bell}
-      variant="plain"
+      variant="secondary"
       size="small"
       onPress={() =>
         request.mutate(undefined, { onError: (error) => showToast({ message: getErrorText(error) }) })
@@ -29,4 +29,6 @@ export function PushPrompt() {
   );
 }
 
-const styles = StyleSheet.create({ button: { marginHorizontal: spacing.screenMargin } });
+const styles = StyleSheet.create({
+  button: { marginHorizontal: spacing.screenMargin, marginVertical: spacing.xs },
+});

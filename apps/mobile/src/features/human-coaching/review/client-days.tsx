@@ -1,9 +1,9 @@
 import { addDays, type ClientReview, type ClientSummary, type LocalDate } from '@food-journal/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, joinDetails } from '../../../format/text.ts';
+import { joinDetails } from '../../../format/text.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { Button } from '../../../ui/button.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
@@ -11,29 +11,28 @@ import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { useCurrentDate } from '../../journal/data/use-current-date.ts';
 import { ClientDay } from './client-day.tsx';
-
-const DAYS_PER_PAGE = 5;
+import type { ReviewPaging } from './use-review-paging.ts';
 
 interface ClientDaysProps {
   client: ClientSummary;
   review: ClientReview;
-  /** Without it, the view shows every day with new entries, or else the day of the last entry. */
-  selectedDate: LocalDate | undefined;
-  onSelectDate: (date: LocalDate | undefined) => void;
+  paging: ReviewPaging;
 }
 
-export function ClientDays({ client, review, selectedDate, onSelectDate }: ClientDaysProps) {
+/** Shows the selected day, or else a page of days with new entries, or else the day of the last entry. */
+export function ClientDays({ client, review, paging }: ClientDaysProps) {
+  const { selectedDate, pageDates, openedPageCount } = paging;
   const currentDate = useCurrentDate();
-  const [visibleDayCount, setVisibleDayCount] = useState(DAYS_PER_PAGE);
-  const hasNewEntries = review.days.length > 0;
   const lastEntryDate = client.lastEntry?.localDate ?? currentDate;
-  const dates = selectedDate === undefined && hasNewEntries ? review.days.map((day) => day.localDate) : [selectedDate ?? lastEntryDate];
+  const dates =
+    selectedDate === undefined && pageDates.length > 0 ? pageDates : [selectedDate ?? lastEntryDate];
+  const isOnFirstPage = selectedDate === undefined && openedPageCount === 1;
   // A client in a later time zone can have entries on the coach's tomorrow.
   const latestDate = lastEntryDate > currentDate ? lastEntryDate : currentDate;
 
   return (
     <>
-      {dates.slice(0, visibleDayCount).map((date) => {
+      {dates.map((date) => {
         const newEntryIds = review.days.find((day) => day.localDate === date)?.newEntryIds ?? [];
         return (
           <Fragment key={date}>
@@ -42,21 +41,14 @@ export function ClientDays({ client, review, selectedDate, onSelectDate }: Clien
               newEntryCount={newEntryIds.length}
               hasPreviousDay={client.sharedFrom === null || date > client.sharedFrom}
               hasNextDay={date < latestDate}
-              onSelectDate={onSelectDate}
+              onSelectDate={paging.selectDate}
             />
             <ClientDay client={client} date={date} newEntryIds={newEntryIds} />
           </Fragment>
         );
       })}
-      {dates.length > visibleDayCount && (
-        <Button
-          label={`${formatCount(dates.length - visibleDayCount, 'more day')} with new entries`}
-          variant="secondary"
-          onPress={() => setVisibleDayCount(visibleDayCount + DAYS_PER_PAGE)}
-        />
-      )}
-      {selectedDate !== undefined && hasNewEntries && (
-        <Button label="Show everything new" variant="secondary" onPress={() => onSelectDate(undefined)} />
+      {!isOnFirstPage && review.days.length > 0 && (
+        <Button label="Show everything new" variant="secondary" onPress={paging.openFirstPage} />
       )}
     </>
   );
@@ -75,16 +67,33 @@ function DayHeading({ date, newEntryCount, hasPreviousDay, hasNextDay, onSelectD
   const dateText = formatRelativeDate(date, useCurrentDate(), 'weekdayDayMonth');
   return (
     <View style={styles.heading}>
-      <IconButton icon={ChevronLeft} label="Previous day" variant="plain" isDisabled={!hasPreviousDay} onPress={() => onSelectDate(addDays(date, -1))} />
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous day"
+        variant="plain"
+        isDisabled={!hasPreviousDay}
+        onPress={() => onSelectDate(addDays(date, -1))}
+      />
       <Text variant="bodyStrong" role="heading" align="center" style={styles.date}>
         {joinDetails([dateText, newEntryCount > 0 && `${newEntryCount} new`])}
       </Text>
-      <IconButton icon={ChevronRight} label="Next day" variant="plain" isDisabled={!hasNextDay} onPress={() => onSelectDate(addDays(date, 1))} />
+      <IconButton
+        icon={ChevronRight}
+        label="Next day"
+        variant="plain"
+        isDisabled={!hasNextDay}
+        onPress={() => onSelectDate(addDays(date, 1))}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.md, marginVertical: -spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -spacing.md,
+    marginVertical: -spacing.sm,
+  },
   date: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { getThreadPath, type ClientSummary } from '@food-journal/core';
 import { useRouter } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserX from 'lucide-react-native/icons/user-x';
+import { useWindowDimensions } from 'react-native';
 import { joinDetails } from '../../../format/text.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { ActionMenu } from '../../../ui/action-menu.tsx';
@@ -11,11 +12,16 @@ import { IconButton } from '../../../ui/icon-button.tsx';
 import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { useConfirmEndLink } from '../link/use-confirm-end-link.ts';
 
+// Below this width, the avatar and the two buttons leave the name too little room.
+const MIN_AVATAR_WINDOW_WIDTH = 360;
+
 export function ClientHeader({ client }: { client: ClientSummary }) {
   const { linkId, name, sharedFrom, coversBilling, unreadMessageCount } = client;
   const router = useRouter();
   const { formatDate } = useFormatter();
   const hasLargeText = useHasLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
   const confirmEndLink = useConfirmEndLink();
   const hasUnreadMessages = unreadMessageCount > 0;
   const sharedPeriod = sharedFrom && `from ${formatDate(sharedFrom, 'shortDayMonth')}`;
@@ -33,7 +39,7 @@ export function ClientHeader({ client }: { client: ClientSummary }) {
     <BackHeader
       title={name}
       subtitle={joinDetails(['Read-only', !hasLargeText && detail])}
-      leading={!hasLargeText && <Avatar name={name} />}
+      leading={hasAvatar && <Avatar name={name} />}
     >
       <IconButton
         icon={MessageCircle}

@@ -6,6 +6,7 @@ import { getLoadStatus } from '../../../api/query-client.ts';
 import { BackHeader } from '../../../ui/header.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
+import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { ClientChallengesView } from '../../challenges/challenges-view.tsx';
 import { PatternsView } from '../../insights/patterns/patterns-view.tsx';
@@ -17,8 +18,9 @@ import { LinkUnavailable } from '../link/link-unavailable.tsx';
 import { QueryFallback } from '../query-fallback.tsx';
 import { ClientDays } from './client-days.tsx';
 import { ClientHeader } from './client-header.tsx';
-import { NextClientButton } from './next-client-button.tsx';
 import { useClientReviewQuery } from './queries.ts';
+import { ReviewFooter } from './review-footer.tsx';
+import { useReviewPaging } from './use-review-paging.ts';
 
 const SECTION_OPTIONS = [
   { value: 'day', label: 'Day' },
@@ -45,7 +47,12 @@ export function ClientJournalScreen() {
       {status === 'ready' && !isFetching ? (
         <LinkUnavailable />
       ) : (
-        <QueryFallback status={status} subject="this journal" skeleton={<TimelineSkeleton />} onRetry={refetch} />
+        <QueryFallback
+          status={status}
+          subject="this journal"
+          skeleton={<TimelineSkeleton />}
+          onRetry={refetch}
+        />
       )}
     </Screen>
   );
@@ -60,24 +67,49 @@ interface ClientJournalProps {
 function ClientJournal({ client, clients, initialDate }: ClientJournalProps) {
   const review = useClientReviewQuery(client);
   const [section, setSection] = useState<Section>('day');
-  const [selectedDate, setSelectedDate] = useState(initialDate);
+  const paging = useReviewPaging(review.data, initialDate);
 
   function openDay(date: LocalDate) {
-    setSelectedDate(date);
+    paging.selectDate(date);
     setSection('day');
+  }
+
+  function handleOpenNextPage() {
+    paging.openNextPage();
+    setSection('day');
+  }
+
+  async function handleRefresh() {
+    const { data } = await review.refetch();
+    // A changed snapshot can have entries on days that the coach has passed. An equal `days` keeps its reference.
+    if (data?.days !== review.data?.days) paging.openFirstPage();
   }
 
   function renderSection() {
     if (review.data === undefined) {
-      return <QueryFallback status={getLoadStatus(review)} subject="this journal" skeleton={<TimelineSkeleton />} onRetry={review.refetch} />;
+      return (
+        <QueryFallback
+          status={getLoadStatus(review)}
+          subject="this journal"
+          skeleton={<TimelineSkeleton />}
+          onRetry={review.refetch}
+        />
+      );
     }
     switch (section) {
       case 'day':
-        return <ClientDays client={client} review={review.data} selectedDate={selectedDate} onSelectDate={setSelectedDate} />;
+        return <ClientDays client={client} review={review.data} paging={paging} />;
       case 'week':
         return (
           <>
-            <WeekView clientId={client.userId} onOpenDay={openDay} />
+            <WeekView
+              clientId={client.userId}
+              earliestDate={client.sharedFrom ?? undefined}
+              onOpenDay={openDay}
+            />
+            <Text variant="labelStrong" color="textSecondary" role="heading" style={styles.sectionTitle}>
+              Challenges
+            </Text>
             <ClientChallengesView clientId={client.userId} onOpenDay={openDay} />
           </>
         );
@@ -88,18 +120,32 @@ function ClientJournal({ client, clients, initialDate }: ClientJournalProps) {
 
   return (
     <Screen
-      contentKey={`${section} ${selectedDate}`}
+      contentKey={`${section} ${paging.selectedDate} ${paging.openedPageCount}`}
       contentStyle={styles.content}
-      onRefresh={review.refetch}
+      onRefresh={handleRefresh}
       header={
         <>
           <ClientHeader client={client} />
           <View style={styles.sections}>
-            <SegmentedControl role="tablist" label="Journal view" options={SECTION_OPTIONS} value={section} onChange={setSection} />
+            <SegmentedControl
+              role="tablist"
+              label="Journal view"
+              options={SECTION_OPTIONS}
+              value={section}
+              onChange={setSection}
+            />
           </View>
         </>
       }
-      footer={<NextClientButton linkId={client.linkId} clients={clients} snapshotAt={review.data?.snapshotAt} />}
+      footer={
+        <ReviewFooter
+          client={client}
+          clients={clients}
+          snapshotAt={review.data?.snapshotAt}
+          paging={paging}
+          onOpenNextPage={handleOpenNextPage}
+        />
+      }
     >
       {renderSection()}
     </Screen>
@@ -108,5 +154,6 @@ function ClientJournal({ client, clients, initialDate }: ClientJournalProps) {
 
 const styles = StyleSheet.create({
   sections: { paddingHorizontal: spacing.screenMargin, paddingVertical: spacing.xs },
+  sectionTitle: { marginTop: spacing.sm, paddingHorizontal: spacing.xs },
   content: { gap: spacing.md },
 });

@@ -24,18 +24,27 @@ export function CommentScreen() {
     defaultValues: { body: '' },
   });
   const closeSheet = useGuardedClose(formState.isDirty);
-  const submitComment = handleSubmit(({ body }) => sending.mutate({ linkId, entryId, body }, { onSuccess: closeSheet }));
+  const submitComment = handleSubmit(({ body }) =>
+    sending.mutate({ linkId, entryId, body }, { onSuccess: closeSheet }),
+  );
 
   const footer = (
     <>
       {sending.isError && <FieldError message={STORAGE_ERROR_MESSAGE} />}
-      <Button label="Send" isDisabled={!formState.isValid} isLoading={sending.isPending} onPress={() => void submitComment()} />
+      <Button
+        label="Send"
+        isDisabled={!formState.isValid}
+        isLoading={sending.isPending}
+        onPress={() => void submitComment()}
+      />
     </>
   );
 
   return (
     <Sheet title="Add a comment" footer={footer}>
-      <PhotoCachePolicyContext value="memory">{entry && <EntrySummary entry={entry} />}</PhotoCachePolicyContext>
+      <PhotoCachePolicyContext value="memory">
+        {entry && <EntrySummary entry={entry} />}
+      </PhotoCachePolicyContext>
       <FormTextField
         control={control}
         name="body"

@@ -13,7 +13,7 @@ import { markClientReviewed } from '../data/actions.ts';
 interface NextClientButtonProps {
   linkId: string;
   clients: ClientSummary[];
-  /** `undefined` until the review has loaded. */
+  /** `undefined` until the review and its days have loaded. */
   snapshotAt: string | undefined;
 }
 

@@ -20,7 +20,11 @@ interface MealSharingSwitchProps {
  */
 export function MealSharingSwitch({ entry, ...field }: MealSharingSwitchProps) {
   const { sharing } = useLocalSearchParams<{ sharing?: 'deferred' }>();
-  return entry && sharing === 'deferred' ? <DeferredSharingSwitch entry={entry} /> : <SharingSwitch {...field} />;
+  return entry && sharing === 'deferred' ? (
+    <DeferredSharingSwitch entry={entry} />
+  ) : (
+    <SharingSwitch {...field} />
+  );
 }
 
 function DeferredSharingSwitch({ entry }: { entry: JournalEntry }) {

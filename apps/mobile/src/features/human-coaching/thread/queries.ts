@@ -1,15 +1,15 @@
-import { SECOND_MS, type ThreadPage } from '@food-journal/core';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { SECOND_MS } from '@food-journal/core';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { getLoadStatus } from '../../../api/query-client.ts';
 import { hasErrorCode } from '../../../api/request-error.ts';
 import { useAccount, useQueuedMutations } from '../../account/scope/account-provider.tsx';
 import { listQueuedMessages, type ThreadMessage } from '../data/apply-pending-mutations.ts';
-import { COACH_LINKS_KEY, getThreadKey, OWN_FEEDBACK_KEY, UNREAD_COUNT_KEY } from '../data/query-keys.ts';
+import { COACH_LINKS_KEY, OWN_FEEDBACK_KEY, UNREAD_COUNT_KEY } from '../data/query-keys.ts';
 import { useHasCoaching } from '../link/queries.ts';
+import { useThreadQuery } from './use-thread-query.ts';
 
-const THREAD_POLL_INTERVAL_MS = 3 * SECOND_MS;
 const UNREAD_COUNT_POLL_INTERVAL_MS = 20 * SECOND_MS;
 
 export type Thread = ReturnType<typeof useThread>;
@@ -19,23 +19,19 @@ export function useThread(linkId: string) {
   const { api, userId, queryClient } = useAccount();
   const mutations = useQueuedMutations();
   const isFocused = useIsFocused();
-  const query = useInfiniteQuery({
-    queryKey: getThreadKey(linkId),
-    queryFn: ({ pageParam }) => api.callEndpoint('getThread', { linkId, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page: ThreadPage) => page.nextCursor,
-    staleTime: 0,
-    enabled: isFocused,
-    refetchInterval: THREAD_POLL_INTERVAL_MS,
-  });
+  const query = useThreadQuery(linkId, isFocused);
 
   const pages = query.data?.pages ?? [];
   const storedMessages = pages.flatMap((page) => page.messages);
-  const queuedMessages = listQueuedMessages(mutations, userId, storedMessages).filter((message) => message.linkId === linkId);
+  const queuedMessages = listQueuedMessages(mutations, userId, storedMessages).filter(
+    (message) => message.linkId === linkId,
+  );
   const messages: ThreadMessage[] = [...queuedMessages.reverse(), ...storedMessages];
   const hasEnded = pages[0]?.linkStatus === 'revoked';
 
-  const newestUnreadMessage = storedMessages.find(({ senderId, readAt }) => senderId !== userId && readAt === null);
+  const newestUnreadMessage = storedMessages.find(
+    ({ senderId, readAt }) => senderId !== userId && readAt === null,
+  );
   useMarkThreadRead(linkId, isFocused ? newestUnreadMessage?.id : undefined, query.dataUpdatedAt);
 
   useEffect(() => {
@@ -59,7 +55,8 @@ export function useThread(linkId: string) {
 function useMarkThreadRead(linkId: string, lastMessageId: string | undefined, fetchedAt: number): void {
   const { api, queryClient } = useAccount();
   const { mutate: markRead } = useMutation({
-    mutationFn: (messageId: string) => api.callEndpoint('markThreadRead', { linkId, lastMessageId: messageId }),
+    mutationFn: (messageId: string) =>
+      api.callEndpoint('markThreadRead', { linkId, lastMessageId: messageId }),
     onSuccess() {
       void queryClient.invalidateQueries({ queryKey: UNREAD_COUNT_KEY });
       void queryClient.invalidateQueries({ queryKey: OWN_FEEDBACK_KEY });

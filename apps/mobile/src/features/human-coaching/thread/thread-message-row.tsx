@@ -29,16 +29,32 @@ export function ThreadMessageRow({ message, entry, peerName, onOpenEntry }: Thre
   return (
     <View style={styles.row}>
       <MessageBubble body={message.body} senderName={isOwn ? 'You' : peerName} isOwn={isOwn}>
-        {entry && <View style={styles.entry}>{onOpenEntry ? <Touchable accessibilityHint="Opens the entry" onPress={() => onOpenEntry(entry)}><EntrySummary entry={entry} /></Touchable> : <EntrySummary entry={entry} />}</View>}
+        {entry && (
+          <View style={styles.entry}>
+            {onOpenEntry ? (
+              <Touchable accessibilityHint="Opens the entry" onPress={() => onOpenEntry(entry)}>
+                <EntrySummary entry={entry} />
+              </Touchable>
+            ) : (
+              <EntrySummary entry={entry} />
+            )}
+          </View>
+        )}
       </MessageBubble>
-      <Text variant="caption" color="textSecondary" align={isOwn ? 'right' : undefined} style={styles.details}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align={isOwn ? 'right' : undefined}
+        style={styles.details}
+      >
         {joinDetails([formatTime(message.createdAt), isOwn && deliveryLabel])}
       </Text>
-      {mutation?.rejectionCode && <RejectionNotice mutation={{ ...mutation, rejectionCode: mutation.rejectionCode }} />}
+      {mutation?.rejectionCode && (
+        <RejectionNotice mutation={{ ...mutation, rejectionCode: mutation.rejectionCode }} />
+      )}
     </View>
   );
 }
-
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs },

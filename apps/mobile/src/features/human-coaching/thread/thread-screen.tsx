@@ -28,7 +28,11 @@ function LinkThread({ linkId, canOpenEntries }: { linkId: string; canOpenEntries
   const header = (
     <BackHeader title={peerName ?? 'Messages'} leading={peerName !== undefined && <Avatar name={peerName} />}>
       {isCoach && !thread.isUnavailable && (
-        <IconButton icon={NotebookText} label="Open journal" onPress={() => router.dismissTo(`/clients/${linkId}`)} />
+        <IconButton
+          icon={NotebookText}
+          label="Open journal"
+          onPress={() => router.dismissTo(`/clients/${linkId}`)}
+        />
       )}
     </BackHeader>
   );

@@ -29,10 +29,12 @@ const SKELETON_HEIGHTS = [320, 170, 170];
 interface WeekViewProps {
   /** Shows this client's journal instead of the user's own. */
   clientId?: string;
+  /** The first date that the viewer can read; an earlier week would appear to be empty. */
+  earliestDate?: LocalDate;
   onOpenDay: (localDate: LocalDate) => void;
 }
 
-export function WeekView({ clientId, onOpenDay }: WeekViewProps) {
+export function WeekView({ clientId, earliestDate, onOpenDay }: WeekViewProps) {
   const { formatDateRange } = useFormatter();
   const today = useCurrentDate();
   // Relative to today, so that the view follows the start of a new week.
@@ -47,6 +49,7 @@ export function WeekView({ clientId, onOpenDay }: WeekViewProps) {
           icon={ChevronLeft}
           label="Previous week"
           variant="plain"
+          isDisabled={earliestDate !== undefined && week.from <= earliestDate}
           onPress={() => setWeekOffset(weekOffset - 1)}
         />
         <Text variant="bodyStrong" role="heading" align="center" style={styles.range}>

@@ -1,8 +1,8 @@
 import type { CoachLink } from '@food-journal/core';
-import { and, desc, eq, or } from 'drizzle-orm';
+import { and, desc, eq, inArray, or } from 'drizzle-orm';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { buildCoachName } from '../names.ts';
-import { coachInvites, coachLinks, type LinkRow } from '../tables.ts';
+import { coachInvites, coachLinks, coachReactions, type NewLinkRow } from '../tables.ts';
 
 const MAX_LISTED_LINK_COUNT = 20;
 
@@ -33,7 +33,7 @@ export async function findActiveLink({ database }: ServerDependencies, clientId:
 }
 
 /** Returns `false` when the client already has an active link. */
-export async function insertLink({ database }: ServerDependencies, link: LinkRow): Promise<boolean> {
+export async function insertLink({ database }: ServerDependencies, link: NewLinkRow): Promise<boolean> {
   const { rowCount } = await database.insert(coachLinks).values(link).onConflictDoNothing();
   return rowCount === 1;
 }
@@ -49,4 +49,10 @@ export async function endCoachingOfUser({ database }: ServerDependencies, userId
     .update(coachLinks)
     .set({ status: 'revoked' })
     .where(or(eq(coachLinks.coachId, userId), eq(coachLinks.clientId, userId)));
+  // A coach's links outlive the erasure, so their reactions do not cascade.
+  const coachedLinkIds = database
+    .select({ id: coachLinks.id })
+    .from(coachLinks)
+    .where(eq(coachLinks.coachId, userId));
+  await database.delete(coachReactions).where(inArray(coachReactions.linkId, coachedLinkIds));
 }

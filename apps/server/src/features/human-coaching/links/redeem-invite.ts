@@ -9,14 +9,14 @@ import { readProfile } from '../../account/queries.ts';
 import { profiles } from '../../account/tables.ts';
 import { createInviteNotFoundError, deleteInvite, requireOpenInvite } from '../invites/queries.ts';
 import { requireFreeSeat } from '../seats.ts';
-import type { LinkRow } from '../tables.ts';
+import type { NewLinkRow } from '../tables.ts';
 import { insertLink } from './queries.ts';
 
 /** Consumes the invite and links the user to its coach. A failure leaves the invite usable. */
 export async function redeemInvite(
   requestContext: RequestContext,
   { code, sharingScope }: EndpointInput<'createCoachLink'>,
-): Promise<{ link: LinkRow; coachName: string }> {
+): Promise<{ link: NewLinkRow; coachName: string }> {
   const invite = await requireOpenInvite(requestContext, code);
   const sharedFrom = await getFirstSharedDate(requestContext, sharingScope);
 
@@ -26,7 +26,7 @@ export async function redeemInvite(
     if (invite.coversBilling) await requireFreeSeat(context, invite.coachId);
 
     const createdAt = context.clock.getCurrentTime().toISOString();
-    const link: LinkRow = {
+    const link: NewLinkRow = {
       id: randomUUID(),
       coachId: invite.coachId,
       clientId: context.userId,

@@ -33,15 +33,14 @@ export function createCoachMessage(
   return runInTransaction(requestContext, async (context) => {
     await lockLink(context, newMessage.linkId);
     const link = await requireLink(context, newMessage.linkId);
-    if (link.status !== 'active') throw new ApiError('link_ended', `Link ${link.id} has ended`);
+    const recipientId = getPeerId(link, context.userId);
+    if (link.status !== 'active' || recipientId === null)
+      throw new ApiError('link_ended', `Link ${link.id} has ended`);
     if (newMessage.entryId !== undefined) await requireSharedEntry(context, link, newMessage.entryId);
 
     const message = await insertMessage(context, newMessage);
     if (message === undefined) return requireSentMessage(context, newMessage);
-    await enqueuePushNotifications(context, {
-      linkId: link.id,
-      recipientId: getPeerId(link, context.userId),
-    });
+    await enqueuePushNotifications(context, { linkId: link.id, recipientId });
     return message;
   });
 }

@@ -25,7 +25,8 @@ export const MESSAGE_COLUMNS = {
   readAt: coachMessages.readAt,
 };
 
-export function getPeerId(link: LinkRow, userId: string): string {
+/** Returns `null` for a coach whose account is erased. */
+export function getPeerId(link: LinkRow, userId: string): string | null {
   return userId === link.coachId ? link.clientId : link.coachId;
 }
 
