@@ -1,5 +1,6 @@
 import {
   createDatabaseIfMissing,
+  DatabaseUnreachableError,
   dropDatabase,
   getDatabaseUrl,
 } from '@food-journal/dev-server/local-database.ts';
@@ -10,11 +11,18 @@ import { createLogger } from '@food-journal/server/logger.ts';
 /** Migrates the template from which each test file clones its database. */
 export default async function createTemplateDatabase(project) {
   const templateName = `food_journal_template_${process.pid}`;
-  await createDatabaseIfMissing(templateName);
+  await createDatabaseIfMissing(templateName).catch(exitIfDatabaseUnreachable);
   const pool = createPool(getDatabaseUrl(templateName), createLogger('silent'));
   await migrateDatabase(pool);
   await pool.end();
 
   project.provide('templateDatabaseName', templateName);
   return () => dropDatabase(templateName);
+}
+
+// Vitest reports an error thrown here as "No test files found".
+function exitIfDatabaseUnreachable(error) {
+  if (!(error instanceof DatabaseUnreachableError)) throw error;
+  console.error(error.message);
+  process.exit(1);
 }

@@ -80,9 +80,14 @@ export function createApiClient({ apiUrl, token, onUnauthenticated }: ApiClientO
 async function fetchJson(url: string, request: HttpRequest, timeoutMs: number) {
   const controller = new AbortController();
   const timeoutId = setTimeout(() => controller.abort(), timeoutMs);
+  // On Android, Expo's response.json() never settles after the connection is lost, not even on abort.
+  const timeout = new Promise<never>((_resolve, reject) => {
+    controller.signal.addEventListener('abort', () => reject(new Error(`Timeout after ${timeoutMs} ms`)));
+  });
   try {
-    const response = await fetch(url, { ...request, signal: controller.signal });
-    const body: unknown = response.status === 204 ? undefined : await response.json();
+    const response = await Promise.race([fetch(url, { ...request, signal: controller.signal }), timeout]);
+    const body: unknown =
+      response.status === 204 ? undefined : await Promise.race([response.json(), timeout]);
     return { statusCode: response.status, body };
   } catch (cause) {
     throw new RequestError('network_error', `${request.method} request got no JSON response`, { cause });

@@ -55,8 +55,8 @@ export type Mutation<Name extends MutationName = MutationName> = MutationDraft<N
 export interface MutationHandler<Name extends MutationName> {
   /** Sends the request and puts the response in the query cache. A permanent failure rejects the mutation. */
   send(mutation: Mutation<Name>): Promise<void>;
-  /** Frees what the mutation holds, after it was sent or discarded. */
-  release?(mutation: Mutation<Name>): Promise<void>;
+  /** Frees what the mutation holds, after it was sent or discarded, or could not be stored. */
+  release?(mutation: MutationDraft<Name>): Promise<void>;
 }
 
 export type MutationHandlers<Name extends MutationName = MutationName> = {

@@ -55,9 +55,14 @@ export class Outbox {
     clearTimeouts(this.undoTimeouts);
   }
 
-  /** Resolves once every draft is stored, and rejects when storage fails. It never waits for the network. */
+  /** Resolves once every draft is stored, without waiting for the network. A storage failure releases them all. */
   async enqueue(...drafts: MutationDraft[]): Promise<void> {
-    await this.queue.append(drafts);
+    try {
+      await this.queue.append(drafts);
+    } catch (error) {
+      for (const draft of drafts) await this.getHandler(draft).release?.(draft);
+      throw error;
+    }
     this.sendUnblockedMutations();
   }
 

@@ -1,8 +1,11 @@
 import { createTestDependencies } from '@food-journal/test/support/phone/create-test-dependencies.ts';
 import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
+import { resumeApp } from '@food-journal/test/support/phone/resume-app.ts';
 import { createUser } from '@food-journal/test/support/phone/test-api.ts';
 import { afterEach, expect, jest, test } from '@jest/globals';
+import { focusManager } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -50,6 +53,17 @@ test('loads the account on retry after a failed first request', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(await findTodayTab()).toBeOnTheScreen();
+});
+
+test('restores the query focus state when the app resumes without a session', async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
+  await renderApp({ user: null });
+  await screen.findByRole('button', { name: 'Sign in' });
+  focusManager.setFocused(false);
+
+  resumeApp();
+
+  expect(focusManager.isFocused()).toBe(true);
 });
 
 test('leads from a screen that throws to Today', async () => {

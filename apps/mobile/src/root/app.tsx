@@ -15,6 +15,7 @@ import { fonts } from '../ui/fonts.ts';
 import { ToastProvider } from '../ui/toast.tsx';
 import { AppThemeProvider } from './app-theme-provider.tsx';
 import { ErrorBoundary } from './error-boundary.tsx';
+import { useQueryManagers } from './use-query-managers.ts';
 
 // The root layout hides the splash screen once the fonts and the session have loaded.
 void preventAutoHideAsync();
@@ -29,6 +30,7 @@ interface AppProps {
 export function App({ dependencies, routeContext, initialPath }: AppProps) {
   const [hasLoadedFonts, fontError] = useFonts(fonts);
   const [startPath, setStartPath] = useState(initialPath);
+  useQueryManagers(dependencies.connectivity);
 
   // After a font error the app continues with the system font.
   if (!hasLoadedFonts && fontError === null) return null;

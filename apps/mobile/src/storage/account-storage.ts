@@ -1,5 +1,7 @@
 import type { KeyValueStorage } from '../dependencies/key-value-storage.ts';
 
+const ACCOUNT_KEY_ROOT = 'account';
+
 export interface AccountStorage extends KeyValueStorage {
   /** Rejects every later write, so that a request still in flight cannot store data after sign-out. */
   close(): void;
@@ -9,7 +11,7 @@ export interface AccountStorage extends KeyValueStorage {
 
 /** A view of `storage` that holds only the keys of one account. */
 export function createAccountStorage(storage: KeyValueStorage, userId: string): AccountStorage {
-  const prefix = `account/${userId}/`;
+  const prefix = `${ACCOUNT_KEY_ROOT}/${userId}/`;
   let isClosed = false;
 
   async function getAllKeys(): Promise<string[]> {
@@ -33,4 +35,13 @@ export function createAccountStorage(storage: KeyValueStorage, userId: string): 
       await Promise.all((await getAllKeys()).map((key) => storage.removeItem(prefix + key)));
     },
   };
+}
+
+/** Returns the id of each account that has a key in `storage`. */
+export async function listStoredUserIds(storage: KeyValueStorage): Promise<string[]> {
+  const userIds = (await storage.getAllKeys()).flatMap((key) => {
+    const [root, userId] = key.split('/');
+    return root === ACCOUNT_KEY_ROOT && userId !== undefined ? [userId] : [];
+  });
+  return [...new Set(userIds)];
 }

@@ -43,7 +43,7 @@ export class QueryPersister {
   /** Restores the stored queries, then stores each change until the returned function is called. */
   async start(): Promise<() => void> {
     this.queryClient.setQueryDefaults([PERSISTED_KEY_ROOT], { gcTime: Infinity });
-    const storageKeys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(STORAGE_KEY_PREFIX));
+    const storageKeys = await listStorageKeys(this.storage);
     await Promise.all(storageKeys.map((storageKey) => this.restoreQuery(storageKey)));
 
     return this.queryClient.getQueryCache().subscribe((event) => {
@@ -112,6 +112,17 @@ export class QueryPersister {
       totalByteCount -= byteCount;
     }
   }
+}
+
+/** Removes every stored query from `storage`, and leaves its other keys. */
+export async function deleteStoredQueries(storage: KeyValueStorage): Promise<void> {
+  for (const storageKey of await listStorageKeys(storage)) {
+    await storage.removeItem(storageKey).catch(reportCacheError);
+  }
+}
+
+async function listStorageKeys(storage: KeyValueStorage): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(STORAGE_KEY_PREFIX));
 }
 
 function getStorageKey(queryKey: QueryKey): string {

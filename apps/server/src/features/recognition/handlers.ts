@@ -4,7 +4,7 @@ import { createNotFoundError } from '../../http/api-error.ts';
 import { claimIdempotencyKey } from '../../http/idempotency.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { lockMeal, setHasEditedItems } from '../journal/write-entries.ts';
-import { findRecognitionRefusal, startRecognition } from './start-recognition.ts';
+import { reserveRecognition, startRecognition } from './start-recognition.ts';
 
 export function requestRecognition(
   requestContext: RequestContext,
@@ -15,7 +15,7 @@ export function requestRecognition(
     if (meal.photoId === null) throw createNotFoundError('Photo');
     if (!(await claimIdempotencyKey(context)) || meal.recognitionStatus === 'pending') return meal;
 
-    const refusal = await findRecognitionRefusal(context);
+    const refusal = await reserveRecognition(context);
     if (refusal !== null) throw refusal;
     await setHasEditedItems(context.database, id, false);
     return startRecognition(context, meal);

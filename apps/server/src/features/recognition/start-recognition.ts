@@ -13,8 +13,8 @@ import { recognizeMealJob } from './jobs.ts';
 const MAX_PENDING_DURATION_MS = 5 * MINUTE_MS;
 export const RECOGNITION_LIMIT: RateLimit = { name: 'recognition', maxAttemptCount: 100, windowMs: DAY_MS };
 
-/** Returns why the user's photo may not be recognised, or counts one recognition and returns `null`. */
-export async function findRecognitionRefusal(context: RequestContext): Promise<ApiError | null> {
+/** Counts one recognition against the daily limit and returns `null`, or returns the reason for a refusal. */
+export async function reserveRecognition(context: RequestContext): Promise<ApiError | null> {
   if (!allowsAiProcessing(await readProfile(context, context.userId))) {
     return new ApiError('smart_features_off', 'Recognition requires smartFeaturesEnabled and hasAiConsent');
   }

@@ -1,5 +1,5 @@
 import type { Session } from '@food-journal/core';
-import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import {
   createContext,
   use,
@@ -46,11 +46,9 @@ function SessionScope({ session, children }: { session: Session; children: React
 
   useEffect(() => {
     const unsubscribeConnectivity = connectivity.subscribe((isOnline) => {
-      onlineManager.setOnline(isOnline);
       if (isOnline) scope?.outbox.retryNow();
     });
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      focusManager.setFocused(appState === 'active');
       if (appState === 'active') scope?.outbox.retryNow();
     });
     return () => {

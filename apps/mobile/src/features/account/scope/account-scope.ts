@@ -7,8 +7,8 @@ import type { KeyValueStorage } from '../../../dependencies/key-value-storage.ts
 import { MutationQueue } from '../../../outbox/mutation-queue.ts';
 import { readMutations } from '../../../outbox/mutation-store.ts';
 import { Outbox } from '../../../outbox/outbox.ts';
-import { createAccountStorage } from '../../../storage/account-storage.ts';
-import { QueryPersister } from '../../../storage/query-persister.ts';
+import { createAccountStorage, listStoredUserIds } from '../../../storage/account-storage.ts';
+import { deleteStoredQueries, QueryPersister } from '../../../storage/query-persister.ts';
 import { JournalCache } from '../../journal/data/journal-cache.ts';
 import { createMutationHandlers } from './mutation-handlers.ts';
 
@@ -41,6 +41,7 @@ export async function openAccountScope(
   onUnauthenticated: () => void,
 ): Promise<AccountScope> {
   const { apiUrl, clock, generateId, photoFiles } = dependencies;
+  await deleteOtherAccountCaches(dependencies.storage, userId);
   const storage = createAccountStorage(dependencies.storage, userId);
   const queryClient = createQueryClient();
   const persister = new QueryPersister(queryClient, storage, clock);
@@ -68,10 +69,20 @@ export async function openAccountScope(
     async eraseData() {
       outbox.stop();
       stopPersister();
-      for (const { id } of outbox.getMutations()) await outbox.discard(id);
-      await storage.erase();
+      try {
+        for (const { id } of outbox.getMutations()) await outbox.discard(id);
+      } finally {
+        await storage.erase();
+      }
     },
   };
   outbox.start();
   return scope;
+}
+
+/** An expired account keeps its unsent mutations, but two caches could fill the device's storage quota. */
+async function deleteOtherAccountCaches(storage: KeyValueStorage, currentUserId: string): Promise<void> {
+  for (const userId of await listStoredUserIds(storage)) {
+    if (userId !== currentUserId) await deleteStoredQueries(createAccountStorage(storage, userId));
+  }
 }

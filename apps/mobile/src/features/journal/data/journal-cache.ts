@@ -32,10 +32,11 @@ export class JournalCache {
   readonly subscribe = (listener: () => void): (() => void) =>
     this.queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener));
 
+  /** Returns the latest revision, because a stale week can still hold an entry that another device moved. */
   findEntry(entryId: string): Entry | undefined {
     return this.listWeeks()
-      .flatMap(({ journal }) => journal.entries)
-      .find(({ id }) => id === entryId);
+      .flatMap(({ journal }) => journal.entries.filter(({ id }) => id === entryId))
+      .sort((first, second) => second.revision - first.revision)[0];
   }
 
   /** Ignores `entry` when a later revision is cached or the entry was deleted. */

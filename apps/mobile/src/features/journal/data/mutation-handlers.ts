@@ -1,9 +1,10 @@
 import { allowsAiProcessing, type Entry } from '@food-journal/core';
 import { hasErrorCode, RequestError } from '../../../api/request-error.ts';
-import type { MutationHandlers } from '../../../outbox/mutation.ts';
+import { filterMutationsByName, type Mutation, type MutationHandlers } from '../../../outbox/mutation.ts';
 import { getCurrentProfile } from '../../account/profile-cache.ts';
 import type { AccountScope } from '../../account/scope/account-scope.ts';
 import { getMutationEntryId } from './apply-pending-mutations.ts';
+import { buildUpdateDraft } from './mutation-drafts.ts';
 
 type JournalMutationName = 'createEntry' | 'updateEntry' | 'deleteEntry' | 'uploadPhoto';
 
@@ -23,9 +24,10 @@ export function createJournalMutationHandlers(scope: AccountScope): MutationHand
     },
 
     updateEntry: {
-      async send({ id, input: { baseEntry, changes } }) {
-        const input = { ...changes, id: baseEntry.id };
-        await storeEntry(scope, await api.callEndpoint('updateEntry', input, { idempotencyKey: id }));
+      async send(update) {
+        const input = { ...update.input.changes, id: update.input.baseEntry.id };
+        await storeEntry(scope, await api.callEndpoint('updateEntry', input, { idempotencyKey: update.id }));
+        await resubmitEarlierUpdates(scope, update);
       },
     },
 
@@ -61,6 +63,23 @@ export function isAiAllowed(scope: AccountScope): boolean {
 export async function storeEntry(scope: AccountScope, entry: Entry): Promise<void> {
   await scope.journalCache.storeEntry(entry);
   await scope.flushCache();
+}
+
+/** An earlier rejected update takes the values of `update`, so that sending it again cannot revert them. */
+async function resubmitEarlierUpdates(
+  { outbox }: AccountScope,
+  update: Mutation<'updateEntry'>,
+): Promise<void> {
+  const rejectedUpdates = filterMutationsByName(outbox.getMutations(), 'updateEntry').filter(
+    ({ input, rejectionCode, sequenceNumber }) =>
+      rejectionCode !== undefined &&
+      sequenceNumber < update.sequenceNumber &&
+      input.baseEntry.id === update.input.baseEntry.id,
+  );
+  for (const { id, input } of rejectedUpdates) {
+    const changes = { ...input.changes, ...update.input.changes };
+    await outbox.resubmit(buildUpdateDraft(id, { ...input, changes }));
+  }
 }
 
 /** Removes a deleted entry from the cache, and its mutations other than `currentMutationId` from the outbox. */

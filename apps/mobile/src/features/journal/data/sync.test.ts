@@ -5,6 +5,7 @@ import { createHeadlessPhone } from '@food-journal/test/support/phone/headless-p
 import { MEAL_PHOTO_PATH } from '@food-journal/test/support/server/test-client.ts';
 import { setUpTestServer } from '@food-journal/test/support/server/test-server.ts';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { createAccountStorage } from '../../../storage/account-storage.ts';
 import { updateProfile } from '../../account/profile-cache.ts';
 import { createEntry, createPhotoMeal, repeatMeal, undoCreateEntry, updateEntry } from './entry-actions.ts';
 
@@ -134,6 +135,15 @@ describe('after a 401', () => {
 
     expect([...phone.listEntries(TODAY), ...(await otherUser.listEntries())]).toEqual([]);
   });
+
+  test('the sign-in of another account removes the cache and keeps the pending entries', async () => {
+    const { phone, user } = await queueEntriesAndExpireSession();
+
+    await phone.signIn(await server.createUser());
+
+    const keys = await createAccountStorage(phone.storage, user.id).getAllKeys();
+    expect(keys.map((key) => key.split('/')[0])).toEqual(['outbox', 'outbox', 'outbox']);
+  });
 });
 
 test('a create whose response is lost gives one entry', async () => {
@@ -192,6 +202,50 @@ describe('a rejected create', () => {
 
     expect(phone.photoFiles.listFileNames()).toEqual([]);
   });
+});
+
+test('a rejected update does not revert a later update of the same field', async () => {
+  const { network, phone, user } = await startPhone();
+  const water = await user.createEntry('water');
+  network.setOnline(false);
+  await updateEntry(phone.scope, water, { occurredAt: `${TODAY}T23:00:00.000Z`, volumeMl: 300 });
+  await updateEntry(phone.scope, water, { volumeMl: 400 });
+
+  network.setOnline(true);
+  await phone.waitForOutbox((mutations) => mutations.every((mutation) => mutation.rejectionCode));
+
+  expect(phone.listEntries(TODAY)).toMatchObject([{ volumeMl: 400, syncStatus: 'rejected' }]);
+});
+
+test('an entry that another device moved to a different week is found at its latest revision', async () => {
+  const { phone, user } = await startPhone();
+  const { id } = await user.createEntry('water');
+  await phone.fetchWeek(TODAY);
+  await user.callEndpoint('updateEntry', { id, occurredAt: '2027-01-05T12:00:00.000Z' });
+
+  await phone.fetchWeek('2027-01-05');
+
+  expect(phone.scope.journalCache.findEntry(id).localDate).toBe('2027-01-05');
+});
+
+test('a photo meal that cannot be stored leaves no photo file', async () => {
+  const { phone } = await startPhone();
+  vi.spyOn(phone.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+
+  await expect(createPhotoMeal(phone.scope, MEAL_PHOTO_PATH, NOON)).rejects.toThrow('Disk full');
+
+  expect(phone.photoFiles.listFileNames()).toEqual([]);
+});
+
+test('erasing an account removes its keys when a photo file cannot be deleted', async () => {
+  const { network, phone } = await startPhone();
+  network.setOnline(false);
+  await createPhotoMeal(phone.scope, MEAL_PHOTO_PATH, NOON);
+  vi.spyOn(phone.photoFiles, 'deletePhoto').mockRejectedValue(new Error('I/O error'));
+
+  await expect(phone.scope.eraseData()).rejects.toThrow('I/O error');
+
+  expect(await phone.storage.getAllKeys()).toEqual([]);
 });
 
 test('erasing an account leaves nothing on the phone', async () => {

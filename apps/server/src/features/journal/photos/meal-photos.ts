@@ -3,7 +3,7 @@ import type { MealEntry } from '@food-journal/core';
 import { runInTransaction } from '../../../database/database.ts';
 import { ApiError } from '../../../http/api-error.ts';
 import type { RequestContext } from '../../../http/request-context.ts';
-import { findRecognitionRefusal, startRecognition } from '../../recognition/start-recognition.ts';
+import { reserveRecognition, startRecognition } from '../../recognition/start-recognition.ts';
 import { findOwnEntry } from '../read-journal.ts';
 import { lockMeal, saveEntry } from '../write-entries.ts';
 import type { PhotoImages } from './photo-storage.ts';
@@ -29,7 +29,7 @@ export async function uploadMealPhoto(
     if (meal.photoId === photoId) return meal;
 
     const mealWithPhoto = await attachPhoto(context, meal, photoId, images);
-    const canRecognize = shouldRecognize && (await findRecognitionRefusal(context)) === null;
+    const canRecognize = shouldRecognize && (await reserveRecognition(context)) === null;
     return canRecognize ? startRecognition(context, mealWithPhoto) : mealWithPhoto;
   });
 }
