@@ -8,7 +8,7 @@ export interface CalendarDay {
   coverMeal: MealEntry | null;
 }
 
-/** Returns one item for each date that has any of `entries`, which are ordered newest first. */
+/** Returns one item for each date on which one of `entries` falls, which are ordered newest first. */
 export function summarizeCalendarDays(entries: readonly Entry[]): CalendarDay[] {
   const dates = [...new Set(entries.map((entry) => entry.localDate))].sort();
   return dates.map((localDate) => {

@@ -19,6 +19,7 @@ const readableMessages: TableExport = {
     return sql`exists (select from ${coachLinks} where ${linkCondition} and ${isMessageReadable})`;
   },
   omittedColumns: [coachMessages.sequence],
+  sortKey: [coachMessages.sequence],
 };
 
 const linksAsClient: TableExport = {

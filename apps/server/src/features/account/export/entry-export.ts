@@ -11,6 +11,7 @@ import {
   TABLES_BY_TYPE,
   waterEntries,
 } from '../../journal/tables.ts';
+import { RECORD_SEPARATOR } from './table-export.ts';
 
 const PAGE_ENTRY_COUNT = 200;
 
@@ -27,11 +28,12 @@ export function getPhotoPath(mealId: string): string {
 }
 
 /** Yields non-empty pages of the user's entries, oldest first, each with the fields of its type. */
-export async function* readEntryPages(database: Database, userId: string): AsyncGenerator<object[]> {
+export async function* readEntryPages(database: Database, userId: string): AsyncGenerator<string> {
   let lastKey: string[] | undefined;
   do {
     const rows = await selectPage(database, userId, lastKey);
-    if (rows.length > 0) yield rows.map(convertRowToRecord);
+    if (rows.length > 0)
+      yield rows.map((row) => JSON.stringify(convertRowToRecord(row))).join(RECORD_SEPARATOR);
     lastKey = rows[PAGE_ENTRY_COUNT - 1]?.key;
   } while (lastKey !== undefined);
 }

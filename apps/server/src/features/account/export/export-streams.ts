@@ -5,7 +5,7 @@ import type { ServerDependencies } from '../../../dependencies.ts';
 import { selectPhotoMealIds } from '../../journal/photos/queries.ts';
 import { getPhotoPath, readEntryPages } from './entry-export.ts';
 import { EXPORTED_TABLES } from './exported-tables.ts';
-import { readRowPages } from './table-export.ts';
+import { readRowPages, RECORD_SEPARATOR } from './table-export.ts';
 
 const FORMAT_VERSION = 1;
 
@@ -35,12 +35,12 @@ async function* generateJson(
   yield '\n}\n';
 }
 
-async function* generateArrayProperty(key: string, pages: AsyncIterable<object[]>): AsyncGenerator<string> {
+async function* generateArrayProperty(key: string, pages: AsyncIterable<string>): AsyncGenerator<string> {
   yield `,\n"${key}": [`;
   let separator = '\n';
-  for await (const rows of pages) {
-    yield separator + rows.map((row) => JSON.stringify(row)).join(',\n');
-    separator = ',\n';
+  for await (const page of pages) {
+    yield separator + page;
+    separator = RECORD_SEPARATOR;
   }
   yield '\n]';
 }

@@ -35,8 +35,11 @@ export const EXPORTED_TABLES: Record<string, TableExport> = {
   glucoseReadings: exportUserRows(glucoseReadings),
   strapConnections: exportUserRows(strapConnections, [strapConnections.encryptedTokens]),
   strapImports: exportChildRows(entriesExport, strapTables.strapImports.entryId),
-  aiCoachMessages: exportUserRows(aiCoachMessages),
-  aiCoachReplies: exportUserRows(aiCoachReplies),
+  aiCoachMessages: { ...exportUserRows(aiCoachMessages), sortKey: [aiCoachMessages.sequenceNumber] },
+  aiCoachReplies: {
+    ...exportUserRows(aiCoachReplies),
+    sortKey: [aiCoachReplies.createdAt, aiCoachReplies.id],
+  },
   aiCoachAllowances: exportUserRows(aiCoachAllowances),
   ...humanCoachingExports,
 };

@@ -2,8 +2,8 @@ import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { getTableConfig, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../database/database.ts';
 
-// Larger pages outlive V8's young generation, and the process's memory grows with their garbage.
 const PAGE_ROW_COUNT = 500;
+export const RECORD_SEPARATOR = ',\n';
 
 export interface TableExport {
   table: PgTable;
@@ -11,6 +11,8 @@ export interface TableExport {
   buildFilter(userId: string): SQL | undefined;
   /** Secrets, other people's private fields and values derived for the server's own use. */
   omittedColumns: PgColumn[];
+  /** Unique columns that order the rows; by default the primary key. */
+  sortKey?: PgColumn[];
 }
 
 /** Exports the rows whose `userId` is the user's. */
@@ -41,30 +43,58 @@ export function getExportedColumns({ table, omittedColumns }: TableExport): Reco
   return Object.fromEntries(columns.filter(([, column]) => !omittedColumns.includes(column)));
 }
 
-/** Yields non-empty pages in primary key order. No connection is held between pages, however slow the reader. */
+/**
+ * Yields the JSON text of non-empty pages of rows. No connection is held between pages,
+ * however slow the reader. PostgreSQL builds the text, since an object per glucose reading grows the heap.
+ */
 export async function* readRowPages(
   database: Database,
   tableExport: TableExport,
   userId: string,
-): AsyncGenerator<object[]> {
-  const primaryKey = getPrimaryKey(tableExport.table);
+): AsyncGenerator<string> {
+  const sortKey = tableExport.sortKey ?? getPrimaryKey(tableExport.table);
   // As text, a key returns to PostgreSQL without the precision that a JavaScript value could lose.
-  const keyAsText = sql<string[]>`array[${sql.join(
-    primaryKey.map((column) => sql`${column}::text`),
+  const keyAsText = sql.join(
+    sortKey.map((column) => sql`${column}::text`),
     sql`, `,
-  )}]`;
-  let lastKey: string[] | undefined;
+  );
+  let lastKey: string[] | null = null;
 
   do {
-    const rows = await database
-      .select({ key: keyAsText, fields: getExportedColumns(tableExport) })
-      .from(tableExport.table)
-      .where(and(tableExport.buildFilter(userId), lastKey && sql`(${joinColumns(primaryKey)}) > ${lastKey}`))
-      .orderBy(...primaryKey)
-      .limit(PAGE_ROW_COUNT);
-    if (rows.length > 0) yield rows.map((row) => row.fields);
-    lastKey = rows[PAGE_ROW_COUNT - 1]?.key;
-  } while (lastKey !== undefined);
+    const condition = and(
+      tableExport.buildFilter(userId),
+      lastKey ? sql`(${joinColumns(sortKey)}) > ${lastKey}` : undefined,
+    );
+    const { rows }: { rows: Page[] } = await database.execute<Page>(sql`
+      select
+        string_agg(record, ${RECORD_SEPARATOR}) as text,
+        (array_agg(to_json(key)))[${PAGE_ROW_COUNT}] as "lastKey"
+      from (
+        select ${buildRecordJson(tableExport)} as record, array[${keyAsText}] as key
+        from ${tableExport.table} where ${condition} order by ${joinColumns(sortKey)} limit ${PAGE_ROW_COUNT}
+      ) as page`);
+    const [page] = rows;
+    if (page?.text) yield page.text;
+    lastKey = page?.lastKey ?? null;
+  } while (lastKey !== null);
+}
+
+interface Page extends Record<string, unknown> {
+  text: string | null;
+  /** `null` unless the page is full. */
+  lastKey: string[] | null;
+}
+
+/** A row as JSON text, with the API's names and instant format. */
+function buildRecordJson(tableExport: TableExport): SQL {
+  const fields = Object.entries(getExportedColumns(tableExport)).map(([name, column]) => {
+    const isInstant = column.getSQLType() === 'timestamp with time zone';
+    const value = isInstant
+      ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+      : column;
+    return sql`${value} as ${sql.identifier(name)}`;
+  });
+  return sql`(select row_to_json(fields)::text from (select ${sql.join(fields, sql`, `)}) as fields)`;
 }
 
 function getPrimaryKey(table: PgTable): PgColumn[] {
