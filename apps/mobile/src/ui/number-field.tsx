@@ -42,7 +42,6 @@ export function NumberField({ value, onChange, conversion, ...props }: NumberFie
     <TextField
       inputMode="decimal"
       maxLength={MAX_TEXT_LENGTH}
-
       value={getText()}
       onChangeText={handleChangeText}
       {...props}

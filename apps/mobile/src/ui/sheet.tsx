@@ -43,7 +43,8 @@ export function Sheet({ title, accessory, footer, children }: SheetProps) {
   // The keyboard shrinks the scroll view, and iOS then leaves the focused input out of view.
   function scrollToFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (keyboardHeight === 0 || contentRef.current === null) return;
-    const input: HostInstance | null = TextInput.State.currentlyFocusedInput();
+    // The declared type omits the null that it returns when no input has focus.
+    const input = TextInput.State.currentlyFocusedInput() as HostInstance | null;
     input?.measureLayout(contentRef.current, (_x, y, _width, height) =>
       scrollViewRef.current?.scrollTo({ y: Math.max(0, y + height + FIELD_ERROR_HEIGHT - layout.height) }),
     );

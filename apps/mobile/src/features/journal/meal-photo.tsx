@@ -54,7 +54,6 @@ export function MealPhoto({ meal, size, label, style }: MealPhotoProps) {
           cachePolicy={cachePolicy}
           contentFit="cover"
           onError={refreshPhotoUrls}
-
           style={StyleSheet.absoluteFill}
         />
       )}

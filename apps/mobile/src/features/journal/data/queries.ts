@@ -7,12 +7,11 @@ import {
   type GlucoseReading,
   type LocalDate,
 } from '@food-journal/core';
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { noop, useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { getLoadStatus, type LoadStatus } from '../../../api/query-client.ts';
 import { hasErrorCode } from '../../../api/request-error.ts';
 import { useAccount, useQueuedMutations } from '../../account/scope/account-provider.tsx';
-import type { AccountScope } from '../../account/scope/account-scope.ts';
 import { applyPendingMutations, getMutationEntryId, type JournalEntry } from './apply-pending-mutations.ts';
 import { getEntryQueryKey } from './journal-cache.ts';
 import { storeEntry } from './mutation-handlers.ts';
@@ -112,8 +111,9 @@ function useAdjacentWeekPrefetch(weekStart: LocalDate, isEnabled: boolean): void
   useEffect(() => {
     if (!isEnabled) return;
     for (const date of [addDays(weekStart, -7), addDays(weekStart, 7)]) {
-      if (date <= today)
-        void scope.queryClient.prefetchQuery(createWeekQuery(scope, scope.userId, getWeekRange(date)));
+      if (date > today) continue;
+      // A failure stays in the query's state, and the week is requested again when it is opened.
+      scope.queryClient.query(createWeekQuery(scope, scope.userId, getWeekRange(date))).catch(noop);
     }
   }, [scope, weekStart, today, isEnabled]);
 }

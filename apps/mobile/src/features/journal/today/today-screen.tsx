@@ -1,6 +1,6 @@
 import { computeMealResponses, filterEntriesByType, type MealEntry } from '@food-journal/core';
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../../ui/screen.tsx';
 import { spacing } from '../../../ui/theme.ts';
@@ -42,6 +42,10 @@ export function TodayScreen() {
   const meals = useStableValue(filterEntriesByType(entries, 'meal'));
   const sleep = entries.find((entry) => entry.type === 'sleep');
   const mealResponses = computeMealResponses(week.glucoseReadings, meals);
+  // The chart is the slowest part of a day change, so it follows the timeline.
+  const glucoseCard = useDeferredValue(
+    <GlucoseCard key={`glucose-${date}`} date={date} readings={week.glucoseReadings} meals={meals} />,
+  );
 
   function openForDate(pathname: `/${string}`) {
     router.push({ pathname, params: pastDate ? { date: pastDate } : {} });
@@ -89,7 +93,7 @@ export function TodayScreen() {
           onPressTile={handleTilePress}
           addWaterAction={addWaterAction}
         />
-        <GlucoseCard key={`glucose-${date}`} date={date} readings={week.glucoseReadings} meals={meals} />
+        {glucoseCard}
         <UnsavedChangesNotice />
         <HealthAccessNotice />
         <StrapReconnectNotice />
@@ -103,7 +107,7 @@ export function TodayScreen() {
         />
         {entries.length > 0 && (
           <Timeline
-            key={`timeline-${date}`}
+            key={date}
             entries={entries}
             volumeUnit={volumeUnit}
             showMacros={showMacros}
