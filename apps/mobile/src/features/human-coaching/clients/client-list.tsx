@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.screenMargin,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.xxl,
   },
   header: { gap: spacing.md },

@@ -48,7 +48,12 @@ export function ClientDays({ client, review, paging }: ClientDaysProps) {
         );
       })}
       {!isOnFirstPage && review.days.length > 0 && (
-        <Button label="Show everything new" variant="secondary" onPress={paging.openFirstPage} />
+        <Button
+          label="Show the latest new entries"
+          variant="secondary"
+          onPress={paging.openFirstPage}
+          style={styles.firstPageButton}
+        />
       )}
     </>
   );
@@ -96,4 +101,5 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.sm,
   },
   date: { flex: 1 },
+  firstPageButton: { marginTop: spacing.sm },
 });

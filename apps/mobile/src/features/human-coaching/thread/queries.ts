@@ -16,7 +16,7 @@ export type Thread = ReturnType<typeof useThread>;
 
 /** Reads a thread, with the user's queued messages. While its screen has focus, it polls and marks messages read. */
 export function useThread(linkId: string) {
-  const { api, userId, queryClient } = useAccount();
+  const { userId, queryClient } = useAccount();
   const mutations = useQueuedMutations();
   const isFocused = useIsFocused();
   const query = useThreadQuery(linkId, isFocused);
