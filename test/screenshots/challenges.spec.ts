@@ -9,7 +9,10 @@ test('an active and a past challenge', async ({ page, openDemo, captureScreen })
   await captureScreen('active', { hasVariants: true });
 
   await page.getByRole('button', { name: /^Water goal/ }).click();
-  await page.getByText('longest streak').last().evaluate((element) => element.scrollIntoView());
+  await page
+    .getByText('longest streak')
+    .last()
+    .evaluate((element) => element.scrollIntoView());
   await captureScreen('past');
 });
 

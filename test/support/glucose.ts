@@ -1,7 +1,11 @@
 import { MINUTE_MS, type GlucoseSample } from '@food-journal/core';
 
 /** Builds a reading every `intervalMinutes` from `startAt`, one for each of `valuesMgDl`. */
-export function buildGlucoseSamples(startAt: string, valuesMgDl: number[], intervalMinutes = 15): GlucoseSample[] {
+export function buildGlucoseSamples(
+  startAt: string,
+  valuesMgDl: number[],
+  intervalMinutes = 15,
+): GlucoseSample[] {
   return valuesMgDl.map((glucoseMgDl, index) => {
     const measuredAt = new Date(Date.parse(startAt) + index * intervalMinutes * MINUTE_MS).toISOString();
     return { externalId: measuredAt, measuredAt, utcOffsetMinutes: 0, glucoseMgDl };

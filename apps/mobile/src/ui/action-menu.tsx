@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type Action } from './button.tsx';
 import { IconButton, type IconButtonVariant } from './icon-button.tsx';
@@ -25,6 +25,7 @@ export function ActionMenu({ label = 'More options', variant, actions }: ActionM
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
+  const selectedActionRef = useRef<MenuAction | null>(null);
 
   function closeMenu() {
     setIsOpen(false);
@@ -32,7 +33,14 @@ export function ActionMenu({ label = 'More options', variant, actions }: ActionM
 
   function handleSelect(action: MenuAction) {
     closeMenu();
-    action.onPress();
+    // iOS cannot present the camera or another screen until the menu's dismissal has finished.
+    if (Platform.OS === 'ios') selectedActionRef.current = action;
+    else action.onPress();
+  }
+
+  function handleDismiss() {
+    selectedActionRef.current?.onPress();
+    selectedActionRef.current = null;
   }
 
   return (
@@ -45,6 +53,7 @@ export function ActionMenu({ label = 'More options', variant, actions }: ActionM
         navigationBarTranslucent
         animationType="fade"
         onRequestClose={closeMenu}
+        onDismiss={handleDismiss}
       >
         <View style={[styles.overlay, { backgroundColor: colors.scrim, paddingTop: insets.top }]}>
           <Pressable aria-hidden onPress={closeMenu} style={StyleSheet.absoluteFill} />

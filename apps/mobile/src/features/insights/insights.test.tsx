@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { pressButton } from '@food-journal/test/support/phone/press-button.ts';
 import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
+import { selectMenuItem } from '@food-journal/test/support/phone/select-menu-item.ts';
 import { createUser, runServerCommand } from '@food-journal/test/support/phone/test-api.ts';
 import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -171,7 +172,7 @@ describe('challenges', () => {
     await renderApp({ user, path: CHALLENGES_PATH });
 
     await pressButton('Options for Home cooking');
-    fireEvent.press(await screen.findByRole('menuitem', { name: 'Stop challenge' }));
+    await selectMenuItem('Stop challenge');
 
     expect(await screen.findByText('Past challenges')).toBeOnTheScreen();
     await waitFor(async () => expect(await listChallenges(user)).toMatchObject([{ endedOn: '2027-01-14' }]));

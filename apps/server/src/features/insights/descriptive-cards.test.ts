@@ -54,7 +54,9 @@ test('does not take meals without items as repeats of each other', () => {
 });
 
 test('orders the reasons by frequency', () => {
-  const meals = ['habit', 'hungry', 'hungry'].map((reason) => createMeal('2027-01-10T12:00Z', 'Soup', { reason }));
+  const meals = ['habit', 'hungry', 'hungry'].map((reason) =>
+    createMeal('2027-01-10T12:00Z', 'Soup', { reason }),
+  );
 
   expect(findCard('usual_reasons', meals).reasons).toEqual([
     { reason: 'hungry', mealCount: 2 },
@@ -85,12 +87,16 @@ test('gives the median glucose rise of a repeated meal', () => {
   const meals = ['10', '11', '12'].map((day) => createMeal(`2027-01-${day}T12:00Z`, 'Soup'));
   const readings = [20, 30, 100].flatMap((riseMgDl, index) => createReadings(meals[index], riseMgDl));
 
-  expect(findCard('glucose_rise', meals, readings).groups).toMatchObject([{ mealCount: 3, medianRiseMgDl: 30 }]);
+  expect(findCard('glucose_rise', meals, readings).groups).toMatchObject([
+    { mealCount: 3, medianRiseMgDl: 30 },
+  ]);
 });
 
 test('ignores the glucose response of a meal that another meal follows', () => {
   const soups = ['10', '11'].map((day) => createMeal(`2027-01-${day}T12:00Z`, 'Soup'));
   const readings = soups.flatMap((soup) => createReadings(soup, 30));
 
-  expect(findCard('glucose_rise', [...soups, createMeal('2027-01-11T13:00Z', 'Cake')], readings)).toBeUndefined();
+  expect(
+    findCard('glucose_rise', [...soups, createMeal('2027-01-11T13:00Z', 'Cake')], readings),
+  ).toBeUndefined();
 });

@@ -21,7 +21,9 @@ test('returns both kinds of card with Smart Features off', async () => {
   const report = await getPatterns(user);
 
   expect(report).toMatchObject({
-    patterns: expect.arrayContaining([expect.objectContaining({ factor: 'sleepMinutes', outcome: 'energyRating' })]),
+    patterns: expect.arrayContaining([
+      expect.objectContaining({ factor: 'sleepMinutes', outcome: 'energyRating' }),
+    ]),
     descriptiveCards: expect.arrayContaining([expect.objectContaining({ type: 'favourite_meals' })]),
   });
 });
@@ -40,7 +42,13 @@ test('counts a day as comparable only when it also has a mood', async () => {
   await user.createEntry('water', { occurredAt: '2027-01-13T12:00:00Z' });
   await user.createEntry('mood', { occurredAt: '2027-01-13T12:00:00Z' });
 
-  expect((await getPatterns(user)).comparableDayCounts).toEqual({ mood: 1, water: 1, sleep: 0, meal: 0, movement: 0 });
+  expect((await getPatterns(user)).comparableDayCounts).toEqual({
+    mood: 1,
+    water: 1,
+    sleep: 0,
+    meal: 0,
+    movement: 0,
+  });
 });
 
 test('gives a coach the report of an empty journal when every entry is private', async () => {
