@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@food-journal/core';
 
-export const READING_INTERVAL_MS = 5 * MINUTE_MS;
+const READING_INTERVAL_MS = 5 * MINUTE_MS;
 const FASTING_MG_DL = 92;
 const MINUTES_TO_PEAK = 50;
 

@@ -26,7 +26,7 @@ function getCurrentPeriod(
   return { productId: renewalProductId, status: 'active', expiresAt: periodEnd.toISOString() };
 }
 
-export function getFakeSubscription(purchase: FakePurchase, now: Date): StoreSubscription {
+function getFakeSubscription(purchase: FakePurchase, now: Date): StoreSubscription {
   return {
     ...getCurrentPeriod(purchase, now),
     startedAt: purchase.startedAt,

@@ -39,6 +39,8 @@ async function superviseRunner(
       const runner = await run({
         ...createRunnerOptions(dependencies, pool),
         concurrency: CONCURRENT_JOB_COUNT,
+        // Without batching, a connection lost while recording a job's result is an unhandled rejection.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
         parsedCronItems: parseCronItems(
           scheduledJobs.map((job) => ({ task: job.name, match: job.schedule })),
         ),

@@ -1,14 +1,13 @@
 import { array, boolean, object, string, type InferType } from 'yup';
 import { createFormatSchema, createTextSchema } from '../api/schemas.ts';
 
-export const ROLES = ['journaler', 'client', 'coach'] as const;
 export const GOALS = ['energy', 'mindful_eating', 'sleep', 'mood', 'home_cooking', 'recovery'] as const;
 export const VOLUME_UNITS = ['ml', 'fl_oz'] as const;
 export const GLUCOSE_UNITS = ['mg_dl', 'mmol_l'] as const;
 export const ONBOARDING_STEPS = ['preferences', 'goals', 'connections', 'complete'] as const;
 export const MAX_DISPLAY_NAME_LENGTH = 60;
 
-export type Role = (typeof ROLES)[number];
+export type Role = 'journaler' | 'client' | 'coach';
 export type Goal = (typeof GOALS)[number];
 export type VolumeUnit = (typeof VOLUME_UNITS)[number];
 export type GlucoseUnit = (typeof GLUCOSE_UNITS)[number];

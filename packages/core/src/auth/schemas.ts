@@ -23,7 +23,7 @@ export const mailCodeSchema = createFormatSchema(
   (text) => text.replace(/\s/g, ''),
 );
 
-export const newPasswordSchema = string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+const newPasswordSchema = string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 export const passwordSchema = string().max(MAX_PASSWORD_LENGTH);
 const signUpRoleSchema = string().oneOf(['journaler', 'coach'] as const);
 

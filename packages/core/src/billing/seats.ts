@@ -2,7 +2,7 @@ import { DAY_MS } from '../time/duration.ts';
 import { isSeatProductId, SEAT_COUNTS, TRIAL_DAY_COUNT, TRIAL_SEAT_COUNT } from './products.ts';
 import { findCurrentSubscription, isSubscriptionActive, type Subscription } from './subscription.ts';
 
-export const SEAT_WARNING_DAY_COUNT = 3;
+const SEAT_WARNING_DAY_COUNT = 3;
 
 export interface SeatRecords {
   subscriptions: Subscription[];

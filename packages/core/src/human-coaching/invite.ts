@@ -26,11 +26,11 @@ export interface InvitePreview {
   coversBilling: boolean;
 }
 
-export function normalizeInviteCode(text: string): string {
+function normalizeInviteCode(text: string): string {
   return text.replace(/\s/g, '').toUpperCase();
 }
 
-export const inviteCodeSchema = createFormatSchema(
+const inviteCodeSchema = createFormatSchema(
   `\${path} must have ${INVITE_CODE_LENGTH} letters or digits`,
   (text) => INVITE_CODE_PATTERN.test(normalizeInviteCode(text)),
   normalizeInviteCode,

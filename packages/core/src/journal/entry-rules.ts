@@ -33,7 +33,7 @@ export function getJournalTime(entry: EntryTimes): ZonedInstant {
   return { occurredAt: entry.occurredAt, utcOffsetMinutes: entry.utcOffsetMinutes };
 }
 
-export function getEntryLocalDate(entry: NewEntry): LocalDate {
+function getEntryLocalDate(entry: NewEntry): LocalDate {
   const { occurredAt, utcOffsetMinutes } = getJournalTime(entry);
   return getLocalDate(occurredAt, utcOffsetMinutes);
 }

@@ -19,7 +19,7 @@ export const KCAL_RANGE = { min: 0, max: 20_000 };
 export const MACRO_RANGE_GRAMS = { min: 0, max: 5000 };
 export const MAX_SLEEP_MINUTES = 16 * 60;
 export const MAX_MEAL_ITEM_COUNT = 50;
-export const MAX_MOOD_TAG_COUNT = 20;
+const MAX_MOOD_TAG_COUNT = 20;
 /** The limit of an item name, portion, feeling, tag and movement kind. */
 export const MAX_LABEL_LENGTH = 200;
 
@@ -71,7 +71,7 @@ export const movementFieldsSchema = object({
   kind: createNonBlankTextSchema(MAX_LABEL_LENGTH),
 });
 
-export const sleepFieldsSchema = object({
+const sleepFieldsSchema = object({
   endedAt: instantSchema.required(),
   endUtcOffsetMinutes: utcOffsetSchema.nullable(),
   qualityRating: ratingSchema.nullable(),

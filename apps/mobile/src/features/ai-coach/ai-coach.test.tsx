@@ -1,4 +1,5 @@
 import { MEDICAL_NOTICE } from '@food-journal/core';
+import { pressButton } from '@food-journal/test/support/phone/press-button.ts';
 import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
 import { createUser, runServerCommand } from '@food-journal/test/support/phone/test-api.ts';
 import { expect, test } from '@jest/globals';
@@ -8,13 +9,13 @@ import { router } from 'expo-router';
 const OFFLINE_TEXT = 'Offline — your message will send when connected';
 const COMPOSER_LABEL = 'Message to the AI coach';
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function setSmartFeatures(isEnabled: boolean): Promise<void> {
   fireEvent(await screen.findByLabelText('Smart Features'), 'valueChange', isEnabled);
-  await screen.findByRole('switch', { name: 'Smart Features', checked: isEnabled });
+  // The native switch's state is the prop `value` on iOS and `on` on Android.
+  await waitFor(() => {
+    const { props } = screen.getByRole('switch', { name: 'Smart Features' });
+    expect(props.value ?? props.on).toBe(isEnabled);
+  });
 }
 
 async function renderReply(reply, user?) {

@@ -7,6 +7,7 @@ import {
   createTestDependencies,
   type TestDependencies,
 } from '@food-journal/test/support/phone/create-test-dependencies.ts';
+import { pressButton } from '@food-journal/test/support/phone/press-button.ts';
 import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
 import { createUser } from '@food-journal/test/support/phone/test-api.ts';
 import { describe, expect, test } from '@jest/globals';
@@ -18,10 +19,6 @@ async function renderPaywall(scenario?: FakeStoreScenario) {
   const dependencies = createTestDependencies();
   dependencies.billingProvider = createFakeBillingProvider({ ...dependencies, scenario });
   return renderApp({ user: await createUser({ productId: null }), dependencies });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function findAddButton() {

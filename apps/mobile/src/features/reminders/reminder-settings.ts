@@ -1,6 +1,6 @@
 import { array, boolean, number, object, string, type InferType } from 'yup';
 
-export const DAILY_REMINDER_IDS = ['morning', 'midday', 'evening', 'night'] as const;
+const DAILY_REMINDER_IDS = ['morning', 'midday', 'evening', 'night'] as const;
 export const AFTER_MEAL_DELAYS_MINUTES = [30, 60, 90, 120] as const;
 
 export const reminderSettingsSchema = object({

@@ -2,7 +2,7 @@ import Anthropic, { APIError } from '@anthropic-ai/sdk';
 import { parseInput, SECOND_MS } from '@food-journal/core';
 import { ValidationError, type Schema } from 'yup';
 
-export const MODEL_TIMEOUT_MS = 30 * SECOND_MS;
+const MODEL_TIMEOUT_MS = 30 * SECOND_MS;
 /** Thinking tokens count towards this limit. */
 const MAX_OUTPUT_TOKENS = 4096;
 
