@@ -47,6 +47,8 @@ function createProject(platform) {
 export default {
   projects: [createProject('ios'), createProject('android')],
   maxWorkers: WORKER_COUNT,
+  // A worker's heap grows with each file, and a large one exits so slowly that jest reports a leak.
+  workerIdleMemoryLimit: '500MB',
   globalSetup: '<rootDir>/test/support/phone/global-setup.cjs',
   globalTeardown: '<rootDir>/test/support/phone/global-teardown.cjs',
   // The first render of a file loads, and on a cold cache transpiles, most of React Native.
