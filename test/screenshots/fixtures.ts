@@ -38,8 +38,8 @@ function readInlineBackground(page: Page): Promise<string> {
 async function switchColorScheme(page: Page, colorScheme: 'dark' | 'light'): Promise<void> {
   const previousBackground = await readInlineBackground(page);
   await page.emulateMedia({ colorScheme });
-  // The app sets the inline background once it has rendered the theme. A page from the server has none.
-  if (previousBackground === '') return;
+  // The app sets the inline background once it has rendered the theme. Web pages and mail have no app root.
+  if ((await page.locator('#root').count()) === 0) return;
   await expect.poll(() => readInlineBackground(page)).not.toBe(previousBackground);
 }
 
