@@ -19,7 +19,7 @@ interface Day {
 const MEAN_SLEEP_HOURS = 7.1;
 
 /**
- * Generates one day of a journal in this machine's time zone; the same arguments give the same entries.
+ * Generates one day of a journal in the system time zone; the same arguments give the same entries.
  * Two effects are planted for Insights to find: energy follows sleep, and mood follows longer movement.
  * A meal's `photoId` is the `photoName` of its dish.
  */
@@ -54,7 +54,7 @@ function generateSleep(day: Day, wakeHour: number, sleepHours: number): Entry {
     type: 'sleep',
     endedAt: wakeTime.occurredAt,
     endUtcOffsetMinutes: wakeTime.utcOffsetMinutes,
-    qualityRating: drawRating(day, 3.4 + 0.6 * (sleepHours - MEAN_SLEEP_HOURS)),
+    qualityRating: generateRating(day, 3.4 + 0.6 * (sleepHours - MEAN_SLEEP_HOURS)),
   });
 }
 
@@ -69,7 +69,7 @@ function generateMeal(day: Day, hour: number, dishes: DishList, location: MealLo
     items,
     location,
     reason: dishes === SNACKS ? random.pickItem(['habit', 'bored', 'stress'] as const) : usualReason,
-    tasteRating: drawRating(day, location === 'home' ? 4.2 : 3.6),
+    tasteRating: generateRating(day, location === 'home' ? 4.2 : 3.6),
     feelingAfter: random.pickItem(['Satisfied', 'Satisfied', 'Energised', 'Light', 'Full', null]),
     note: random.getBoolean(0.1)
       ? random.pickItem(['Ate slowly, without my phone.', 'Would make this again.'])
@@ -96,19 +96,19 @@ function generateMovement(day: Day, durationMinutes: number): Entry {
 }
 
 function generateMood(day: Day, meanMoodRating: number, meanEnergyRating: number): Entry {
-  const moodRating = drawRating(day, meanMoodRating);
+  const moodRating = generateRating(day, meanMoodRating);
   const tagOptions =
     moodRating >= 4 ? (['Calm', 'Focused', 'Grateful'] as const) : (['Tired', 'Stressed'] as const);
   return buildEntry({
     ...createBase(day, 'mood', day.random.getNumber(14, 18.5)),
     type: 'mood',
     moodRating,
-    energyRating: drawRating(day, meanEnergyRating),
+    energyRating: generateRating(day, meanEnergyRating),
     tags: [day.random.pickItem<string>(tagOptions)],
   });
 }
 
-function drawRating({ random }: Day, mean: number): number {
+function generateRating({ random }: Day, mean: number): number {
   return Math.min(RATING_RANGE.max, Math.max(RATING_RANGE.min, Math.round(random.getNormal(mean, 0.6))));
 }
 

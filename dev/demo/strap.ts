@@ -11,7 +11,7 @@ const STRAP_WEARER_SEED = 'strap-wearer';
 const STRAP_WEARER_DAY_COUNT = 180;
 const STRAP_SPORT_NAMES = ['Running', 'Cycling'];
 
-/** Generates the journal that goes with the fake strap's records, without the entries that a sync imports. */
+/** Generates the journal that matches the fake strap's records, without the entries that a sync imports. */
 export function generateStrapWearerJournal(clock: Clock): Entry[] {
   const entries = generateJournal(clock, STRAP_WEARER_SEED, STRAP_WEARER_DAY_COUNT);
   return entries.filter((entry) => convertToStrapRecord(entry) === null);

@@ -3,7 +3,14 @@ import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
-export class DatabaseUnreachableError extends Error {}
+class DatabaseUnreachableError extends Error {}
+
+/** Prints a `DatabaseUnreachableError` without its stack trace and exits. Rethrows any other `error`. */
+export function exitIfDatabaseIsUnreachable(error: unknown): never {
+  if (!(error instanceof DatabaseUnreachableError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}
 
 function getServerUrl(): URL {
   const defaultUrl = `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/postgres`;

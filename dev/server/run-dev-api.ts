@@ -8,7 +8,7 @@ import { createLogger } from '@food-journal/server/logger.ts';
 import pretty from 'pino-pretty';
 import { prepareDevData } from './dev-data.ts';
 import { findFreePort } from './find-free-port.ts';
-import { DatabaseUnreachableError } from './local-database.ts';
+import { exitIfDatabaseIsUnreachable } from './local-database.ts';
 import { startDevServer, type DevServer, type DevServerOptions } from './start-dev-server.ts';
 
 const DEFAULT_PORT = 3000;
@@ -34,12 +34,6 @@ async function startDevApi({ host, previewUrl }: DevApiOptions): Promise<DevServ
   await fillDemo(server.dependencies, process.env.DEMO_PHOTO_DIRECTORY);
 
   return server;
-}
-
-function exitIfDatabaseIsUnreachable(error: unknown): never {
-  if (!(error instanceof DatabaseUnreachableError)) throw error;
-  console.error(error.message);
-  process.exit(1);
 }
 
 export function waitForStopSignal(): Promise<unknown> {

@@ -15,7 +15,7 @@ export interface RouteExpectation {
 }
 
 function allowOnly(allowedStatusCodes: Partial<StatusCodes>): StatusCodes {
-  const refusals = { owner: 404, stranger: 404, linkedCoach: 404, otherCoach: 404, revokedCoach: 404 };
+  const refusals = { owner: 404, otherUser: 404, linkedCoach: 404, otherCoach: 404, revokedCoach: 404 };
   return { anonymous: 401, ...refusals, ...allowedStatusCodes };
 }
 
@@ -23,7 +23,7 @@ function allowOnly(allowedStatusCodes: Partial<StatusCodes>): StatusCodes {
 function allowByRole(journaler: number, coach = journaler): StatusCodes {
   return allowOnly({
     owner: journaler,
-    stranger: journaler,
+    otherUser: journaler,
     linkedCoach: coach,
     otherCoach: coach,
     revokedCoach: coach,

@@ -5,7 +5,7 @@ import { linkClient, sendMessage } from '../support/server/coaching.ts';
 export const VIEWER_NAMES = [
   'anonymous',
   'owner',
-  'stranger',
+  'otherUser',
   'linkedCoach',
   'otherCoach',
   'revokedCoach',
@@ -24,7 +24,7 @@ export async function createScenario(server) {
   const viewers = {
     anonymous: server.createClient(),
     owner,
-    stranger: await server.createUser(),
+    otherUser: await server.createUser(),
     linkedCoach: await server.createUser({ isCoach: true }),
     otherCoach: await server.createUser({ isCoach: true }),
     revokedCoach: await server.createUser({ isCoach: true }),
@@ -32,7 +32,7 @@ export async function createScenario(server) {
 
   const revokedLink = await linkClient(viewers.revokedCoach, owner);
   await owner.callEndpoint('endCoachLink', { linkId: revokedLink.id });
-  await linkClient(viewers.otherCoach, viewers.stranger, { coversBilling: false });
+  await linkClient(viewers.otherCoach, viewers.otherUser, { coversBilling: false });
   // Without covered billing the owner keeps the AI coach, so that its routes have a record to protect.
   const link = await linkClient(viewers.linkedCoach, owner, { coversBilling: false });
   await owner.createEntry('mood', { isPrivate: true, note: UNSHARED_TEXT });

@@ -95,7 +95,7 @@ test('acceptance 11: 6000 ml of water blocks Save with a range message', async (
   await expect(getButton(page, 'Save')).toBeDisabled();
 });
 
-test('acceptance 12: a deleted meal and its photo are gone after a refresh', async ({
+test('acceptance 12: a deleted meal and its photo are absent after a refresh', async ({
   page,
   server,
   openApp,

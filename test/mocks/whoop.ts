@@ -6,6 +6,8 @@ import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
+export const SLEEP_PATH = '/developer/v2/activity/sleep';
+
 const CLIENT = { clientId: 'whoop-client', clientSecret: 'whoop-secret' };
 const DEFAULT_PAGE_SIZE = 10;
 const MAX_PAGE_SIZE = 25;
@@ -102,7 +104,7 @@ export class WhoopMock {
       return { status: 401, body: 'Authorization was not valid' };
     }
     if (route === 'GET /developer/v2/activity/workout') return getPage(this.workouts, searchParams);
-    if (route === 'GET /developer/v2/activity/sleep') return getPage(this.sleeps, searchParams);
+    if (route === `GET ${SLEEP_PATH}`) return getPage(this.sleeps, searchParams);
     if (route !== 'DELETE /developer/v2/user/access') return { status: 404 };
     this.revokeGrant();
     return { status: 204 };

@@ -53,7 +53,7 @@ const endpointNames = Object.keys(endpoints).filter(
 );
 
 describe.each(endpointNames)('%s', (name) => {
-  test('never answers a bad value with a server error', async () => {
+  test('never answers an invalid value with a server error', async () => {
     const results = await sendBadInputs(name, BAD_JSON_VALUES);
 
     expect(results.filter(({ statusCode }) => statusCode >= 500)).toEqual([]);

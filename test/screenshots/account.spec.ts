@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
 import { signUpInBrowser, waitForMail } from '../support/browser/account.ts';
+import { waitForText } from '../support/browser/wait-for-text.ts';
 import { signUp } from '../support/server/accounts.ts';
 import { expect, test } from './fixtures.ts';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).click();
-}
-
-function waitForText(page: Page, text: string | RegExp) {
-  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
 
 test('welcome', async ({ page, openApp, captureScreen }) => {

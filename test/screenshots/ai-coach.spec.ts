@@ -1,5 +1,6 @@
 import { DEMO_EMAILS } from '@food-journal/demo/fill-demo.ts';
 import type { Page } from '@playwright/test';
+import { SERVER_ERROR_RESPONSE } from '../support/browser/server-error-response.ts';
 import {
   createBlockedCoachModel,
   createFailingCoachModel,
@@ -97,7 +98,7 @@ test('loading and error', async ({ page, openApp, captureScreen }) => {
   const failure = new Promise<void>((resolve) => (failRequests = resolve));
   await page.route('**/v1/ai-coach-messages', async (route) => {
     await failure;
-    await route.fulfill({ status: 500, json: { error: { code: 'internal_error', message: '' } } });
+    await route.fulfill(SERVER_ERROR_RESPONSE);
   });
   await openApp({ path: '/coach' });
   await expect(page.getByText('40 of 40 left')).toBeVisible();

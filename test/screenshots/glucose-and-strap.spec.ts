@@ -1,21 +1,16 @@
 import { DEMO_EMAILS } from '@food-journal/demo/fill-demo.ts';
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/browser/get-button.ts';
 import { NARROW_PHONE_VIEWPORT } from '../support/browser/phone.ts';
+import { SERVER_ERROR_RESPONSE } from '../support/browser/server-error-response.ts';
 import { setTextScale } from '../support/browser/text-scale.ts';
+import { waitForText } from '../support/browser/wait-for-text.ts';
 import { buildGlucoseSamples, MEAL_RESPONSE_SAMPLES } from '../support/glucose.ts';
 import { insertRevokedStrapConnection } from '../support/server/strap-connection.ts';
 import { expect, test } from './fixtures.ts';
 
 const YESTERDAY = { from: '2027-01-13', to: '2027-01-13' };
 const READINGS_URL = '**/v1/glucose-readings';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-async function waitForText(page: Page, text: string | RegExp): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
-}
 
 async function scrollToChartAtLargeText(page: Page): Promise<void> {
   const chart = page.getByRole('img', { name: /^Glucose (line|around)/ }).last();
@@ -77,21 +72,21 @@ test('the health store', async ({ page, openApp, captureScreen }) => {
   await waitForText(page, 'See glucose beside your meals');
   await captureScreen('health-off', { hasVariants: true });
 
-  await pressButton(page, 'Connect Apple Health');
-  await pressButton(page, 'Don’t Allow');
+  await getButton(page, 'Connect Apple Health').click();
+  await getButton(page, 'Don’t Allow').click();
   await waitForText(page, 'Off · no readings found');
   await captureScreen('health-no-readings', { hasVariants: true });
 
   await page.route(READINGS_URL, (route) => route.abort());
-  await pressButton(page, 'Open settings');
-  await pressButton(page, 'Allow');
+  await getButton(page, 'Open settings').click();
+  await getButton(page, 'Allow').click();
   await waitForText(page, 'Waiting for a connection');
   await captureScreen('health-error');
 
   // Only the first page is answered, which holds the import at partial progress.
   await page.route(READINGS_URL, () => {});
   await page.route(READINGS_URL, (route) => route.continue(), { times: 1 });
-  await pressButton(page, 'Try again');
+  await getButton(page, 'Try again').click();
   await waitForText(page, /days · [1-9]\d%/);
   await captureScreen('health-importing');
 
@@ -103,13 +98,13 @@ test('the health store', async ({ page, openApp, captureScreen }) => {
 
 test('the health store on Android', async ({ page, openApp, captureScreen }) => {
   await openApp({ path: '/health-store?health=android' });
-  await pressButton(page, 'Connect Health Connect');
-  await pressButton(page, 'Don’t Allow');
+  await getButton(page, 'Connect Health Connect').click();
+  await getButton(page, 'Don’t Allow').click();
   await waitForText(page, 'Off · access not allowed');
   await captureScreen('health-denied');
 
   await openApp({ path: '/health-store?health=unavailable' });
-  await pressButton(page, 'Connect Health Connect');
+  await getButton(page, 'Connect Health Connect').click();
   await waitForText(page, 'Off · not available');
   await captureScreen('health-unavailable');
 });
@@ -130,8 +125,8 @@ test('the health store with readings from another phone', async ({
   await waitForText(page, 'Your earlier readings are kept');
   await captureScreen('health-earlier-readings', { hasVariants: true });
 
-  await pressButton(page, 'Connect Apple Health');
-  await pressButton(page, 'Don’t Allow');
+  await getButton(page, 'Connect Apple Health').click();
+  await getButton(page, 'Don’t Allow').click();
   await waitForText(page, 'Off · no readings found');
   await page.goto('/');
   await waitForText(page, /aren’t syncing/);
@@ -144,8 +139,8 @@ test('the strap', async ({ page, server, openApp, captureScreen }) => {
   await captureScreen('strap-off', { hasVariants: true });
 
   await page.route('**/v1/strap{,/syncs}', () => {});
-  await pressButton(page, 'Agree and connect');
-  await pressButton(page, 'Allow');
+  await getButton(page, 'Agree and connect').click();
+  await getButton(page, 'Allow').click();
   await waitForText(page, 'Connecting…');
   await captureScreen('strap-connecting');
 
@@ -186,9 +181,8 @@ test('the strap before its status has loaded', async ({ page, openApp, captureSc
   await waitForText(page, 'You’re offline');
   await captureScreen('strap-offline');
 
-  const errorBody = { error: { code: 'internal_error', message: 'Simulated failure' } };
-  await page.route('**/v1/strap', (route) => route.fulfill({ status: 500, json: errorBody }));
-  await pressButton(page, 'Try again');
+  await page.route('**/v1/strap', (route) => route.fulfill(SERVER_ERROR_RESPONSE));
+  await getButton(page, 'Try again').click();
   await waitForText(page, 'That didn’t load');
   await captureScreen('strap-load-error');
 });

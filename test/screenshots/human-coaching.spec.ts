@@ -1,6 +1,7 @@
 import { addDays } from '@food-journal/core';
 import { DEMO_EMAILS } from '@food-journal/demo/fill-demo.ts';
 import { getButton } from '../support/browser/get-button.ts';
+import { SERVER_ERROR_RESPONSE } from '../support/browser/server-error-response.ts';
 import { TEST_WEEK } from '../support/entries.ts';
 import { linkClient, listClients, sendMessage } from '../support/server/coaching.ts';
 import { expect, pickPhoto, test } from './fixtures.ts';
@@ -102,9 +103,7 @@ test("the coach's loading, error, offline and ended states", async ({
   await expect(page.getByRole('heading', { name: 'Clients' })).toBeVisible();
   await captureScreen('clients-loading');
 
-  await page.route('**/v1/clients', (route) =>
-    route.fulfill({ status: 500, json: { error: { code: 'internal_error' } } }),
-  );
+  await page.route('**/v1/clients', (route) => route.fulfill(SERVER_ERROR_RESPONSE));
   await page.reload();
   await expect(page.getByText('We couldn’t load your clients.')).toBeVisible();
   await captureScreen('clients-error');

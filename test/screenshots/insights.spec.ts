@@ -2,6 +2,7 @@ import { DEMO_EMAILS } from '@food-journal/demo/fill-demo.ts';
 import { generateJournal, storeJournal } from '@food-journal/demo/journal.ts';
 import { DEFAULT_DEMO_PHOTO_DIRECTORY, loadDemoPhotos } from '@food-journal/demo/photos.ts';
 import type { Locator } from '@playwright/test';
+import { SERVER_ERROR_RESPONSE } from '../support/browser/server-error-response.ts';
 import { expect, test } from './fixtures.ts';
 
 async function scrollToTopOf(locator: Locator): Promise<void> {
@@ -77,9 +78,7 @@ test('loading, error and offline', async ({ page, context, openApp, captureScree
   await expect(page.getByRole('tab', { name: 'Patterns' })).toBeVisible();
   await captureScreen('patterns-loading');
 
-  await page.route('**/v1/users/*/patterns', (route) =>
-    route.fulfill({ status: 500, json: { error: { code: 'internal_error', message: 'Internal error' } } }),
-  );
+  await page.route('**/v1/users/*/patterns', (route) => route.fulfill(SERVER_ERROR_RESPONSE));
   await page.reload();
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await captureScreen('patterns-error');

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 import { getButton } from '../support/browser/get-button.ts';
+import { SERVER_ERROR_RESPONSE } from '../support/browser/server-error-response.ts';
 import { expect, pickPhoto, test } from './fixtures.ts';
 
 const JOURNAL_ROUTE = '**/v1/users/*/journal*';
-
-const SERVER_ERROR = { error: { code: 'internal_error', message: 'Internal error' } };
 
 async function scrollDown(page: Page, distance: number): Promise<void> {
   await page.mouse.move(195, 500);
@@ -45,7 +44,7 @@ test('Today without entries', async ({ page, openApp, captureScreen }) => {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen('today-loading');
 
-  await page.route(JOURNAL_ROUTE, (route) => route.fulfill({ status: 500, json: SERVER_ERROR }));
+  await page.route(JOURNAL_ROUTE, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
   await page.reload();
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await captureScreen('today-error');

@@ -1,12 +1,8 @@
+import { SERVER_ERROR_RESPONSE } from '../support/browser/server-error-response.ts';
 import { expect, test } from './fixtures.ts';
 
 const SEARCH_ROUTE = '**/v1/entries?*';
 const CALENDAR_ROUTE = '**/v1/calendar?*';
-const SERVER_ERROR = {
-  status: 500,
-  json: { error: { code: 'internal_error', message: 'Internal error' } },
-  headers: { 'access-control-allow-origin': '*' },
-};
 
 test('search', async ({ page, openDemo, captureScreen }) => {
   const searchBox = page.getByRole('searchbox');
@@ -28,7 +24,7 @@ test('search', async ({ page, openDemo, captureScreen }) => {
   await expect(page.getByText('Nothing found')).toBeVisible();
   await captureScreen('search-empty');
 
-  await page.route(SEARCH_ROUTE, (route) => route.fulfill(SERVER_ERROR));
+  await page.route(SEARCH_ROUTE, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
   await searchBox.fill('rice');
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await captureScreen('search-error');
@@ -53,7 +49,7 @@ test('calendar', async ({ page, openDemo, captureScreen }) => {
   await previousMonthButton.click();
   await captureScreen('calendar-loading');
 
-  await page.route(CALENDAR_ROUTE, (route) => route.fulfill(SERVER_ERROR));
+  await page.route(CALENDAR_ROUTE, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
   await previousMonthButton.click();
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await captureScreen('calendar-error');

@@ -25,7 +25,7 @@ export function generateSyntheticDays({
   const previousNoise = new Map<string, number>();
 
   /** Advances the metric's own first-order autoregressive series, which has unit variance. */
-  function drawNoise(metric: string): number {
+  function generateNoise(metric: string): number {
     const noise =
       DAY_TO_DAY_CORRELATION * (previousNoise.get(metric) ?? random.getNormal(0, 1)) +
       Math.sqrt(1 - DAY_TO_DAY_CORRELATION ** 2) * random.getNormal(0, 1);
@@ -36,20 +36,20 @@ export function generateSyntheticDays({
   const days = Array.from({ length: dayCount }, (_, dayIndex): DailySummary => {
     const localDate = addDays(FIRST_DATE, dayIndex);
     const weekendIndicator = Number(getWeekdayIndex(localDate) >= 5);
-    const sleepMinutes = Math.round(410 + 40 * weekendIndicator + 50 * drawNoise('sleep'));
+    const sleepMinutes = Math.round(410 + 40 * weekendIndicator + 50 * generateNoise('sleep'));
     const baseRating = 3 + WEEKEND_RATING_EFFECT * weekendIndicator;
     const energyShift = sleepMinutes > LONG_NIGHT_MINUTES ? sleepEffect / 2 : -sleepEffect / 2;
     return {
       localDate,
       sleepMinutes,
-      moodRating: roundRating(baseRating + RATING_NOISE * drawNoise('mood')),
-      energyRating: roundRating(baseRating + energyShift + RATING_NOISE * drawNoise('energy')),
-      movementMinutes: roundCount(35 + 15 * weekendIndicator + 15 * drawNoise('movement')),
-      waterMl: roundCount(1700 - 250 * weekendIndicator + 450 * drawNoise('water')),
-      firstMealMinuteOfDay: Math.round(480 + 75 * weekendIndicator + 40 * drawNoise('firstMeal')),
-      lastMealMinuteOfDay: Math.round(1170 + 45 * weekendIndicator + 55 * drawNoise('lastMeal')),
-      homeMealCount: roundCount(1.7 + 0.5 * weekendIndicator + 0.8 * drawNoise('homeMeals')),
-      stressOrBoredomMealCount: roundCount(0.3 - 0.3 * weekendIndicator + 0.7 * drawNoise('stressMeals')),
+      moodRating: roundRating(baseRating + RATING_NOISE * generateNoise('mood')),
+      energyRating: roundRating(baseRating + energyShift + RATING_NOISE * generateNoise('energy')),
+      movementMinutes: roundCount(35 + 15 * weekendIndicator + 15 * generateNoise('movement')),
+      waterMl: roundCount(1700 - 250 * weekendIndicator + 450 * generateNoise('water')),
+      firstMealMinuteOfDay: Math.round(480 + 75 * weekendIndicator + 40 * generateNoise('firstMeal')),
+      lastMealMinuteOfDay: Math.round(1170 + 45 * weekendIndicator + 55 * generateNoise('lastMeal')),
+      homeMealCount: roundCount(1.7 + 0.5 * weekendIndicator + 0.8 * generateNoise('homeMeals')),
+      stressOrBoredomMealCount: roundCount(0.3 - 0.3 * weekendIndicator + 0.7 * generateNoise('stressMeals')),
     };
   });
   return days.filter(() => !random.getBoolean(MISSING_DAY_PROBABILITY));

@@ -9,7 +9,7 @@ const CITATION_COUNT = 3;
 const EMPTY_JOURNAL_TEXT =
   'There isn’t enough in your journal to say yet. A few more days of meals and moods will help.';
 
-interface CannedReply {
+interface ReplyTemplate {
   /** Selects the reply by the question. */
   topicPattern: RegExp;
   /** Selects the context lines to cite; its first group is the entry reference. */
@@ -22,7 +22,7 @@ interface CannedReply {
 
 const MEAL_LINE_PATTERN = /\[(e\d+)\] \S+ meal /g;
 
-const ENERGY_REPLY: CannedReply = {
+const ENERGY_REPLY: ReplyTemplate = {
   topicPattern: /energy|tired|afternoon/i,
   entryPattern: MEAL_LINE_PATTERN,
   metric: 'energy',
@@ -30,7 +30,7 @@ const ENERGY_REPLY: CannedReply = {
   nextStep: 'Have something with your morning coffee',
 };
 
-const CANNED_REPLIES: CannedReply[] = [
+const REPLY_TEMPLATES: ReplyTemplate[] = [
   ENERGY_REPLY,
   {
     topicPattern: /sleep|night|rest|recover/i,
@@ -49,13 +49,13 @@ const CANNED_REPLIES: CannedReply[] = [
   },
 ];
 
-/** Answers after `delayMs` with canned text around a real figure and real entries of the context. */
+/** Answers after `delayMs` with template text around a real figure and real entries of the context. */
 export function createFakeCoachModel(delayMs: number): CoachModel {
-  return { generateReply: (context) => setTimeout(delayMs, buildCannedReply(context)) };
+  return { generateReply: (context) => setTimeout(delayMs, buildTemplatedReply(context)) };
 }
 
-function buildCannedReply({ question, recentJournal, matchingMeals }: CoachContext): ModelReply {
-  const reply = CANNED_REPLIES.find(({ topicPattern }) => topicPattern.test(question)) ?? ENERGY_REPLY;
+function buildTemplatedReply({ question, recentJournal, matchingMeals }: CoachContext): ModelReply {
+  const reply = REPLY_TEMPLATES.find(({ topicPattern }) => topicPattern.test(question)) ?? ENERGY_REPLY;
   const citedReferences = [
     ...listReferences(matchingMeals, reply.entryPattern),
     ...listReferences(recentJournal, reply.entryPattern).toReversed(),
@@ -75,7 +75,7 @@ function buildCannedReply({ question, recentJournal, matchingMeals }: CoachConte
   };
 }
 
-function quotePattern(recentJournal: string, { metric }: CannedReply): string | null {
+function quotePattern(recentJournal: string, { metric }: ReplyTemplate): string | null {
   const match = new RegExp(`^${metric} averaged (\\S+) (on the .+), and (\\S+) on the (\\d+) days`, 'm').exec(
     recentJournal,
   );
@@ -85,7 +85,7 @@ function quotePattern(recentJournal: string, { metric }: CannedReply): string | 
   );
 }
 
-function quoteAverage(recentJournal: string, { metric }: CannedReply): string | null {
+function quoteAverage(recentJournal: string, { metric }: ReplyTemplate): string | null {
   const match = new RegExp(`<all_days>[^<]*?${metric} ([^;(]+) \\((\\d+) days`).exec(recentJournal);
   return match && `Your ${metric} averaged **${match[1]}** over the ${match[2]} days you logged it.`;
 }

@@ -22,7 +22,7 @@ async function encodePhoto(sourceUri: string): Promise<Blob> {
   return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 });
 }
 
-/** Keeps photos in the Cache API, which survives a reload, and in memory for the synchronous `getPhotoUri`. */
+/** Keeps photos in the Cache API, which persists across a reload, and in memory for the synchronous `getPhotoUri`. */
 export async function loadPhotoFiles(): Promise<PhotoFiles> {
   const cache = await caches.open('photos');
   const photosByFileName = new Map<string, LoadedPhoto>();

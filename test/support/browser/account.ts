@@ -10,7 +10,7 @@ export async function waitForMail(server, email: string) {
   return parseMail(findMail());
 }
 
-/** Goes from Welcome to the first onboarding step. */
+/** Navigates from Welcome to the first onboarding step. */
 export async function signUpInBrowser(page: Page, email: string): Promise<void> {
   await page.getByRole('button', { name: 'Create an account' }).click();
   await expect(page.getByRole('heading', { name: 'Start your journal' })).toBeVisible();

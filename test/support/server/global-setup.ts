@@ -1,7 +1,7 @@
 import {
   createDatabaseIfMissing,
-  DatabaseUnreachableError,
   dropDatabase,
+  exitIfDatabaseIsUnreachable,
   getDatabaseUrl,
 } from '@food-journal/dev-server/local-database.ts';
 import { createPool } from '@food-journal/server/database/database.ts';
@@ -11,18 +11,12 @@ import { createLogger } from '@food-journal/server/logger.ts';
 /** Migrates the template from which each test file clones its database. */
 export default async function createTemplateDatabase(project) {
   const templateName = `food_journal_template_${process.pid}`;
-  await createDatabaseIfMissing(templateName).catch(exitIfDatabaseUnreachable);
+  // Vitest reports an error thrown here as "No test files found".
+  await createDatabaseIfMissing(templateName).catch(exitIfDatabaseIsUnreachable);
   const pool = createPool(getDatabaseUrl(templateName), createLogger('silent'));
   await migrateDatabase(pool);
   await pool.end();
 
   project.provide('templateDatabaseName', templateName);
   return () => dropDatabase(templateName);
-}
-
-// Vitest reports an error thrown here as "No test files found".
-function exitIfDatabaseUnreachable(error) {
-  if (!(error instanceof DatabaseUnreachableError)) throw error;
-  console.error(error.message);
-  process.exit(1);
 }

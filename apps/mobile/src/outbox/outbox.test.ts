@@ -39,7 +39,7 @@ function runPendingWork() {
 }
 
 describe('order', () => {
-  test('holds a mutation behind an earlier one with the same key', async () => {
+  test('queues a mutation after an earlier one with the same key', async () => {
     const { outbox, sentIds } = await startOutbox({ errors: { first: NETWORK_ERROR } });
 
     await outbox.enqueue(

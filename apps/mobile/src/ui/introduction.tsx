@@ -8,7 +8,7 @@ interface IntroductionProps {
   align?: 'center';
 }
 
-/** The large heading and first sentence of a screen that asks for one thing. */
+/** The large heading and first sentence of a screen that asks for one input. */
 export function Introduction({ title, message, align }: IntroductionProps) {
   return (
     <View style={styles.introduction}>

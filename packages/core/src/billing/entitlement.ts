@@ -55,7 +55,7 @@ const EMPTY_ENTITLEMENT: Entitlement = {
   seats: null,
 };
 
-/** The only place that decides what an account is entitled to. Nothing stores its result on the server. */
+/** The only function that decides what an account is entitled to. Nothing stores its result on the server. */
 export function deriveEntitlement(records: CoachRecords | JournalerRecords, now: Date): Entitlement {
   if (records.accountType === 'coach') {
     return {

@@ -34,7 +34,7 @@ describe('computeMealResponse', () => {
     expect(computeMealResponse(readings, EATEN_AT)).toMatchObject({ peakMgDl: 140, minutesToPeak: 45 });
   });
 
-  test('times the earliest of equal peaks, whatever the order of the readings', () => {
+  test('reports the earliest of equal peaks, regardless of the order of the readings', () => {
     const readings = [createReading(70, 140), createReading(45, 140), ...completeTrace];
 
     expect(computeMealResponse(readings, EATEN_AT)?.minutesToPeak).toBe(45);

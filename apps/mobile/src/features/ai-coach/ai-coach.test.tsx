@@ -87,7 +87,7 @@ test('cancels a message written offline', async () => {
   expect(await listMessages(user)).toEqual([]);
 });
 
-test('does not send a queued message after Smart Features went off', async () => {
+test('does not send a queued message after Smart Features are disabled', async () => {
   const { user, dependencies } = await renderQueuedMessage();
   act(() => router.navigate('/settings'));
   await setSmartFeatures(false);

@@ -16,7 +16,7 @@ interface SessionState {
 
 export interface SessionContextValue extends SessionState {
   startSession: (session: Session) => Promise<void>;
-  /** Forgets the token. The account's data stays on the phone. */
+  /** Deletes the token. The account's data stays on the phone. */
   endSession: (options: { hasExpired: boolean }) => Promise<void>;
 }
 

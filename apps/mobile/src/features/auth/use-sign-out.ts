@@ -5,12 +5,12 @@ import { useSession } from './session-provider.tsx';
 import { revokeSession } from './session-revocation.ts';
 
 /** Returns a function that removes the account's data and token from this phone. */
-export function useForgetAccount(): () => Promise<void> {
+export function useEraseLocalAccount(): () => Promise<void> {
   const { eraseData } = useAccount();
   const { endSession } = useSession();
   const { clearImageCache, fileSharing } = useDependencies();
 
-  return async function forgetAccount() {
+  return async function eraseLocalAccount() {
     await eraseData().finally(() => endSession({ hasExpired: false }));
     // After endSession, because a mounted journal would cache its photos again.
     await Promise.all([clearImageCache(), fileSharing.deleteSharedFiles()]);
@@ -22,7 +22,7 @@ export function useSignOut(): () => Promise<void> {
   const { outbox } = useAccount();
   const { session } = useSession();
   const dependencies = useDependencies();
-  const forgetAccount = useForgetAccount();
+  const eraseLocalAccount = useEraseLocalAccount();
 
   function confirmDiscard(mutationCount: number): Promise<boolean> {
     return dependencies.dialogs.requestConfirmation({
@@ -39,6 +39,6 @@ export function useSignOut(): () => Promise<void> {
     const mutationCount = outbox.getMutations().length;
     if (mutationCount > 0 && !(await confirmDiscard(mutationCount))) return;
     // In this order, because a request that met the revoked session would report it as expired.
-    await forgetAccount().finally(() => revokeSession(dependencies, session.token));
+    await eraseLocalAccount().finally(() => revokeSession(dependencies, session.token));
   };
 }

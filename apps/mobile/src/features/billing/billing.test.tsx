@@ -62,7 +62,7 @@ describe('Paywall', () => {
     await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
   });
 
-  test('promises no trial to a store account that has had one', async () => {
+  test('offers no trial to a store account that has had one', async () => {
     await renderPaywall('trial_used');
 
     expect(await screen.findByRole('button', { name: 'Subscribe for $9.99 a month' })).toBeOnTheScreen();

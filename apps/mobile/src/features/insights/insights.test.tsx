@@ -73,7 +73,7 @@ describe('patterns', () => {
     await screen.findByText('You have more energy after longer nights');
   }
 
-  test('says what to log when there is too little', async () => {
+  test('shows what to log when the data is insufficient', async () => {
     const user = await createUser();
     await user.createEntry('mood');
     await user.createEntry('sleep');
@@ -109,7 +109,7 @@ describe('patterns', () => {
     expect(await screen.findByText('1 day with a mood so far')).toBeOnTheScreen();
   });
 
-  test('lists the days behind a card', async () => {
+  test('lists the source days of a card', async () => {
     await renderPatterns();
 
     await pressButton('See the days: Sleep and energy');

@@ -168,7 +168,7 @@ describe('the health store', () => {
     expect(getAccess).not.toHaveBeenCalled();
   });
 
-  test('a failed sync can be tried again', async () => {
+  test('a failed sync can be retried', async () => {
     const dependencies = createPhone();
     const readChanges = jest
       .spyOn(dependencies.healthStore, 'readChanges')

@@ -52,7 +52,7 @@ test('rejects text that is not a JWS', async () => {
   await expect(verifier.verifyReceipt('receipt')).rejects.toThrow(InvalidReceiptError);
 });
 
-test('rejects a transaction id that the store does not know', async () => {
+test('rejects a transaction id that is unknown to the store', async () => {
   const { verifier } = await startStoreWithPurchase();
 
   await expect(verifier.fetchSubscription({ externalId: '1', isSandbox: false })).rejects.toThrow(

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@food-journal/core';
-import { createWhoopRecord, WhoopMock } from '@food-journal/test/mocks/whoop.ts';
+import { createWhoopRecord, SLEEP_PATH, WhoopMock } from '@food-journal/test/mocks/whoop.ts';
 import { expect, onTestFinished, test } from 'vitest';
 import {
   StrapAuthorizationError,
@@ -10,7 +10,6 @@ import { createWhoopStrapSource } from './whoop-strap-source.ts';
 
 const SINCE = new Date('2026-01-01T00:00:00Z');
 const INTERVAL = { start: '2026-03-10T18:00:00.000Z', end: '2026-03-10T18:45:00.000Z' };
-const SLEEP_PATH = '/developer/v2/activity/sleep';
 const TOKEN_PATH = '/oauth/oauth2/token';
 
 async function connectSource() {

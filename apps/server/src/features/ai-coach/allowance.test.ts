@@ -151,7 +151,7 @@ describe('a failure', () => {
     expect(await getUsedCount(user)).toBe(9);
   });
 
-  test('an attempt that never ends, as after a crash, frees its unit when the reservation expires', async () => {
+  test('an attempt that never ends, as after a crash, releases its allowance when the reservation expires', async () => {
     const user = await createBaseUser(9);
     const { finishMessage } = await startBlockedMessage(user);
 

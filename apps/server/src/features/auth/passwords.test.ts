@@ -55,7 +55,7 @@ describe('signing in', () => {
     expect(unknownResponse.body).toEqual((await signIn(email, 'incorrect password')).body);
   });
 
-  test('checks at most 10 of many concurrent guesses', async () => {
+  test('checks at most 10 of many concurrent attempts', async () => {
     const { email } = await signUp(server);
 
     const responses = await failSignIns(email, 14);

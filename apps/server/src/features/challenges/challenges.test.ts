@@ -93,9 +93,12 @@ describe('stopping a challenge', () => {
 
   test('returns 404 to another user', async () => {
     const { challenge } = await createUserWithChallenge();
-    const stranger = await server.createUser();
+    const otherUser = await server.createUser();
 
-    const response = await stranger.sendRequest('stopChallenge', { id: challenge.id, endedOn: '2027-01-14' });
+    const response = await otherUser.sendRequest('stopChallenge', {
+      id: challenge.id,
+      endedOn: '2027-01-14',
+    });
 
     expect(response.statusCode).toBe(404);
   });
@@ -129,7 +132,7 @@ describe('marks', () => {
     expect((await user.getEntry(meal.id)).challengeMarks).toEqual(meal.challengeMarks);
   });
 
-  test('repairs a day when its off-track mark is changed', async () => {
+  test('recomputes a day when its off-track mark is changed', async () => {
     const { user, challenge } = await createUserWithChallenge();
     const meal = await createMarkedMeal(user, challenge, 'off');
 
@@ -152,9 +155,9 @@ describe('marks', () => {
 
   test("stores the meal without a mark for another user's challenge", async () => {
     const { challenge } = await createUserWithChallenge();
-    const stranger = await server.createUser();
+    const otherUser = await server.createUser();
 
-    const meal = await createMarkedMeal(stranger, challenge, 'off');
+    const meal = await createMarkedMeal(otherUser, challenge, 'off');
 
     expect(meal.challengeMarks).toEqual([]);
   });
@@ -191,9 +194,9 @@ describe('history', () => {
 
   test('returns 404 to another user', async () => {
     const { user } = await createUserWithChallenge();
-    const stranger = await server.createUser();
+    const otherUser = await server.createUser();
 
-    const response = await stranger.sendRequest('listChallenges', { userId: user.id });
+    const response = await otherUser.sendRequest('listChallenges', { userId: user.id });
 
     expect(response.statusCode).toBe(404);
   });

@@ -132,7 +132,7 @@ describe('finds nothing', () => {
     expect(findPatterns(days)).toEqual([]);
   });
 
-  test('for a certain but small effect', () => {
+  test('for a significant but small effect', () => {
     expect(findPatterns(createSleepEffectDays(180, 0.3))).toEqual([]);
   });
 

@@ -61,9 +61,9 @@ test('gives a coach the report of an empty journal when every entry is private',
 });
 
 test('returns 404 to another user', async () => {
-  const [user, stranger] = [await server.createUser(), await server.createUser()];
+  const [user, otherUser] = [await server.createUser(), await server.createUser()];
 
-  const response = await stranger.sendRequest('getPatterns', { userId: user.id });
+  const response = await otherUser.sendRequest('getPatterns', { userId: user.id });
 
   expect(response.statusCode).toBe(404);
 });

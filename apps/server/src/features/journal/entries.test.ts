@@ -204,10 +204,10 @@ describe('reading a journal', () => {
 test.each(['getJournal', 'getEntry', 'createEntry', 'updateEntry', 'deleteEntry'])(
   '%s returns 404 for the record of another user',
   async (endpointName) => {
-    const [owner, stranger] = await Promise.all([server.createUser(), server.createUser()]);
+    const [owner, otherUser] = await Promise.all([server.createUser(), server.createUser()]);
     const water = await owner.createEntry('water');
 
-    const response = await stranger.sendRequest(endpointName, { ...water, ...TEST_WEEK, userId: owner.id });
+    const response = await otherUser.sendRequest(endpointName, { ...water, ...TEST_WEEK, userId: owner.id });
 
     expect(response.statusCode).toBe(404);
   },

@@ -88,7 +88,7 @@ describe('a late result', () => {
     expect(await user.getEntry(meal.id)).toMatchObject({ kcal: 300, items: FAKE_RECOGNIZED_MEAL.items });
   });
 
-  test('is discarded when Smart Features went off meanwhile', async () => {
+  test('is discarded when Smart Features were disabled meanwhile', async () => {
     const { user, meal } = await createPendingMeal();
     spyOnRecognizer(() => user.callEndpoint('updateProfile', { smartFeaturesEnabled: false }));
 
@@ -121,7 +121,7 @@ describe('the model call', () => {
     },
   );
 
-  test('is not made when Smart Features go off before the job runs', async () => {
+  test('is not made when Smart Features are disabled before the job runs', async () => {
     const { user } = await createPendingMeal();
     const recognizeMeal = spyOnRecognizer();
 

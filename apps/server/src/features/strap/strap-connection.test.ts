@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@food-journal/core';
+import { SLEEP_PATH } from '@food-journal/test/mocks/whoop.ts';
 import { createStrapUser } from '@food-journal/test/support/server/strap.ts';
 import { setUpTestServer } from '@food-journal/test/support/server/test-server.ts';
 import { TEST_START_TIME } from '@food-journal/test/support/test-clock.ts';
@@ -7,7 +8,6 @@ import { syncStrapJob } from './jobs.ts';
 import { findConnection } from './queries.ts';
 import { strapRateLimits } from './tables.ts';
 
-const SLEEP_PATH = '/developer/v2/activity/sleep';
 const server = setUpTestServer();
 
 afterEach(async () => {

@@ -65,7 +65,7 @@ describe('the first sync', () => {
     expect([entries.length, computeDayTotals(entries).sleepMinutes]).toEqual([1, 7 * 60 + 5]);
   });
 
-  test('counts a workout that was also logged by hand once', async () => {
+  test('counts a workout that was also logged manually once', async () => {
     const { user } = await importRun();
 
     await user.createEntry('movement', { occurredAt: '2027-01-13T18:00:00Z', durationMinutes: 45 });
@@ -199,7 +199,7 @@ describe('disconnecting', () => {
     expect(await user.listEntries()).toEqual([manualEntry]);
   });
 
-  test('brings removed entries back on reconnection', async () => {
+  test('restores removed entries on reconnection', async () => {
     const { user, connectStrap } = await importRun();
     await user.callEndpoint('disconnectStrap', { shouldRemoveEntries: true });
 

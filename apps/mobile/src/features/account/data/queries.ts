@@ -2,7 +2,7 @@ import { EXPORT_PATHS, type ExportFormat } from '@food-journal/core';
 import { useMutation } from '@tanstack/react-query';
 import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import { useSession } from '../../auth/session-provider.tsx';
-import { useForgetAccount } from '../../auth/use-sign-out.ts';
+import { useEraseLocalAccount } from '../../auth/use-sign-out.ts';
 import { useCurrentDate } from '../../journal/data/use-current-date.ts';
 import { useAccount } from '../scope/account-provider.tsx';
 
@@ -23,9 +23,9 @@ export function useExport() {
 
 export function useAccountDeletion(onDeleted: () => void) {
   const { api } = useAccount();
-  const forgetAccount = useForgetAccount();
+  const eraseLocalAccount = useEraseLocalAccount();
   return useMutation({
     mutationFn: () => api.callEndpoint('deleteAccount', {}),
-    onSuccess: () => forgetAccount().then(onDeleted),
+    onSuccess: () => eraseLocalAccount().then(onDeleted),
   });
 }

@@ -50,7 +50,7 @@ export function GlucosePlot({
     return getValueY(valueAxis, glucoseMgDl);
   }
 
-  /** A meal in a gap of the line sits on the time axis. */
+  /** A meal in a gap of the line is drawn on the time axis. */
   function getMealY(minutes: number): number {
     const point = findNearestPoint(points, minutes);
     return point ? getY(point) : PLOT_HEIGHT;

@@ -18,7 +18,7 @@ export function createJournalMutationHandlers(scope: AccountScope): MutationHand
         } catch (error) {
           // An earlier attempt succeeded, and the user has since deleted the entry on another device.
           if (!hasErrorCode(error, 'entry_deleted')) throw error;
-          await forgetEntry(scope, newEntry.id, id);
+          await purgeEntry(scope, newEntry.id, id);
         }
       },
     },
@@ -39,7 +39,7 @@ export function createJournalMutationHandlers(scope: AccountScope): MutationHand
           // The server never stored an entry whose create it rejected.
           if (!hasErrorCode(error, 'not_found')) throw error;
         }
-        await forgetEntry(scope, input.id, id);
+        await purgeEntry(scope, input.id, id);
       },
     },
 
@@ -83,7 +83,7 @@ async function resubmitEarlierUpdates(
 }
 
 /** Removes a deleted entry from the cache, and its mutations other than `currentMutationId` from the outbox. */
-async function forgetEntry(scope: AccountScope, entryId: string, currentMutationId: string): Promise<void> {
+async function purgeEntry(scope: AccountScope, entryId: string, currentMutationId: string): Promise<void> {
   await scope.journalCache.removeEntry(entryId);
   await scope.flushCache();
   for (const mutation of scope.outbox.getMutations()) {

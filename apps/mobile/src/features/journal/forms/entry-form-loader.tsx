@@ -43,7 +43,7 @@ function SavedEntryForm<Type extends EntryType>({
 }: EntryFormLoaderProps<Type> & { entryId: string }) {
   const result = useEntry(entryId);
   const [currentEntry] = filterEntriesByType(result.entry ? [result.entry] : [], type);
-  // A deleted entry is gone before the form has finished closing, and the form must not flash an error.
+  // A deleted entry leaves the cache before the form has finished closing, and the form must not flash an error.
   const [firstEntry, setFirstEntry] = useState(currentEntry);
   if (firstEntry === undefined && currentEntry !== undefined) setFirstEntry(currentEntry);
 

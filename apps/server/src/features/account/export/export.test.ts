@@ -28,7 +28,7 @@ test.each([
   expect((await downloadJson(user)).entries).toMatchObject([{ id, type, ...fields }]);
 });
 
-test('gives an entry the date and time of the place where it happened', async () => {
+test('exports the date and time of an entry at its own UTC offset', async () => {
   const user = await server.createUser();
   await user.createEntry('meal', { occurredAt: '2027-01-14T02:00:00.000Z', utcOffsetMinutes: -300 });
 

@@ -41,12 +41,12 @@ export function joinParts(parts: (string | false | null | undefined)[]): string 
 
 /** Joins the first of `lines` that fit into about `maxLength` characters, and states how many did not. */
 export function joinLinesWithin(lines: string[], maxLength: number): string {
-  const keptLines = takeWithinLength(lines, maxLength, (line) => line.length + 1);
+  const keptLines = takeItemsWithinLength(lines, maxLength, (line) => line.length + 1);
   const omittedCount = lines.length - keptLines.length;
   return [...keptLines, ...(omittedCount > 0 ? [`(${omittedCount} more omitted)`] : [])].join('\n');
 }
 
-export function takeWithinLength<Item>(
+export function takeItemsWithinLength<Item>(
   items: Item[],
   maxLength: number,
   getLength: (item: Item) => number,

@@ -17,7 +17,7 @@ import {
   joinLinesWithin,
   limitUserText,
   quoteUserText,
-  takeWithinLength,
+  takeItemsWithinLength,
 } from './context-text.ts';
 import { describeEntry, type EntryDetails } from './describe-entry.ts';
 import { describeCard, describeChallenge, describePattern } from './describe-insights.ts';
@@ -94,7 +94,7 @@ function renderConversation({ turns, details }: ContextSource): ConversationTurn
     question: limitUserText(question, MAX_TURN_TEXT_LENGTH, details) || '…',
     answer: limitUserText(answer, MAX_TURN_TEXT_LENGTH, details) || '…',
   }));
-  return takeWithinLength(
+  return takeItemsWithinLength(
     limitedTurns,
     MAX_CONVERSATION_LENGTH,
     ({ question, answer }) => question.length + answer.length,

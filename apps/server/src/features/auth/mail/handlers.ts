@@ -73,7 +73,7 @@ export async function confirmEmail(
 }
 
 /**
- * Returns `undefined` when the sign-in creates an account. An unconfirmed address can be a stranger's
+ * Returns `undefined` when the sign-in creates an account. An unconfirmed address can be another user's
  * typing error, so access to its mailbox alone does not open the account.
  */
 async function findAccountToOpen(

@@ -83,10 +83,10 @@ describe('upload', () => {
   });
 
   test('returns 404 for the meal of another user', async () => {
-    const [owner, stranger] = await Promise.all([server.createUser(), server.createUser()]);
+    const [owner, otherUser] = await Promise.all([server.createUser(), server.createUser()]);
     const meal = await owner.createEntry('meal');
 
-    expect((await stranger.uploadPhoto(meal.id)).statusCode).toBe(404);
+    expect((await otherUser.uploadPhoto(meal.id)).statusCode).toBe(404);
   });
 
   test('returns a retryable error when the photo volume is not writable', async () => {
@@ -140,10 +140,10 @@ describe('a repeated meal', () => {
   });
 
   test('cannot copy the photo of another user', async () => {
-    const [owner, stranger] = await Promise.all([server.createUser(), server.createUser()]);
+    const [owner, otherUser] = await Promise.all([server.createUser(), server.createUser()]);
     const source = await owner.createPhotoMeal();
 
-    const copy = await stranger.createEntry('meal', { photoSourceEntryId: source.id });
+    const copy = await otherUser.createEntry('meal', { photoSourceEntryId: source.id });
 
     expect(copy.photoUrl).toBeNull();
   });

@@ -53,10 +53,10 @@ describe('search', () => {
   });
 
   test('does not find the entries of another user', async () => {
-    const [owner, stranger] = await Promise.all([server.createUser(), server.createUser()]);
+    const [owner, otherUser] = await Promise.all([server.createUser(), server.createUser()]);
     await owner.createEntry('meal', { note: 'Soup' });
 
-    expect(await searchEntryIds(stranger, 'soup')).toEqual([]);
+    expect(await searchEntryIds(otherUser, 'soup')).toEqual([]);
   });
 
   test('returns each of many simultaneous matches on exactly one page', async () => {
