@@ -15,7 +15,7 @@ const NUMBER_CANDIDATES = [1, 250];
 const NESTING_DEPTH = 5000;
 
 /** JSON texts, because JSON.stringify cannot produce some of them. */
-export const BAD_JSON_VALUES = {
+export const INVALID_JSON_VALUES = {
   null: 'null',
   'a boolean': 'true',
   'an empty string': '""',

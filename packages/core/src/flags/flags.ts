@@ -3,7 +3,7 @@ import { CHALLENGE_TEMPLATES } from '../challenges/challenge.ts';
 import { DEFAULT_FLAGS } from './default-flags.ts';
 
 /** The server's configuration maps each version to a model id. */
-export const RECOGNITION_MODEL_VERSIONS = ['stable', 'candidate'] as const;
+const RECOGNITION_MODEL_VERSIONS = ['stable', 'candidate'] as const;
 
 export type RecognitionModelVersion = (typeof RECOGNITION_MODEL_VERSIONS)[number];
 

@@ -4,7 +4,7 @@ import type { LocalDate } from '../time/local-date.ts';
 import { inviteCodeInputSchema } from './invite.ts';
 
 export const COACH_LINK_STATUSES = ['active', 'revoked'] as const;
-export const SHARING_SCOPES = ['all_history', 'from_today'] as const;
+const SHARING_SCOPES = ['all_history', 'from_today'] as const;
 
 export type CoachLinkStatus = (typeof COACH_LINK_STATUSES)[number];
 export type SharingScope = (typeof SHARING_SCOPES)[number];

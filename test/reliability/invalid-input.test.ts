@@ -2,7 +2,7 @@ import { buildRequest, endpoints, newEntrySchemas } from '@food-journal/core';
 import { describe, expect, test } from 'vitest';
 import { setUpTestServer } from '../support/server/test-server.ts';
 import {
-  BAD_JSON_VALUES,
+  INVALID_JSON_VALUES,
   buildNewEntryInputs,
   buildValidValue,
   listReplacements,
@@ -33,7 +33,7 @@ function sendWithValue(user, name, input, json) {
 }
 
 /** Calls the endpoint once for each of its fields and each of `jsonValues`, and describes every response. */
-async function sendBadInputs(name, jsonValues) {
+async function sendInvalidInputs(name, jsonValues) {
   const user = await server.createUser({ isCoach: /invite|client/i.test(name) });
   const id = endpoints[name].path.includes(':userId') ? user.id : (await user.createEntry('meal')).id;
   const results = [];
@@ -54,13 +54,13 @@ const endpointNames = Object.keys(endpoints).filter(
 
 describe.each(endpointNames)('%s', (name) => {
   test('never answers an invalid value with a server error', async () => {
-    const results = await sendBadInputs(name, BAD_JSON_VALUES);
+    const results = await sendInvalidInputs(name, INVALID_JSON_VALUES);
 
     expect(results.filter(({ statusCode }) => statusCode >= 500)).toEqual([]);
   });
 
   test('refuses a value of the wrong type with a short message', async () => {
-    const results = await sendBadInputs(name, { 'deep nesting': BAD_JSON_VALUES['deep nesting'] });
+    const results = await sendInvalidInputs(name, { 'deep nesting': INVALID_JSON_VALUES['deep nesting'] });
 
     expect(results.filter(({ statusCode, message }) => statusCode < 400 || !(message?.length < 300))).toEqual(
       [],
