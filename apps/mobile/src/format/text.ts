@@ -16,6 +16,11 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Replaces the spaces of a short phrase, such as "64 g fat", with no-break spaces. */
+export function preventLineBreaks(phrase: string): string {
+  return phrase.replace(/ /g, '\u00a0');
+}
+
 /** Joins the non-empty parts with a middle dot. */
 export function joinDetails(parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');

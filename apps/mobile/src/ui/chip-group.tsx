@@ -49,7 +49,7 @@ export function SingleChoiceChips<Value extends string | number>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value === value ? null : option.value)}
-          style={shouldFillRow && styles.fillingChip}
+          shouldFillRow={shouldFillRow}
         />
       ))}
     </ChipGroup>
@@ -92,5 +92,4 @@ export function MultipleChoiceChips<Value extends string | number>({
 const styles = StyleSheet.create({
   group: { gap: spacing.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  fillingChip: { flexGrow: 1 },
 });

@@ -20,9 +20,20 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   variant?: 'muted' | 'accent' | 'outlined';
   /** Set on a chip that is a choice, together with the role `radio` or `checkbox`. */
   isSelected?: boolean;
+  /** Takes a share of the row's free width in place of most of the padding. */
+  shouldFillRow?: boolean;
 }
 
-export function Chip({ label, detail, icon, variant = 'muted', isSelected, style, ...props }: ChipProps) {
+export function Chip({
+  label,
+  detail,
+  icon,
+  variant = 'muted',
+  isSelected,
+  shouldFillRow = false,
+  style,
+  ...props
+}: ChipProps) {
   const colors = useColors();
   const { foreground, background } = VARIANT_COLORS[isSelected ? 'selected' : variant];
   const borderColor = variant === 'outlined' ? colors.border : colors[background];
@@ -30,10 +41,16 @@ export function Chip({ label, detail, icon, variant = 'muted', isSelected, style
     <Touchable
       aria-checked={isSelected}
       hasSelectionHaptic={isSelected !== undefined}
-      style={[styles.touchTarget, style]}
+      style={[styles.touchTarget, shouldFillRow && styles.fillingTouchTarget, style]}
       {...props}
     >
-      <View style={[styles.chip, { backgroundColor: colors[background], borderColor }]}>
+      <View
+        style={[
+          styles.chip,
+          shouldFillRow && styles.fillingChip,
+          { backgroundColor: colors[background], borderColor },
+        ]}
+      >
         {icon && <Icon icon={icon} size="sm" color={foreground} />}
         <Text variant="labelStrong" color={foreground} style={styles.label}>
           {label}
@@ -57,5 +74,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
+  fillingTouchTarget: { flexGrow: 1 },
+  fillingChip: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

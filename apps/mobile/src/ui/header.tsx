@@ -33,6 +33,7 @@ export function Header({ title, children }: HeaderProps) {
 }
 
 interface BackHeaderProps extends Partial<HeaderProps> {
+  maxTitleLineCount?: number;
   subtitle?: string;
   /** Content before the title, such as an `Avatar`. */
   leading?: ReactNode;
@@ -40,7 +41,14 @@ interface BackHeaderProps extends Partial<HeaderProps> {
 }
 
 /** The header of a pushed screen. Without `title`, `children` can fill the row. */
-export function BackHeader({ title, subtitle, leading, onBack, children }: BackHeaderProps) {
+export function BackHeader({
+  title,
+  maxTitleLineCount = 2,
+  subtitle,
+  leading,
+  onBack,
+  children,
+}: BackHeaderProps) {
   const goBack = useGoBack();
   return (
     <View style={styles.header}>
@@ -54,7 +62,7 @@ export function BackHeader({ title, subtitle, leading, onBack, children }: BackH
       {leading}
       {title !== undefined && (
         <View style={styles.titles}>
-          <Text variant="title" role="heading" numberOfLines={2}>
+          <Text variant="title" role="heading" numberOfLines={maxTitleLineCount}>
             {title}
           </Text>
           {subtitle !== undefined && (

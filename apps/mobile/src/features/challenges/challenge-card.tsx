@@ -12,6 +12,7 @@ import { Card } from '../../ui/card.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 import { useProfile } from '../account/use-profile.ts';
 import { useCurrentDate } from '../journal/data/use-current-date.ts';
 import { FigureRow } from '../insights/figure-row.tsx';
@@ -26,11 +27,12 @@ interface ChallengeCardProps extends ChallengeHistoryProps {
 
 export function ChallengeCard({ challenge, today, menu, hint, onOpenDay }: ChallengeCardProps) {
   const subtitle = useChallengeSubtitle(challenge);
+  const hasLargeText = useHasLargeText();
   const { icon, tone } = TEMPLATE_APPEARANCES[challenge.template];
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconCircle icon={icon} tone={tone} />
+        {!hasLargeText && <IconCircle icon={icon} tone={tone} />}
         <View style={styles.titles}>
           <Text variant="bodyStrong" role="heading">
             {challenge.title}

@@ -7,7 +7,7 @@ import {
   type VolumeUnit,
 } from '@food-journal/core';
 import type { Formatter } from '../../format/formatter.ts';
-import { capitalizeText, formatDuration, joinDetails } from '../../format/text.ts';
+import { capitalizeText, formatDuration, joinDetails, preventLineBreaks } from '../../format/text.ts';
 import {
   ENERGY_OPTIONS,
   getRatingLabel,
@@ -78,9 +78,9 @@ export function describeNutrition(
 ): string {
   return joinDetails([
     kcal !== null && `${formatNumber(kcal)} kcal`,
-    proteinGrams !== null && `${formatNumber(proteinGrams)} g protein`,
-    carbsGrams !== null && `${formatNumber(carbsGrams)} g carbs`,
-    fatGrams !== null && `${formatNumber(fatGrams)} g fat`,
+    proteinGrams !== null && preventLineBreaks(`${formatNumber(proteinGrams)} g protein`),
+    carbsGrams !== null && preventLineBreaks(`${formatNumber(carbsGrams)} g carbs`),
+    fatGrams !== null && preventLineBreaks(`${formatNumber(fatGrams)} g fat`),
   ]);
 }
 

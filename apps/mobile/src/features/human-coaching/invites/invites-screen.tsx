@@ -36,7 +36,7 @@ export function InvitesScreen() {
         )}
         {query.data?.length === 0 && (
           <Text variant="label" color="textSecondary">
-            {`None at the moment. A code works once and lasts ${INVITE_LIFETIME_DAYS} days.`}
+            {`None at the moment.\nA code works once and lasts ${INVITE_LIFETIME_DAYS} days.`}
           </Text>
         )}
         {query.data?.map((invite) => (

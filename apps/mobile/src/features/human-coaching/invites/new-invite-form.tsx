@@ -42,7 +42,7 @@ export function NewInviteForm() {
         control={control}
         name="label"
         label="Client’s name (optional)"
-        placeholder="Who is this code for?"
+        placeholder="Who it’s for"
         maxLength={MAX_DISPLAY_NAME_LENGTH}
         invalidMessage="This name has a character that can’t be saved."
         autoCapitalize="words"

@@ -30,9 +30,7 @@ export function InviteCodeForm({ onValidCode }: { onValidCode: (code: string) =>
       <Text variant="display" role="heading">
         Enter your coach’s code
       </Text>
-      <Text color="textSecondary">
-        Nothing is shared yet. You’ll see who it’s from and what they could see before you agree.
-      </Text>
+      <Text color="textSecondary">Nothing is shared until you agree.</Text>
       <FormTextField
         control={control}
         name="code"

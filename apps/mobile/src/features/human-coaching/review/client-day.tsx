@@ -65,7 +65,12 @@ export function ClientDay({ client, date, newEntryIds }: ClientDayProps) {
       <DayTiles entries={entries} volumeUnit={volumeUnit} />
       {showMacros && <NutritionSummary entries={entries} />}
       {entries.length === 0 ? (
-        <EmptyState icon={NotebookText} tone="neutral" title="No entries on this day" />
+        <EmptyState
+          icon={NotebookText}
+          tone="neutral"
+          title="No entries on this day"
+          message="Whatever they log and share appears here."
+        />
       ) : (
         <Timeline
           entries={entries}

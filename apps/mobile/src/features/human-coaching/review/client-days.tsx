@@ -3,12 +3,13 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joinDetails } from '../../../format/text.ts';
+import { joinDetails, preventLineBreaks } from '../../../format/text.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { Button } from '../../../ui/button.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
+import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { useCurrentDate } from '../../journal/data/use-current-date.ts';
 import { ClientDay } from './client-day.tsx';
 import type { ReviewPaging } from './use-review-paging.ts';
@@ -69,7 +70,8 @@ interface DayHeadingProps {
 
 function DayHeading({ date, newEntryCount, hasPreviousDay, hasNextDay, onSelectDate }: DayHeadingProps) {
   const { formatRelativeDate } = useFormatter();
-  const dateText = formatRelativeDate(date, useCurrentDate(), 'weekdayDayMonth');
+  const dateStyle = useHasLargeText() ? 'shortWeekdayDayMonth' : 'weekdayDayMonth';
+  const dateText = formatRelativeDate(date, useCurrentDate(), dateStyle);
   return (
     <View style={styles.heading}>
       <IconButton
@@ -80,7 +82,7 @@ function DayHeading({ date, newEntryCount, hasPreviousDay, hasNextDay, onSelectD
         onPress={() => onSelectDate(addDays(date, -1))}
       />
       <Text variant="bodyStrong" role="heading" align="center" style={styles.date}>
-        {joinDetails([dateText, newEntryCount > 0 && `${newEntryCount} new`])}
+        {joinDetails([dateText, newEntryCount > 0 && preventLineBreaks(`${newEntryCount} new`)])}
       </Text>
       <IconButton
         icon={ChevronRight}

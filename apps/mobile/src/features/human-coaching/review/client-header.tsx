@@ -38,6 +38,7 @@ export function ClientHeader({ client }: { client: ClientSummary }) {
   return (
     <BackHeader
       title={name}
+      maxTitleLineCount={hasLargeText ? 1 : 2}
       subtitle={joinDetails(['Read-only', !hasLargeText && detail])}
       leading={hasAvatar && <Avatar name={name} />}
     >

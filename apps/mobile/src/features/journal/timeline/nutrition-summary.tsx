@@ -11,11 +11,15 @@ export function NutritionSummary({ entries }: { entries: readonly Entry[] }) {
   const formatter = useFormatter();
   const totals = computeNutritionTotals(entries);
   if (totals.coveredMealCount === 0) return null;
+  const mealCountText = formatCount(totals.mealCount, 'meal');
+  const isEveryMealCovered = totals.coveredMealCount === totals.mealCount;
   return (
     <Card accessible tone="neutral" style={{ paddingVertical: spacing.md }}>
       <Text variant="labelStrong">{describeNutrition(totals, formatter)}</Text>
       <Text variant="caption" color="textSecondary">
-        {`Estimated from ${totals.coveredMealCount} of ${formatCount(totals.mealCount, 'meal')}`}
+        {isEveryMealCovered
+          ? `Estimated from ${mealCountText}`
+          : `Estimated from ${totals.coveredMealCount} of ${mealCountText}`}
       </Text>
     </Card>
   );

@@ -1,9 +1,12 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { useColors } from '../../../ui/theme.ts';
+
+// At the default font scale; in a shorter window the illustration pushes the action off the screen.
+const MIN_ILLUSTRATION_WINDOW_HEIGHT = 700;
 
 const FORK_PATH = 'M6 24v26a10 10 0 0 0 20 0V24M16 24v90';
 const KNIFE_PATH = 'M188 114V24c-9 7-13 24-13 46h13';
@@ -38,6 +41,8 @@ export function EmptyDay({ isToday, onTakePhoto, onAddEntry }: EmptyDayProps) {
 
 function PlateIllustration() {
   const colors = useColors();
+  const { height, fontScale } = useWindowDimensions();
+  if (height / fontScale < MIN_ILLUSTRATION_WINDOW_HEIGHT) return null;
   return (
     <View aria-hidden>
       <Svg width={200} height={136} viewBox="0 0 200 136">

@@ -5,6 +5,7 @@ import { Button } from '../../../ui/button.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { radius, shadows, sizes, spacing, useColors } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
+import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 
 /** The bottom padding that lets content scroll clear of the buttons. */
 export const FLOATING_ACTIONS_HEIGHT = sizes.floatingButton + 2 * spacing.lg;
@@ -17,11 +18,13 @@ interface FloatingActionsProps {
 
 export function FloatingActions({ isToday, onReturnToToday, onAddEntry }: FloatingActionsProps) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.actions}>
       {!isToday && (
         <Button
-          label="Back to today"
+          label={hasLargeText ? 'Today' : 'Back to today'}
+          aria-label="Back to today"
           trailingIcon={ArrowRight}
           variant="secondary"
           size="small"
