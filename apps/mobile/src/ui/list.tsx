@@ -47,6 +47,7 @@ export function ListSection({ title, footer, children }: ListSectionProps) {
 interface RowContent {
   title: string;
   subtitle?: string;
+  /** Omitted with large text, which needs the full row width. */
   icon?: LucideIcon;
   tone?: Tone;
 }
@@ -78,7 +79,7 @@ export function ListRow({
   const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {leading ?? (icon && <IconCircle icon={icon} tone={tone} size="sm" />)}
+      {leading ?? (icon && !hasLargeText && <IconCircle icon={icon} tone={tone} size="sm" />)}
       <View style={hasLargeText ? styles.stackedBody : styles.inlineBody}>
         <View style={hasLargeText ? styles.stackedTexts : styles.texts}>
           <Text variant="bodyStrong" color={isDestructive ? 'destructive' : 'text'}>

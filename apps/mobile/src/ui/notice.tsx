@@ -5,10 +5,12 @@ import { Button, type Action } from './button.tsx';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
 import { getToneColors, radius, spacing, useColors, type Tone } from './theme.ts';
+import { useHasLargeText } from './use-has-large-text.ts';
 
 interface NoticeProps {
   title?: string;
   message: string;
+  /** Omitted with large text, which needs the full width. */
   icon?: LucideIcon;
   tone?: Tone;
   /** `alert` for the failure of something that the user just did. */
@@ -26,10 +28,11 @@ export function Notice({
   actions = [],
 }: NoticeProps) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { foreground, background } = getToneColors(tone);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon icon={icon} color={foreground} />
+      {!hasLargeText && <Icon icon={icon} color={foreground} />}
       <View style={styles.body}>
         <View accessible role={role} aria-live="polite">
           {title !== undefined && <Text variant="labelStrong">{title}</Text>}

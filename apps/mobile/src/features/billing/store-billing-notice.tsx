@@ -14,7 +14,7 @@ export function StoreBillingNotice() {
     <Notice
       icon={CreditCard}
       tone="mood"
-      title={`Your subscription (${getProductName(subscription.productId)}) still renews`}
+      title={`Your subscription to ${getProductName(subscription.productId)} still renews`}
       message={`We can’t stop it for you. Cancel it in ${STORE_NAMES[subscription.store]} so that you aren’t charged again.`}
       actions={[{ label: 'Manage subscription', onPress: () => openStoreSubscriptions(subscription) }]}
     />

@@ -10,7 +10,7 @@ export function ConnectionsStep() {
     <OnboardingStepScreen
       step="connections"
       title="See the whole picture"
-      message="Wear a glucose monitor or a strap? Its readings, workouts and sleep can appear beside your meals."
+      message="Wear a glucose monitor or a strap? See your readings, workouts and sleep beside your meals."
       onContinue={() => saveProfile({ onboardingStep: 'complete' })}
     >
       <ListSection footer="Both are optional. You can connect them later in Settings.">

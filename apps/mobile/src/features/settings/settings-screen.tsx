@@ -11,6 +11,7 @@ import { Header } from '../../ui/header.tsx';
 import { ListRow, ListSection } from '../../ui/list.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 import { EmailNotice } from '../account/details/email-notice.tsx';
 import { useProfile } from '../account/use-profile.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
@@ -27,16 +28,19 @@ export function SettingsScreen() {
   const { displayName, email, role } = useProfile();
   const openLegalPage = useOpenLegalPage();
   const signOut = useSignOut();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Screen hasTabBar header={<Header title="Settings" />}>
       <ListSection>
         <ListRow
-          leading={<Avatar name={displayName || (email ?? '')} tone="accent" />}
+          leading={!hasLargeText && <Avatar name={displayName || (email ?? '')} tone="accent" />}
           title={displayName || 'Your account'}
           subtitle={email ?? undefined}
           onPress={() => router.push('/account')}
         />
+      </ListSection>
+      <ListSection>
         <PlanRow />
       </ListSection>
       <EmailNotice />

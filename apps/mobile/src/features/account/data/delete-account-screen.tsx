@@ -76,7 +76,7 @@ export function DeleteAccountScreen() {
         <ListRow
           icon={Download}
           title="Export my journal"
-          subtitle="Keep a copy of your entries and photos."
+          subtitle="Keep your entries and photos."
           onPress={() => router.push('/export')}
         />
       </ListSection>

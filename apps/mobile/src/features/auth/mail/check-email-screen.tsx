@@ -22,7 +22,7 @@ export function CheckEmailScreen() {
     <Screen header={<BackHeader />}>
       <Introduction
         title="Check your inbox"
-        message={`We’ve sent a link and a code to ${email}. Open the link on this phone, or type the code here.`}
+        message={`We’ve sent ${email} a link and a code. Open the link on this phone, or type the code here.`}
       />
       <CodeForm
         submitLabel="Continue"

@@ -102,7 +102,7 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xl, paddingTop: spacing.xxxl },
+  content: { paddingTop: spacing.lg },
   form: { flexGrow: 1, gap: spacing.md },
   createAccount: { justifyContent: 'center', minHeight: sizes.touchTarget },
 });

@@ -6,7 +6,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/button.tsx';
-import { ChipGroup } from '../../../ui/chip-group.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -60,7 +59,7 @@ function LapsedIntro({ reason }: { reason: string }) {
       <Text color="textSecondary">
         {reason} Everything you logged stays yours, and a plan lets you add to it.
       </Text>
-      <ChipGroup>
+      <View style={styles.journalActions}>
         <Button
           label="Read my journal"
           icon={BookOpen}
@@ -75,7 +74,7 @@ function LapsedIntro({ reason }: { reason: string }) {
           size="small"
           onPress={() => router.push('/export')}
         />
-      </ChipGroup>
+      </View>
     </View>
   );
 }
@@ -102,5 +101,6 @@ function UnverifiedPlanScreen() {
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.md, paddingBottom: spacing.sm },
+  journalActions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   actions: { gap: spacing.sm, minWidth: 230 },
 });

@@ -14,7 +14,7 @@ export function CalendarScreen() {
     <Screen header={<BackHeader title="Calendar" />}>
       <MonthView
         initialDate={date && localDateSchema.isValidSync(date) ? date : currentDate}
-        emptyMessage="Nothing logged this month. Choose a day to add something."
+        emptyMessage="Nothing logged this month. Pick a day to begin."
         onSelectDate={(selectedDate) => router.dismissTo({ pathname: '/', params: { date: selectedDate } })}
       />
     </Screen>

@@ -93,7 +93,13 @@ function DayCell({ date, day, currentDate, onPress }: DayCellProps) {
         {day?.coverMeal && (
           <MealPhoto meal={day.coverMeal} size="thumbnail" style={StyleSheet.absoluteFill} />
         )}
-        <View style={[styles.dayNumber, { backgroundColor: isToday ? colors.accent : colors.background }]}>
+        <View
+          style={[
+            styles.dayNumber,
+            day?.coverMeal && { backgroundColor: colors.background },
+            isToday && { backgroundColor: colors.accent },
+          ]}
+        >
           <Text
             variant="captionStrong"
             color={isToday ? 'onAccent' : 'text'}

@@ -5,6 +5,7 @@ import { useFormatter } from '../../../format/use-formatter.ts';
 import { TouchableCard } from '../../../ui/card.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { radius, spacing } from '../../../ui/theme.ts';
+import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { useProfile } from '../../account/use-profile.ts';
 import { useCurrentDate } from '../data/use-current-date.ts';
 import { describeEntry, formatJournalTime } from '../describe-entry.ts';
@@ -19,6 +20,7 @@ export function SearchResultCard({ entry }: { entry: Entry }) {
   const formatter = useFormatter();
   const openEntry = useOpenEntry();
   const currentDate = useCurrentDate();
+  const hasLargeText = useHasLargeText();
   const { title, subtitle } = describeEntry(entry, formatter, useProfile().volumeUnit);
   const details = joinDetails([subtitle, 'note' in entry && entry.note]);
   const isThisYear = entry.localDate.startsWith(currentDate.slice(0, 4));
@@ -29,7 +31,11 @@ export function SearchResultCard({ entry }: { entry: Entry }) {
   );
 
   return (
-    <TouchableCard hasPadding={false} onPress={() => openEntry(entry)} style={styles.card}>
+    <TouchableCard
+      hasPadding={false}
+      onPress={() => openEntry(entry)}
+      style={[styles.card, !hasLargeText && styles.inlineCard]}
+    >
       {entry.type === 'meal' ? (
         <MealPhoto meal={entry} size="thumbnail" style={styles.picture} />
       ) : (
@@ -37,7 +43,7 @@ export function SearchResultCard({ entry }: { entry: Entry }) {
           <EntryIcon entry={entry} />
         </View>
       )}
-      <View style={styles.texts}>
+      <View style={!hasLargeText && styles.inlineTexts}>
         <Text variant="caption" color="textSecondary">
           {joinDetails([date, formatJournalTime(entry, formatter)])}
         </Text>
@@ -55,13 +61,8 @@ export function SearchResultCard({ entry }: { entry: Entry }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginBottom: spacing.md,
-    padding: spacing.md,
-  },
+  card: { gap: spacing.md, marginBottom: spacing.md, padding: spacing.md },
+  inlineCard: { flexDirection: 'row', alignItems: 'center' },
   picture: {
     width: PICTURE_SIZE,
     height: PICTURE_SIZE,
@@ -69,5 +70,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.input,
   },
-  texts: { flex: 1 },
+  inlineTexts: { flex: 1 },
 });

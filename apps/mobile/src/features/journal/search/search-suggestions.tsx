@@ -1,5 +1,6 @@
 import type { Entry } from '@food-journal/core';
 import Search from 'lucide-react-native/icons/search';
+import { View } from 'react-native';
 import { ChipGroup } from '../../../ui/chip-group.tsx';
 import { Chip } from '../../../ui/chip.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
@@ -11,7 +12,14 @@ const SCOPE_TEXT = 'Find meals and moods by food, note, tag or feeling, from any
 
 export function SearchSuggestions({ onSelect }: { onSelect: (text: string) => void }) {
   const suggestions = [...new Set(useRecentEntries().flatMap(listLabels))].slice(0, MAX_SUGGESTION_COUNT);
-  if (suggestions.length === 0) return <EmptyState icon={Search} title="Look back" message={SCOPE_TEXT} />;
+  if (suggestions.length === 0) {
+    // The wrapper keeps the empty state at the top of the screen, above the open keyboard.
+    return (
+      <View>
+        <EmptyState icon={Search} title="Look back" message={SCOPE_TEXT} />
+      </View>
+    );
+  }
 
   return (
     <>
