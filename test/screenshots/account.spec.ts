@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { signUpInBrowser, waitForMail } from '../support/browser/account.ts';
 import { waitForText } from '../support/browser/wait-for-text.ts';
 import { signUp } from '../support/server/accounts.ts';
-import { expect, test } from './fixtures.ts';
+import { test } from './fixtures.ts';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).click();

@@ -7,7 +7,7 @@ import { setTextScale } from '../support/browser/text-scale.ts';
 import { waitForText } from '../support/browser/wait-for-text.ts';
 import { buildGlucoseSamples, MEAL_RESPONSE_SAMPLES } from '../support/glucose.ts';
 import { insertRevokedStrapConnection } from '../support/server/strap-connection.ts';
-import { expect, test } from './fixtures.ts';
+import { test } from './fixtures.ts';
 
 const YESTERDAY = { from: '2027-01-13', to: '2027-01-13' };
 const READINGS_URL = '**/v1/glucose-readings';
