@@ -8,9 +8,12 @@ import {
   type VolumeUnit,
 } from '@food-journal/core';
 import type { DeviceLocale } from '../dependencies/device-locale.ts';
+import { formatQuantity, preventLineBreaks } from './text.ts';
 
 const ML_PER_LITRE = 1000;
 const MAX_AGE_WITHOUT_YEAR_DAYS = 300;
+/** A day of the month and the space between it and the month: "14 ", "14. ", or " 14" after the month. */
+const DAY_AND_SPACE_PATTERN = /\b\d{1,2}\.? | \d{1,2}(?=,|$)/;
 
 export const VOLUME_UNIT_LABELS: Record<VolumeUnit, string> = { ml: 'ml', fl_oz: 'fl oz' };
 
@@ -59,12 +62,25 @@ function formatUtcFields(time: Date, languageTag: string, options: Intl.DateTime
   return format.format(time);
 }
 
+/**
+ * Merges two dates of one month in the locale's own order: "January 11" and "January 17" give
+ * "January 11 – 17". Hermes has no `formatRange`, and its `formatToParts` is unreliable on iOS.
+ */
+function mergeDateTexts(fromText: string, toText: string): string {
+  const toTokens = toText.split(/(\d+)/);
+  return fromText
+    .split(/(\d+)/)
+    .map((token, index) => (token === toTokens[index] ? token : `${token} – ${toTokens[index]}`))
+    .join('');
+}
+
 export function createFormatter({
   languageTag,
   uses24HourClock,
 }: Pick<DeviceLocale, 'languageTag' | 'uses24HourClock'>) {
   function formatDate(localDate: LocalDate, style: DateStyle): string {
-    return formatUtcFields(new Date(localDate), languageTag, DATE_STYLES[style]);
+    const text = formatUtcFields(new Date(localDate), languageTag, DATE_STYLES[style]);
+    return text.replace(DAY_AND_SPACE_PATTERN, preventLineBreaks);
   }
 
   /** Returns "Today", "Yesterday", the date in `style`, or an old date with its year. */
@@ -79,14 +95,21 @@ export function createFormatter({
     return formatDate(localDate, ageDays > MAX_AGE_WITHOUT_YEAR_DAYS ? 'shortDayMonthYear' : style);
   }
 
-  /** Hermes has no `Intl.DateTimeFormat.prototype.formatRange`. */
-  function formatDateRange({ from, to }: DateRange): string {
-    return `${formatDate(from, 'shortDayMonth')} – ${formatDate(to, 'shortDayMonth')}`;
+  /** Returns "11 – 17 January" or "25 Jan – 1 Feb", with the year when the range ended in an earlier one. */
+  function formatDateRange({ from, to }: DateRange, currentDate: LocalDate): string {
+    const hasYear = to.slice(0, 4) < currentDate.slice(0, 4);
+    if (from.slice(0, 7) === to.slice(0, 7)) {
+      const style = hasYear ? 'dayMonthYear' : 'dayMonth';
+      return mergeDateTexts(formatDate(from, style), formatDate(to, style));
+    }
+    return `${formatDate(from, 'shortDayMonth')} – ${formatDate(to, hasYear ? 'shortDayMonthYear' : 'shortDayMonth')}`;
   }
 
   function formatWallClockTime(wallClockTime: Date): string {
     const hourCycle = uses24HourClock ? 'h23' : 'h12';
-    return formatUtcFields(wallClockTime, languageTag, { hour: 'numeric', minute: '2-digit', hourCycle });
+    return preventLineBreaks(
+      formatUtcFields(wallClockTime, languageTag, { hour: 'numeric', minute: '2-digit', hourCycle }),
+    );
   }
 
   /** Formats the time that a clock showed where `instant` happened; by default, in the device's zone. */
@@ -118,13 +141,14 @@ export function createFormatter({
 
   /** Returns "250 ml" or "8.5 fl oz". */
   function formatVolume(volumeMl: number, unit: VolumeUnit): string {
-    return `${formatNumberInput(convertVolumeFromMl(volumeMl, unit))} ${VOLUME_UNIT_LABELS[unit]}`;
+    const amountText = formatNumberInput(convertVolumeFromMl(volumeMl, unit));
+    return formatQuantity(amountText, preventLineBreaks(VOLUME_UNIT_LABELS[unit]));
   }
 
   /** Like `formatVolume`, but in litres from 1000 ml: "1.25 L". */
   function formatVolumeTotal(volumeMl: number, unit: VolumeUnit): string {
     if (unit === 'fl_oz' || volumeMl < ML_PER_LITRE) return formatVolume(volumeMl, unit);
-    return `${formatNumber(volumeMl / ML_PER_LITRE, 2)} L`;
+    return formatQuantity(formatNumber(volumeMl / ML_PER_LITRE, 2), 'L');
   }
 
   return {

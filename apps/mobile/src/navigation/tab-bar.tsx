@@ -1,12 +1,10 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { COMPACT_MAX_FONT_SCALE } from '../ui/font-scale.tsx';
 import { Text } from '../ui/text.tsx';
 import { iconSizes, radius, sizes, spacing, useColors } from '../ui/theme.ts';
 import { Touchable } from '../ui/touchable.tsx';
-
-// At this scale the longest label still fits a quarter of a 320 pt screen.
-const MAX_LABEL_FONT_SCALE = 1.4;
 
 type TabOptions = BottomTabBarProps['descriptors'][string]['options'];
 
@@ -73,7 +71,7 @@ function Tab({ options: { title, tabBarIcon, tabBarBadge }, isSelected, onPress 
       <Text
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={colorName}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         numberOfLines={1}
       >
         {title}

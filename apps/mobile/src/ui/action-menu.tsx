@@ -3,10 +3,11 @@ import { useRef, useState } from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type Action } from './button.tsx';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from './font-scale.tsx';
 import { IconButton, type IconButtonVariant } from './icon-button.tsx';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
-import { radius, sizes, spacing, useColors } from './theme.ts';
+import { ColorsContext, radius, sizes, spacing, useSheetColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 export interface MenuAction extends Action {
@@ -22,7 +23,7 @@ interface ActionMenuProps {
 
 /** An ellipsis button and the menu that it opens. */
 export function ActionMenu({ label = 'More options', variant, actions }: ActionMenuProps) {
-  const colors = useColors();
+  const colors = useSheetColors();
   const insets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
   const selectedActionRef = useRef<MenuAction | null>(null);
@@ -61,15 +62,19 @@ export function ActionMenu({ label = 'More options', variant, actions }: ActionM
             onAccessibilityEscape={closeMenu}
             style={[
               styles.sheet,
-              { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, spacing.lg) },
+              { backgroundColor: colors.background, paddingBottom: Math.max(insets.bottom, spacing.lg) },
             ]}
           >
-            <ScrollView role="menu" alwaysBounceVertical={false}>
-              {actions.map((action) => (
-                <MenuItem key={action.label} {...action} onPress={() => handleSelect(action)} />
-              ))}
-            </ScrollView>
-            <Button label="Cancel" variant="secondary" onPress={closeMenu} />
+            <ColorsContext value={colors}>
+              <MaxFontScaleContext value={MAX_FONT_SCALE}>
+                <ScrollView role="menu" alwaysBounceVertical={false}>
+                  {actions.map((action) => (
+                    <MenuItem key={action.label} {...action} onPress={() => handleSelect(action)} />
+                  ))}
+                </ScrollView>
+                <Button label="Cancel" variant="secondary" onPress={closeMenu} />
+              </MaxFontScaleContext>
+            </ColorsContext>
           </View>
         </View>
       </Modal>

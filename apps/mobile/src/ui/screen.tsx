@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CompactFontScale } from './font-scale.tsx';
 import { spacing, useColors } from './theme.ts';
 
 interface ScreenProps extends Pick<ScrollViewProps, 'onScroll'> {
@@ -57,7 +58,7 @@ export function Screen({
     <View
       style={[styles.fill, { backgroundColor: colors.background, paddingTop: hasTopInset ? insets.top : 0 }]}
     >
-      {header}
+      <CompactFontScale>{header}</CompactFontScale>
       {isScrollable ? (
         <KeyboardAwareScrollView
           key={contentKey}
@@ -98,7 +99,7 @@ export function Screen({
             { backgroundColor: colors.background, paddingBottom: bottomInset + spacing.md },
           ]}
         >
-          {footer}
+          <CompactFontScale>{footer}</CompactFontScale>
         </KeyboardStickyView>
       ) : null}
     </View>

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import type { Option } from './chip-group.tsx';
 import { Text } from './text.tsx';
-import { radius, shadows, sizes, spacing, useColors } from './theme.ts';
+import { shadows, sizes, spacing, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
+import { useHasLargeText } from './use-has-large-text.ts';
 
 const TRACK_INSET = 3;
+const TRACK_RADIUS = sizes.touchTarget / 2;
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
@@ -25,8 +27,15 @@ export function SegmentedControl<Value extends string | number>({
   role = 'radiogroup',
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
+  // Two labels can wrap side by side. Tabs stay in a row, since their header limits the font scale.
+  const isVertical = hasLargeText && role === 'radiogroup' && options.length > 2;
   return (
-    <View role={role} aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+    <View
+      role={role}
+      aria-label={label}
+      style={[styles.track, !isVertical && styles.horizontalTrack, { backgroundColor: colors.surfaceMuted }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         const accessibilityProps =
@@ -59,12 +68,14 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: sizes.touchTarget / 2 },
-  touchTarget: { flexGrow: 1, minWidth: sizes.touchTarget, maxWidth: '100%', padding: TRACK_INSET },
+  track: { borderRadius: TRACK_RADIUS },
+  horizontalTrack: { flexDirection: 'row' },
+  touchTarget: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, padding: TRACK_INSET },
   segment: {
+    flexGrow: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget - 2 * TRACK_INSET,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radius.full,
+    paddingVertical: spacing.xs,
+    borderRadius: TRACK_RADIUS - TRACK_INSET,
   },
 });

@@ -10,8 +10,9 @@ import {
 } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CompactFontScale } from './font-scale.tsx';
 import { Text } from './text.tsx';
-import { radius, sizes, spacing, useColors } from './theme.ts';
+import { ColorsContext, radius, sizes, spacing, useSheetColors } from './theme.ts';
 import { useHideToastOnMount } from './toast.tsx';
 
 const FIELD_ERROR_HEIGHT = spacing.xxxl;
@@ -30,7 +31,7 @@ interface SheetProps {
  * keyboard; this limits its height to the remaining space.
  */
 export function Sheet({ title, accessory, footer, children }: SheetProps) {
-  const colors = useColors();
+  const colors = useSheetColors();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
@@ -51,28 +52,34 @@ export function Sheet({ title, accessory, footer, children }: SheetProps) {
   }
 
   return (
-    <View style={[styles.sheet, { backgroundColor: colors.background, maxHeight, paddingBottom }]}>
-      <View style={[styles.grabber, { backgroundColor: colors.border }]} />
-      <ScrollView
-        ref={scrollViewRef}
-        onLayout={scrollToFocusedInput}
-        nestedScrollEnabled
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-      >
-        <View ref={contentRef} collapsable={false} style={styles.content}>
-          <View style={styles.header}>
-            <Text variant="title" role="heading" style={styles.title}>
-              {title}
-            </Text>
-            {accessory}
+    <ColorsContext value={colors}>
+      <View style={[styles.sheet, { backgroundColor: colors.background, maxHeight, paddingBottom }]}>
+        <View style={[styles.grabber, { backgroundColor: colors.border }]} />
+        <ScrollView
+          ref={scrollViewRef}
+          onLayout={scrollToFocusedInput}
+          nestedScrollEnabled
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+        >
+          <View ref={contentRef} collapsable={false} style={styles.content}>
+            <View style={styles.header}>
+              <Text variant="title" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              {accessory}
+            </View>
+            {children}
           </View>
-          {children}
-        </View>
-      </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </View>
+        </ScrollView>
+        {footer ? (
+          <View style={styles.footer}>
+            <CompactFontScale>{footer}</CompactFontScale>
+          </View>
+        ) : null}
+      </View>
+    </ColorsContext>
   );
 }
 

@@ -9,8 +9,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { FieldError } from './field-error.tsx';
+import { MAX_FONT_SCALE } from './font-scale.tsx';
 import { Icon } from './icon.tsx';
-import { MAX_FONT_SCALE, Text } from './text.tsx';
+import { Text } from './text.tsx';
 import { radius, sizes, spacing, typography, useColors } from './theme.ts';
 
 const BORDER_WIDTH = 1;

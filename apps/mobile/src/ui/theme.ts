@@ -57,6 +57,22 @@ const darkColors: Colors = {
   onScrim: '#FFFFFF',
 };
 
+// A scrim cannot visibly darken the dark background, so a sheet is one step lighter than the screen under it.
+const darkSheetColors: Colors = {
+  ...darkColors,
+  background: '#262126',
+  surface: '#332D33',
+  surfaceMuted: '#3A343A',
+  surfaceSelected: '#625961',
+  border: '#4D454D',
+  accentMuted: '#483245',
+  moodMuted: '#483422',
+  waterMuted: '#223949',
+  sleepMuted: '#333254',
+  movementMuted: '#403A1E',
+  glucoseMuted: '#1F3E3E',
+};
+
 export const themes = { light: lightColors, dark: darkColors };
 
 /** The app root subscribes to the system's colour scheme once, instead of every text and icon. */
@@ -64,6 +80,10 @@ export const ColorsContext = createContext<Colors>(themes.light);
 
 export function useColors(): Colors {
   return use(ColorsContext);
+}
+
+export function useSheetColors(): Colors {
+  return useColors() === lightColors ? lightColors : darkSheetColors;
 }
 
 /** A foreground colour that has a matching muted background. */

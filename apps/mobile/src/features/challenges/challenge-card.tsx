@@ -76,12 +76,13 @@ export function ChallengeDetails({ challenge, today, onOpenDay }: ChallengeHisto
 export function useChallengeSubtitle({ startedOn, endedOn, waterGoalMl }: ChallengeHistory): string {
   const { formatDate, formatDateRange, formatVolumeTotal } = useFormatter();
   const { volumeUnit } = useProfile();
-  const isOlderThanYear = getDaysBetween(startedOn, useCurrentDate()) >= 365;
+  const today = useCurrentDate();
+  const isOlderThanYear = getDaysBetween(startedOn, today) >= 365;
   return joinDetails([
     waterGoalMl !== null && `${formatVolumeTotal(waterGoalMl, volumeUnit)} a day`,
     endedOn === null
       ? `Since ${formatDate(startedOn, isOlderThanYear ? 'dayMonthYear' : 'dayMonth')}`
-      : formatDateRange({ from: startedOn, to: endedOn }),
+      : formatDateRange({ from: startedOn, to: endedOn }, today),
   ]);
 }
 

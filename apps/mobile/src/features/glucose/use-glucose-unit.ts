@@ -6,6 +6,7 @@ import {
   type GlucoseUnit,
 } from '@food-journal/core';
 import { useLocale } from '../../format/locale-provider.tsx';
+import { preventLineBreaks } from '../../format/text.ts';
 import { useProfile } from '../account/use-profile.ts';
 
 /** The signed-in user's setting, or the default of the device's region. */
@@ -20,6 +21,7 @@ export function useGlucoseFormatter() {
   return {
     unitLabel: GLUCOSE_UNIT_LABELS[unit],
     formatValue: (glucoseMgDl: number) => formatGlucoseValue(glucoseMgDl, unit, languageTag),
-    formatValueWithUnit: (glucoseMgDl: number) => formatGlucose(glucoseMgDl, unit, languageTag),
+    formatValueWithUnit: (glucoseMgDl: number) =>
+      preventLineBreaks(formatGlucose(glucoseMgDl, unit, languageTag)),
   };
 }

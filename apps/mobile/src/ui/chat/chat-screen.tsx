@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CompactFontScale } from '../font-scale.tsx';
 import { spacing, useColors } from '../theme.ts';
 
 interface ChatScreenProps {
@@ -27,9 +28,13 @@ export function ChatScreen({ header, footer, hasTabBar = false, children }: Chat
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
-        {header}
+        <CompactFontScale>{header}</CompactFontScale>
         <View style={styles.fill}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <CompactFontScale>{footer}</CompactFontScale>
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,8 +1,8 @@
 import { MAX_TEXT_LENGTH } from '@food-journal/core';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../font-scale.tsx';
 import { IconButton } from '../icon-button.tsx';
-import { MAX_FONT_SCALE } from '../text.tsx';
 import { radius, sizes, spacing, typography, useColors } from '../theme.ts';
 
 const MAX_INPUT_HEIGHT = 132;

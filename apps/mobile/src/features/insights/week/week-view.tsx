@@ -40,7 +40,6 @@ export function WeekView({ clientId, earliestDate, onOpenDay }: WeekViewProps) {
   // Relative to today, so that the view follows the start of a new week.
   const [weekOffset, setWeekOffset] = useState(0);
   const week = getWeekRange(addDays(today, 7 * weekOffset));
-  const year = week.to.slice(0, 4);
 
   return (
     <>
@@ -53,9 +52,7 @@ export function WeekView({ clientId, earliestDate, onOpenDay }: WeekViewProps) {
           onPress={() => setWeekOffset(weekOffset - 1)}
         />
         <Text variant="bodyStrong" role="heading" align="center" style={styles.range}>
-          {week.to < today && !today.startsWith(year)
-            ? `${formatDateRange(week)} ${year}`
-            : formatDateRange(week)}
+          {formatDateRange(week, today)}
         </Text>
         <IconButton
           icon={ChevronRight}
