@@ -1,16 +1,19 @@
 import { Stack } from 'expo-router';
 import { useTimeZoneSync } from '../features/account/use-time-zone-sync.ts';
-import { useNotificationRouting, useReminderSchedule } from '../features/reminders/use-reminders.ts';
+import { ReminderScheduler } from '../features/reminders/reminder-scheduler.tsx';
+import { useNotificationRouting } from '../features/reminders/use-reminders.ts';
 import { AppStack } from './app-stack.tsx';
 
 export function MainLayout() {
   useNotificationRouting();
-  useReminderSchedule();
   useTimeZoneSync();
 
   return (
-    <AppStack>
-      <Stack.Screen name="(tabs)" />
-    </AppStack>
+    <>
+      <ReminderScheduler />
+      <AppStack>
+        <Stack.Screen name="(tabs)" />
+      </AppStack>
+    </>
   );
 }

@@ -2,6 +2,7 @@ import type { MealEntry } from '../journal/entry.ts';
 import type { GlucoseReading } from '../journal/journal.ts';
 import { getMinutesBetween, MINUTE_MS } from '../time/duration.ts';
 import type { GlucosePoint } from './line-segments.ts';
+import { selectReadingsBetween } from './select-readings.ts';
 
 export const BASELINE_WINDOW_MINUTES = 60;
 export const RESPONSE_WINDOW_MINUTES = 180;
@@ -17,33 +18,39 @@ export interface MealResponse {
 type Reading = Pick<GlucoseReading, 'measuredAt' | 'glucoseMgDl'>;
 type Meal = Pick<MealEntry, 'id' | 'occurredAt'>;
 
-interface Sample {
-  timeMs: number;
-  glucoseMgDl: number;
-}
-
-/** Returns `null` without a baseline reading, or when the response window has a gap. */
+/** Accepts `readings` in any order. Returns `null` without a baseline reading, or for a window with a gap. */
 export function computeMealResponse(readings: readonly Reading[], eatenAt: string): MealResponse | null {
-  return summarizeMealWindow(getMealWindowPoints(readings, eatenAt));
+  const sortedReadings = [...readings].sort(
+    (first, second) => Date.parse(first.measuredAt) - Date.parse(second.measuredAt),
+  );
+  return summarizeMealWindow(getMealWindowPoints(sortedReadings, eatenAt));
 }
 
-/** Maps the id of each meal that has a response to that response. It sorts `readings` only once. */
+/** Maps the id of each meal that has a response to that response. `readings` must be oldest first. */
 export function computeMealResponses(
   readings: readonly Reading[],
   meals: readonly Meal[],
 ): Map<string, MealResponse> {
-  const samples = sortSamples(readings);
   const responsesByMealId = new Map<string, MealResponse>();
   for (const meal of meals) {
-    const response = summarizeMealWindow(sliceMealWindow(samples, meal.occurredAt));
+    const response = summarizeMealWindow(getMealWindowPoints(readings, meal.occurredAt));
     if (response !== null) responsesByMealId.set(meal.id, response);
   }
   return responsesByMealId;
 }
 
-/** Returns the readings of the baseline and response windows, in minutes since `eatenAt`. */
+/** Returns the baseline and response windows, in minutes since `eatenAt`. `readings` must be oldest first. */
 export function getMealWindowPoints(readings: readonly Reading[], eatenAt: string): GlucosePoint[] {
-  return sliceMealWindow(sortSamples(readings), eatenAt);
+  const mealTimeMs = Date.parse(eatenAt);
+  const windowReadings = selectReadingsBetween(
+    readings,
+    mealTimeMs - BASELINE_WINDOW_MINUTES * MINUTE_MS,
+    mealTimeMs + RESPONSE_WINDOW_MINUTES * MINUTE_MS,
+  );
+  return windowReadings.map(({ measuredAt, glucoseMgDl }) => ({
+    minutes: (Date.parse(measuredAt) - mealTimeMs) / MINUTE_MS,
+    glucoseMgDl,
+  }));
 }
 
 export function hasOtherMealInResponseWindow(meal: Meal, meals: readonly Meal[]): boolean {
@@ -51,35 +58,6 @@ export function hasOtherMealInResponseWindow(meal: Meal, meals: readonly Meal[])
     const minutesAfterMeal = getMinutesBetween(meal.occurredAt, otherMeal.occurredAt);
     return otherMeal.id !== meal.id && minutesAfterMeal >= 0 && minutesAfterMeal <= RESPONSE_WINDOW_MINUTES;
   });
-}
-
-function sortSamples(readings: readonly Reading[]): Sample[] {
-  return readings
-    .map(({ measuredAt, glucoseMgDl }) => ({ timeMs: Date.parse(measuredAt), glucoseMgDl }))
-    .sort((first, second) => first.timeMs - second.timeMs);
-}
-
-function sliceMealWindow(samples: readonly Sample[], eatenAt: string): GlucosePoint[] {
-  const mealTimeMs = Date.parse(eatenAt);
-  const startIndex = countSamplesBefore(samples, mealTimeMs - BASELINE_WINDOW_MINUTES * MINUTE_MS);
-  const endIndex = countSamplesBefore(samples, mealTimeMs + RESPONSE_WINDOW_MINUTES * MINUTE_MS + 1);
-  return samples.slice(startIndex, endIndex).map(({ timeMs, glucoseMgDl }) => ({
-    minutes: (timeMs - mealTimeMs) / MINUTE_MS,
-    glucoseMgDl,
-  }));
-}
-
-/** A binary search; `samples` must be sorted by time. */
-function countSamplesBefore(samples: readonly Sample[], timeMs: number): number {
-  let lowIndex = 0;
-  let highIndex = samples.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    const sample = samples[middleIndex];
-    if (sample !== undefined && sample.timeMs < timeMs) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
 }
 
 function summarizeMealWindow(points: readonly GlucosePoint[]): MealResponse | null {

@@ -1,7 +1,7 @@
 import {
-  getLocalDate,
   getMinuteOfDay,
   getMinutesBetween,
+  selectReadingsOfDate,
   type GlucoseReading,
   type LocalDate,
   type MealEntry,
@@ -38,9 +38,7 @@ export function GlucoseCard({ date, readings, meals }: GlucoseCardProps) {
   const { formatValue, formatValueWithUnit } = useGlucoseFormatter();
   const selection = usePointSelection();
 
-  const dayReadings = readings.filter(
-    (reading) => getLocalDate(reading.measuredAt, reading.utcOffsetMinutes) === date,
-  );
+  const dayReadings = selectReadingsOfDate(readings, date);
   const lastReading = dayReadings.at(-1);
   if (lastReading === undefined) return null;
 

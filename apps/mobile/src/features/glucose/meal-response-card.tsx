@@ -22,6 +22,7 @@ import { useGlucoseFormatter } from './use-glucose-unit.ts';
 
 interface MealResponseCardProps {
   meal: MealEntry;
+  /** Oldest first. */
   readings: readonly GlucoseReading[];
   /** The meals around `meal`, including it. */
   meals: readonly MealEntry[];

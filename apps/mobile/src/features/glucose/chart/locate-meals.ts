@@ -1,4 +1,5 @@
 import {
+  countReadingsBefore,
   getLocalDate,
   getMinuteOfDay,
   type GlucoseReading,
@@ -16,8 +17,7 @@ export function locateMeals<Meal extends Pick<MealEntry, 'occurredAt' | 'utcOffs
   date: LocalDate,
 ): { meal: Meal; minutes: number }[] {
   return meals.flatMap((meal) => {
-    const mealTimeMs = Date.parse(meal.occurredAt);
-    const previousReading = readings.findLast((reading) => Date.parse(reading.measuredAt) <= mealTimeMs);
+    const previousReading = readings[countReadingsBefore(readings, Date.parse(meal.occurredAt)) - 1];
     const { utcOffsetMinutes } = previousReading ?? readings[0] ?? meal;
     if (getLocalDate(meal.occurredAt, utcOffsetMinutes) !== date) return [];
     return [{ meal, minutes: getMinuteOfDay(meal.occurredAt, utcOffsetMinutes) }];
