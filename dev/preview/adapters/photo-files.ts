@@ -58,6 +58,7 @@ export async function loadPhotoFiles(): Promise<PhotoFiles> {
       await cache.delete(`/${fileName}`);
       photosByFileName.delete(fileName);
     },
+    listFileNames: () => [...photosByFileName.keys()],
     getPhotoUri: (fileName) => photosByFileName.get(fileName)?.uri ?? '',
   };
 }

@@ -37,4 +37,5 @@ export const photoPicker: PhotoPicker = {
     const captureTime = source === 'library' ? readCaptureTime(await file.arrayBuffer()) : null;
     return { status: 'picked', photo: { uri: URL.createObjectURL(file), captureTime } };
   },
+  releasePhoto: ({ uri }) => URL.revokeObjectURL(uri),
 };

@@ -1,12 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import type { PhotoFiles } from '@food-journal/mobile/dependencies/photo-files.ts';
 
-export interface MemoryPhotoFiles extends PhotoFiles {
-  listFileNames(): string[];
-}
-
 /** `importPhoto` takes the path of a JPEG and stores its bytes unchanged. */
-export function createMemoryPhotoFiles(): MemoryPhotoFiles {
+export function createMemoryPhotoFiles(): PhotoFiles {
   const photos = new Map<string, Uint8Array<ArrayBuffer>>();
   return {
     async importPhoto(sourceUri, fileName) {

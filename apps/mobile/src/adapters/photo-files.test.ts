@@ -106,6 +106,14 @@ test('keeps a copy when its source is deleted', async () => {
   expect(await readPhotoText('copy.jpg')).toBe('jpeg 800x600');
 });
 
+test('lists the name of a stored photo', async () => {
+  stubDecodedImage({ width: 800, height: 600 });
+
+  await createPhotoFiles().importPhoto('file:///tmp/source.jpg', 'listed.jpg');
+
+  expect(createPhotoFiles().listFileNames()).toContain('listed.jpg');
+});
+
 test('reads a missing photo as null', async () => {
   expect(await createPhotoFiles().readPhoto('missing.jpg')).toBeNull();
 });

@@ -46,6 +46,7 @@ export function createPhotoFiles(): PhotoFiles {
       const file = getFile(fileName);
       if (file.exists) file.delete();
     },
+    listFileNames: () => (directory.exists ? directory.list().map(({ name }) => name) : []),
     getPhotoUri: (fileName) => getFile(fileName).uri,
   };
 }

@@ -97,3 +97,37 @@ describe('library', () => {
     expect(request).not.toHaveBeenCalled();
   });
 });
+
+describe('releasing a photo', () => {
+  function writeFile(directory, name: string): File {
+    const file = new File(directory, name);
+    file.write('photo');
+    return file;
+  }
+
+  test('deletes the picked file', () => {
+    const pickedFile = writeFile(Paths.cache, 'rn_image_picker_lib_temp_1.jpg');
+
+    photoPicker.releasePhoto({ uri: pickedFile.uri, captureTime: null });
+
+    expect(pickedFile.exists).toBe(false);
+  });
+
+  test('deletes the second copy that the picker makes on Android', () => {
+    const pickedFile = writeFile(Paths.cache, 'rn_image_picker_lib_temp_1.jpg');
+    const secondCopy = writeFile(Paths.cache, 'rn_image_picker_lib_temp_2.jpg');
+
+    photoPicker.releasePhoto({ uri: pickedFile.uri, captureTime: null });
+
+    expect(secondCopy.exists).toBe(Platform.OS !== 'android');
+  });
+
+  test('keeps the other files of the cache directory', () => {
+    const pickedFile = writeFile(Paths.cache, 'rn_image_picker_lib_temp_1.jpg');
+    const otherFile = writeFile(Paths.cache, 'export.zip');
+
+    photoPicker.releasePhoto({ uri: pickedFile.uri, captureTime: null });
+
+    expect(otherFile.exists).toBe(true);
+  });
+});

@@ -1,9 +1,11 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary, type ImagePickerResponse } from 'react-native-image-picker';
 import { PERMISSIONS, RESULTS, request } from 'react-native-permissions';
-import type { PhotoPicker, PhotoPickResult } from '../dependencies/photo-picker.ts';
+import type { PhotoPicker, PhotoPickResult, PickedPhoto } from '../dependencies/photo-picker.ts';
 import { readCaptureTime } from './read-capture-time.ts';
+
+const ANDROID_TEMPORARY_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
 function parseResponse({ didCancel, errorCode, errorMessage, assets }: ImagePickerResponse): PhotoPickResult {
   if (didCancel) return { status: 'cancelled' };
@@ -39,6 +41,17 @@ async function choosePhoto(): Promise<PhotoPickResult> {
   return { status: 'picked', photo: { uri, captureTime } };
 }
 
+function releasePhoto({ uri }: PickedPhoto): void {
+  // On Android the picker makes a second copy of a library photo and does not return its URI. With an old
+  // gallery app, `uri` can also be the user's own file.
+  const temporaryFiles =
+    Platform.OS === 'android'
+      ? Paths.cache.list().filter(({ name }) => name.startsWith(ANDROID_TEMPORARY_FILE_PREFIX))
+      : [new File(uri)];
+  for (const file of temporaryFiles) file.delete();
+}
+
 export const photoPicker: PhotoPicker = {
   pickPhoto: (source) => (source === 'camera' ? takePhoto() : choosePhoto()),
+  releasePhoto,
 };

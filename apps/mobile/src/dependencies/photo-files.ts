@@ -10,5 +10,7 @@ export interface PhotoFiles {
   readPhoto(fileName: string): Promise<Uint8Array<ArrayBuffer> | null>;
   /** Does nothing when the file does not exist. */
   deletePhoto(fileName: string): Promise<void>;
+  /** The files of every account on this phone. */
+  listFileNames(): string[];
   getPhotoUri(fileName: string): string;
 }

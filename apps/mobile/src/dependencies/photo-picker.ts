@@ -15,4 +15,6 @@ export type PhotoPickResult =
 
 export interface PhotoPicker {
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
+  /** Deletes the temporary files of `photo`, which are full size and can hold its location. */
+  releasePhoto(photo: PickedPhoto): void;
 }

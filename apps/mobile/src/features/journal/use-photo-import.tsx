@@ -13,10 +13,19 @@ export function usePhotoImport(storePhoto: (photo: PickedPhoto) => Promise<void>
   const [isImporting, setIsImporting] = useState(false);
   const [failure, setFailure] = useState<PhotoFailure | null>(null);
 
+  function releasePhoto(photo: PickedPhoto) {
+    try {
+      photoPicker.releasePhoto(photo);
+    } catch (error) {
+      // The import does not depend on it, and the system purges the temporary directory later.
+      console.warn('Cannot delete the temporary files of a picked photo', error);
+    }
+  }
+
   async function pickAndStorePhoto(source: PhotoSource): Promise<PhotoFailure | null> {
     const result = await photoPicker.pickPhoto(source);
     if (result.status !== 'picked') return result.status === 'cancelled' ? null : result.status;
-    await storePhoto(result.photo);
+    await storePhoto(result.photo).finally(() => releasePhoto(result.photo));
     haptics.playSuccess();
     return null;
   }

@@ -10,6 +10,7 @@ import { Outbox } from '../../../outbox/outbox.ts';
 import { createAccountStorage, listStoredUserIds } from '../../../storage/account-storage.ts';
 import { deleteStoredQueries, QueryPersister } from '../../../storage/query-persister.ts';
 import { JournalCache } from '../../journal/data/journal-cache.ts';
+import { deleteUnreferencedPhotos } from '../../journal/sync/delete-unreferenced-photos.ts';
 import { createMutationHandlers } from './mutation-handlers.ts';
 
 export type AccountScopeDependencies = Pick<
@@ -42,6 +43,10 @@ export async function openAccountScope(
 ): Promise<AccountScope> {
   const { apiUrl, clock, generateId, photoFiles } = dependencies;
   await deleteOtherAccountCaches(dependencies.storage, userId);
+  // A failure must not lock the user out, and the next start tries again.
+  await deleteUnreferencedPhotos(dependencies).catch((error: unknown) =>
+    console.warn('Cannot delete unreferenced photos', error),
+  );
   const storage = createAccountStorage(dependencies.storage, userId);
   const queryClient = createQueryClient();
   const persister = new QueryPersister(queryClient, storage, clock);

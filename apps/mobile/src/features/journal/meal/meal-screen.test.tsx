@@ -97,6 +97,16 @@ test('uses the capture time of a library photo as the meal time', async () => {
   expect(screen.getByText('Today, 12:40')).toBeOnTheScreen();
 });
 
+test('releases the picked photo after importing it', async () => {
+  const { dependencies } = await renderApp({ path: '/quick-add' });
+
+  await pressButton('From library');
+
+  await waitFor(() =>
+    expect(dependencies.photoPicker.releasedPhotos).toMatchObject([{ uri: MEAL_PHOTO_PATH }]),
+  );
+});
+
 test('offers the system settings when camera access is denied', async () => {
   const { dependencies } = await renderApp();
   dependencies.photoPicker.result = { status: 'permission_denied' };
