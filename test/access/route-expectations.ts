@@ -160,6 +160,7 @@ const OWN_ACCOUNT_ROUTES = [
   expectEndpoint('createEntry', allowByRole(200), () => buildNewEntry('water')),
   expectEndpoint('searchEntries', allowByRole(200), () => ({ text: UNSHARED_TEXT })),
   expectEndpoint('getCalendarMonth', allowByRole(200), () => ({ date: '2027-01-14' })),
+  expectEndpoint('listRepeatableMeals', allowByRole(200)),
   expectEndpoint('startChallenge', allowByRole(200), () => ({
     id: randomUUID(),
     template: 'more_veg',

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useTimeZoneSync } from '../features/account/use-time-zone-sync.ts';
+import { useRepeatableMealsPrefetch } from '../features/journal/quick-add/queries.ts';
 import { ReminderScheduler } from '../features/reminders/reminder-scheduler.tsx';
 import { useNotificationRouting } from '../features/reminders/use-reminders.ts';
 import { AppStack } from './app-stack.tsx';
@@ -7,6 +8,7 @@ import { AppStack } from './app-stack.tsx';
 export function MainLayout() {
   useNotificationRouting();
   useTimeZoneSync();
+  useRepeatableMealsPrefetch();
 
   return (
     <>

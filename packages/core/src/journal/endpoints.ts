@@ -1,9 +1,9 @@
 import { object } from 'yup';
-import { declareOutput, type Endpoint } from '../api/endpoint.ts';
+import { declareOutput, emptyInputSchema, type Endpoint } from '../api/endpoint.ts';
 import { idSchema, localDateSchema } from '../api/schemas.ts';
 import type { CalendarDay } from './calendar.ts';
 import { entryChangesSchema, newEntrySchema } from './entry-schemas.ts';
-import type { Entry } from './entry.ts';
+import type { Entry, MealEntry } from './entry.ts';
 import { journalQuerySchema, type Journal } from './journal.ts';
 import { searchQuerySchema, type SearchPage } from './search.ts';
 
@@ -51,5 +51,11 @@ export const journalEndpoints = {
     path: '/v1/calendar',
     input: object({ date: localDateSchema.required() }),
     output: declareOutput<{ days: CalendarDay[] }>(),
+  },
+  listRepeatableMeals: {
+    method: 'GET',
+    path: '/v1/repeatable-meals',
+    input: emptyInputSchema,
+    output: declareOutput<{ meals: MealEntry[] }>(),
   },
 } satisfies Record<string, Endpoint>;

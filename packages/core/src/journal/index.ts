@@ -7,3 +7,4 @@ export * from './entry.ts';
 export * from './journal.ts';
 export * from './photo.ts';
 export * from './search.ts';
+export * from './select-repeatable-meals.ts';

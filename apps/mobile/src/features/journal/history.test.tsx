@@ -1,7 +1,8 @@
+import { pressButton } from '@food-journal/test/support/phone/press-button.ts';
 import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
 import { createUser } from '@food-journal/test/support/phone/test-api.ts';
 import { expect, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function createUserWithOldMeal() {
   const user = await createUser();
@@ -25,4 +26,27 @@ test('a day in the calendar opens its timeline', async () => {
   fireEvent.press(await screen.findByLabelText(/9 December, 1 entry/));
 
   expect(await screen.findByText('Crème brûlée')).toBeOnTheScreen();
+});
+
+test('"Have it again" lists a meal from before the cached weeks', async () => {
+  await renderApp({ user: await createUserWithOldMeal(), path: '/quick-add' });
+
+  expect(await screen.findByLabelText('Have it again: Crème brûlée')).toBeOnTheScreen();
+});
+
+test('"Have it again" copies the items and not the reflection', async () => {
+  const user = await createUser();
+  const items = [{ name: 'Porridge', portion: '1 bowl' }];
+  await user.createEntry('meal', { items, kcal: 300, reason: 'habit', note: 'Too sweet' });
+  await renderApp({ user });
+
+  await pressButton('Add entry');
+  await pressButton('Have it again: Porridge');
+
+  await waitFor(async () =>
+    expect(await user.listEntries()).toMatchObject([
+      { items, kcal: 300, reason: null, note: null },
+      { reason: 'habit' },
+    ]),
+  );
 });

@@ -201,6 +201,24 @@ describe('reading a journal', () => {
   });
 });
 
+describe('repeatable meals', () => {
+  const items = [{ name: 'Porridge', portion: '' }];
+
+  test('include a meal from years ago', async () => {
+    const user = await server.createUser();
+    const meal = await user.createEntry('meal', { items, occurredAt: '2024-03-01T08:00:00Z' });
+
+    expect(await user.callEndpoint('listRepeatableMeals', {})).toEqual({ meals: [meal] });
+  });
+
+  test('exclude the meals of another user', async () => {
+    const [owner, otherUser] = await Promise.all([server.createUser(), server.createUser()]);
+    await owner.createEntry('meal', { items });
+
+    expect(await otherUser.callEndpoint('listRepeatableMeals', {})).toEqual({ meals: [] });
+  });
+});
+
 test.each(['getJournal', 'getEntry', 'createEntry', 'updateEntry', 'deleteEntry'])(
   '%s returns 404 for the record of another user',
   async (endpointName) => {

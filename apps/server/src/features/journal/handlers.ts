@@ -7,6 +7,7 @@ import {
   MINUTE_MS,
   newEntrySchema,
   parseInput,
+  selectRepeatableMeals,
   summarizeCalendarDays,
   type Clock,
   type EndpointInput,
@@ -16,6 +17,7 @@ import {
   type NewEntry,
   type SearchPage,
 } from '@food-journal/core';
+import { eq } from 'drizzle-orm';
 import { runInTransaction } from '../../database/database.ts';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
 import { claimIdempotencyKey } from '../../http/idempotency.ts';
@@ -27,7 +29,9 @@ import { insertEntries } from './insert-entries.ts';
 import { deleteMealPhotoJob } from './photos/jobs.ts';
 import { copyMealPhoto } from './photos/meal-photos.ts';
 import { readEntries, readJournal, requireOwnEntry } from './read-journal.ts';
+import { readLatestEntries } from './read-latest-entries.ts';
 import { readSearchPage } from './search/read-search-page.ts';
+import { entries } from './tables.ts';
 import {
   hasTombstone,
   lockEntry,
@@ -35,6 +39,9 @@ import {
   saveEntry,
   setHasEditedItems,
 } from './write-entries.ts';
+
+// About a month of meals. A count, unlike a date range, bounds the read and still covers a break.
+const REPEAT_CANDIDATE_COUNT = 100;
 
 export async function getJournal(
   context: RequestContext,
@@ -55,8 +62,18 @@ export async function getCalendarMonth(
   context: RequestContext,
   { date }: EndpointInput<'getCalendarMonth'>,
 ): Promise<EndpointOutput<'getCalendarMonth'>> {
-  const entries = await readEntries(context, getOwnerAccess(context.userId), getMonthRange(date));
-  return { days: summarizeCalendarDays(entries) };
+  const monthEntries = await readEntries(context, getOwnerAccess(context.userId), getMonthRange(date));
+  return { days: summarizeCalendarDays(monthEntries) };
+}
+
+export async function listRepeatableMeals(
+  context: RequestContext,
+): Promise<EndpointOutput<'listRepeatableMeals'>> {
+  const latestMeals = await readLatestEntries(context, getOwnerAccess(context.userId), {
+    condition: eq(entries.type, 'meal'),
+    limit: REPEAT_CANDIDATE_COUNT,
+  });
+  return { meals: selectRepeatableMeals(latestMeals) };
 }
 
 export function getEntry(context: RequestContext, { id }: EndpointInput<'getEntry'>): Promise<Entry> {

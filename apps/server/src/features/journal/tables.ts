@@ -60,6 +60,9 @@ export const entries = pgTable(
   },
   (table) => [
     index('entries_timeline_index').on(table.userId, table.localDate, table.occurredAt, table.id),
+    index('entries_meals_index')
+      .on(table.userId, table.localDate, table.occurredAt, table.id)
+      .where(sql`${table.type} = 'meal'`),
     index().on(table.userId, table.sharedAt),
     uniqueIndex()
       .on(table.userId, table.source, table.externalId)

@@ -7,14 +7,14 @@ import { Text } from '../../../ui/text.tsx';
 import { radius, spacing } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
 import { useGoBack } from '../../../ui/use-go-back.ts';
+import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { useAccount } from '../../account/scope/account-provider.tsx';
 import { repeatMeal } from '../data/entry-actions.ts';
-import { useRecentEntries } from '../data/queries.ts';
 import { getMealTitle } from '../describe-entry.ts';
 import { getNewEntryTime } from '../entry-time.ts';
 import { MealPhoto } from '../meal-photo.tsx';
 import { STORAGE_ERROR_MESSAGE, useUndoToasts } from '../use-undo-toasts.ts';
-import { selectRepeatableMeals } from './select-repeatable-meals.ts';
+import { useRepeatableMeals } from './queries.ts';
 
 // Narrow enough that part of a fifth meal shows that the row scrolls.
 const PHOTO_SIZE = 78;
@@ -24,7 +24,8 @@ export function RepeatMealList({ pastDate }: { pastDate: LocalDate | undefined }
   const { clock } = useDependencies();
   const goBack = useGoBack();
   const { showAddedToast } = useUndoToasts();
-  const meals = selectRepeatableMeals(useRecentEntries());
+  const meals = useRepeatableMeals();
+  const hasLargeText = useHasLargeText();
   const repeat = useMutation({
     mutationFn: (meal: MealEntry) =>
       repeatMeal(scope, meal, getNewEntryTime(clock.getCurrentTime(), pastDate)),
@@ -52,7 +53,7 @@ export function RepeatMealList({ pastDate }: { pastDate: LocalDate | undefined }
             aria-label={`Have it again: ${getMealTitle(meal)}`}
             isDisabled={repeat.isPending || repeat.isSuccess}
             onPress={() => repeat.mutate(meal)}
-            style={styles.meal}
+            style={[styles.meal, hasLargeText && styles.wideMeal]}
           >
             <MealPhoto meal={meal} size="thumbnail" style={styles.photo} />
             <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
@@ -71,5 +72,6 @@ const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -spacing.screenMargin },
   meals: { gap: spacing.sm, paddingHorizontal: spacing.screenMargin },
   meal: { width: PHOTO_SIZE, gap: spacing.xs },
-  photo: { height: PHOTO_SIZE, borderRadius: radius.input },
+  wideMeal: { width: 1.6 * PHOTO_SIZE },
+  photo: { aspectRatio: 1, borderRadius: radius.input },
 });

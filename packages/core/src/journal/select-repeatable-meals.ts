@@ -1,4 +1,5 @@
-import { compareEntries, filterEntriesByType, type Entry } from '@food-journal/core';
+import { compareEntries } from './entry-rules.ts';
+import { filterEntriesByType, type Entry } from './entry.ts';
 
 const MAX_MEAL_COUNT = 12;
 
@@ -9,7 +10,7 @@ export function selectRepeatableMeals<Item extends Entry>(
   const mealsByItemNames = new Map<string, Extract<Item, { type: 'meal' }>>();
   for (const meal of filterEntriesByType(entries, 'meal').sort(compareEntries)) {
     const itemNames = meal.items
-      .map((item) => item.name.toLowerCase())
+      .map((item) => item.name.trim().toLowerCase())
       .sort()
       .join('\n');
     if (itemNames !== '' && !mealsByItemNames.has(itemNames)) mealsByItemNames.set(itemNames, meal);

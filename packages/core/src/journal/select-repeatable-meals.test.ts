@@ -1,6 +1,6 @@
-import { buildEntry } from '@food-journal/core';
 import { buildNewEntry } from '@food-journal/test/support/entries.ts';
 import { expect, test } from 'vitest';
+import { buildEntry } from './entry-rules.ts';
 import { selectRepeatableMeals } from './select-repeatable-meals.ts';
 
 function buildMeal(localDate: string, itemNames: string[]) {

@@ -1,0 +1,1 @@
+CREATE INDEX "entries_meals_index" ON "entries" USING btree ("user_id","local_date","occurred_at","id") WHERE "entries"."type" = 'meal';
