@@ -49,6 +49,7 @@ function SignedInStack() {
       <Stack.Protected guard={isOnboarded && !hasPlanAccess}>
         <Stack.Screen name="paywall" />
         <Stack.Screen name="read-only-journal" />
+        <Stack.Screen name="read-only-search" />
       </Stack.Protected>
       <Stack.Protected guard={isOnboarded && hasPlanAccess}>
         <Stack.Screen name="(main)" />

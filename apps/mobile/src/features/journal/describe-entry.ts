@@ -7,7 +7,13 @@ import {
   type VolumeUnit,
 } from '@food-journal/core';
 import type { Formatter } from '../../format/formatter.ts';
-import { capitalizeText, formatDuration, joinDetails, preventLineBreaks } from '../../format/text.ts';
+import {
+  capitalizeText,
+  formatDuration,
+  formatQuantity,
+  joinDetails,
+  preventLineBreaks,
+} from '../../format/text.ts';
 import {
   ENERGY_OPTIONS,
   getRatingLabel,
@@ -77,7 +83,7 @@ export function describeNutrition(
   { formatNumber }: Formatter,
 ): string {
   return joinDetails([
-    kcal !== null && `${formatNumber(kcal)} kcal`,
+    kcal !== null && formatQuantity(formatNumber(kcal), 'kcal'),
     proteinGrams !== null && preventLineBreaks(`${formatNumber(proteinGrams)} g protein`),
     carbsGrams !== null && preventLineBreaks(`${formatNumber(carbsGrams)} g carbs`),
     fatGrams !== null && preventLineBreaks(`${formatNumber(fatGrams)} g fat`),

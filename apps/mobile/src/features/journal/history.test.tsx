@@ -1,11 +1,12 @@
+import { pickDateTime } from '@food-journal/test/support/phone/fake-date-time-picker.tsx';
 import { pressButton } from '@food-journal/test/support/phone/press-button.ts';
 import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
 import { createUser } from '@food-journal/test/support/phone/test-api.ts';
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-async function createUserWithOldMeal() {
-  const user = await createUser();
+async function createUserWithOldMeal(options = {}) {
+  const user = await createUser(options);
   await user.createEntry('meal', { occurredAt: '2026-12-09T12:00:00Z', items: [{ name: 'Crème brûlée' }] });
   return user;
 }
@@ -17,6 +18,25 @@ test('a search result from an uncached week opens its meal', async () => {
   fireEvent.press(await screen.findByText('Crème brûlée'));
 
   expect(await screen.findByText('Your meal')).toBeOnTheScreen();
+});
+
+test('without a plan, a search result opens its day in the read-only journal', async () => {
+  await renderApp({ user: await createUserWithOldMeal({ productId: null }), path: '/read-only-journal' });
+  await pressButton('Search');
+
+  fireEvent.changeText(await screen.findByLabelText('Search your journal'), 'creme');
+  fireEvent.press(await screen.findByText('Crème brûlée'));
+
+  expect(await screen.findByRole('heading', { name: /9 Dec.* 2026/ })).toBeOnTheScreen();
+});
+
+test('the calendar goes to the month of a picked date', async () => {
+  await renderApp({ path: '/calendar' });
+
+  await pressButton('January 2027');
+  await pickDateTime(new Date('2024-03-05T12:00:00Z'));
+
+  expect(await screen.findByText('March 2024')).toBeOnTheScreen();
 });
 
 test('a day in the calendar opens its timeline', async () => {

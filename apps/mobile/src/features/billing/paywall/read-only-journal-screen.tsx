@@ -1,5 +1,7 @@
 import type { LocalDate } from '@food-journal/core';
+import { useRouter } from 'expo-router';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
+import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../../format/use-formatter.ts';
@@ -7,6 +9,7 @@ import type { Option } from '../../../ui/chip-group.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { ErrorState, OfflineState } from '../../../ui/error-state.tsx';
 import { BackHeader } from '../../../ui/header.tsx';
+import { IconButton } from '../../../ui/icon-button.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { spacing } from '../../../ui/theme.ts';
@@ -20,6 +23,7 @@ import { DayTiles } from '../../journal/timeline/day-tiles.tsx';
 import { TimelineSkeleton } from '../../journal/timeline/timeline-skeleton.tsx';
 import { Timeline } from '../../journal/timeline/timeline.tsx';
 import { WeekStrip } from '../../journal/today/week-strip.tsx';
+import { usePastDateParam } from '../../journal/use-past-date-param.ts';
 
 type Section = 'day' | 'month';
 
@@ -29,10 +33,12 @@ const SECTION_OPTIONS: Option<Section>[] = [
 ];
 
 export function ReadOnlyJournalScreen() {
+  const router = useRouter();
   const { formatDate } = useFormatter();
   const currentDate = useCurrentDate();
+  const pastDate = usePastDateParam();
   const [section, setSection] = useState<Section>('day');
-  const [date, setDate] = useState(currentDate);
+  const [date, setDate] = useState(pastDate ?? currentDate);
   const week = useJournalWeek(date);
 
   function openDay(selectedDate: LocalDate) {
@@ -46,7 +52,9 @@ export function ReadOnlyJournalScreen() {
         <BackHeader
           title={section === 'day' ? formatDate(date, 'dayMonthYear') : 'Your journal'}
           subtitle="Read-only"
-        />
+        >
+          <IconButton icon={Search} label="Search" onPress={() => router.push('/read-only-search')} />
+        </BackHeader>
       }
       contentKey={section}
       contentStyle={styles.content}

@@ -1,18 +1,13 @@
-import { addDays, getMonthRange, type DateRange, type LocalDate } from '@food-journal/core';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { getMonthRange, type DateRange, type LocalDate } from '@food-journal/core';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { getErrorText } from '../../../api/error-text.ts';
 import { getLoadStatus } from '../../../api/query-client.ts';
 import { formatCount } from '../../../format/text.ts';
-import { useFormatter } from '../../../format/use-formatter.ts';
 import { ErrorState, OfflineState } from '../../../ui/error-state.tsx';
-import { IconButton } from '../../../ui/icon-button.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { spacing } from '../../../ui/theme.ts';
 import { useCurrentDate } from '../data/use-current-date.ts';
 import { MonthGrid } from './month-grid.tsx';
+import { MonthSelector } from './month-selector.tsx';
 import { useCalendarMonthQuery } from './queries.ts';
 
 interface MonthViewProps {
@@ -23,28 +18,12 @@ interface MonthViewProps {
 }
 
 export function MonthView({ initialDate, emptyMessage, onSelectDate }: MonthViewProps) {
-  const formatter = useFormatter();
   const currentDate = useCurrentDate();
   const [month, setMonth] = useState(getMonthRange(initialDate));
 
   return (
     <>
-      <View style={styles.monthRow}>
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous month"
-          onPress={() => setMonth(getMonthRange(addDays(month.from, -1)))}
-        />
-        <Text variant="bodyStrong" role="heading" align="center" style={styles.monthName}>
-          {formatter.formatDate(month.from, 'monthYear')}
-        </Text>
-        <IconButton
-          icon={ChevronRight}
-          label="Next month"
-          isDisabled={month.to >= currentDate}
-          onPress={() => setMonth(getMonthRange(addDays(month.to, 1)))}
-        />
-      </View>
+      <MonthSelector month={month} currentDate={currentDate} onChange={setMonth} />
       <MonthContent
         month={month}
         currentDate={currentDate}
@@ -80,8 +59,3 @@ function MonthContent({ month, currentDate, emptyMessage, onSelectDate }: MonthC
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  monthRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  monthName: { flex: 1 },
-});

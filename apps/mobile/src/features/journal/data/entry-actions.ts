@@ -39,17 +39,19 @@ export async function createPhotoMeal(
   fields: MealFields,
 ): Promise<string> {
   const id = scope.generateId();
-  const upload = await importPhoto(scope, id, photoUri);
+  const upload = await importPhoto(scope, id, photoUri, isAiAllowed(scope));
   await scope.outbox.enqueue(buildCreateDraft({ newEntry: { ...fields, id, type: 'meal' } }), upload);
   return id;
 }
 
 /** Adds a photo to a meal, or replaces its photo. */
-export async function setMealPhoto(scope: AccountScope, mealId: string, photoUri: string): Promise<void> {
-  const rejectedUploads = listQueuedUploads(scope, mealId).filter(
+export async function setMealPhoto(scope: AccountScope, meal: MealEntry, photoUri: string): Promise<void> {
+  // A result would be added to the items of the previous photo, or discarded in favour of typed ones.
+  const shouldRecognize = isAiAllowed(scope) && meal.items.length === 0;
+  const rejectedUploads = listQueuedUploads(scope, meal.id).filter(
     (upload) => upload.rejectionCode !== undefined,
   );
-  await scope.outbox.enqueue(await importPhoto(scope, mealId, photoUri));
+  await scope.outbox.enqueue(await importPhoto(scope, meal.id, photoUri, shouldRecognize));
   for (const { id } of rejectedUploads) await scope.outbox.discard(id);
 }
 
@@ -140,8 +142,13 @@ export async function requestRecognition(scope: AccountScope, mealId: string): P
   await storeEntry(scope, await scope.api.callEndpoint('requestRecognition', { id: mealId }));
 }
 
-async function importPhoto(scope: AccountScope, mealId: string, photoUri: string): Promise<MutationDraft> {
-  const upload = createUploadDraft(scope, mealId, isAiAllowed(scope));
+async function importPhoto(
+  scope: AccountScope,
+  mealId: string,
+  photoUri: string,
+  shouldRecognize: boolean,
+): Promise<MutationDraft> {
+  const upload = createUploadDraft(scope, mealId, shouldRecognize);
   await scope.photoFiles.importPhoto(photoUri, upload.input.fileName);
   return upload;
 }

@@ -2,7 +2,7 @@ import { MINUTE_MS, MOVEMENT_RANGE_MINUTES, movementFieldsSchema } from '@food-j
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { formatDuration } from '../../../format/text.ts';
+import { formatCount, formatDuration } from '../../../format/text.ts';
 import { SingleChoiceChips } from '../../../ui/chip-group.tsx';
 import { NumberField } from '../../../ui/number-field.tsx';
 import { spacing } from '../../../ui/theme.ts';
@@ -19,7 +19,7 @@ const DURATION_OPTIONS = [15, 30, 45, 60].map((minutes) => ({
   value: minutes,
   label: formatDuration(minutes),
 }));
-const RANGE_MESSAGE = `Enter a whole number between ${MOVEMENT_RANGE_MINUTES.min} and ${MOVEMENT_RANGE_MINUTES.max} minutes.`;
+const RANGE_MESSAGE = `Enter a whole number between ${MOVEMENT_RANGE_MINUTES.min} and ${formatCount(MOVEMENT_RANGE_MINUTES.max, 'minute')}.`;
 
 export function MovementScreen() {
   return <EntryFormLoader type="movement" Form={MovementForm} />;

@@ -11,7 +11,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../../dependencies/app-dependencies.ts';
-import { formatDuration } from '../../../format/text.ts';
+import { formatCount, formatDuration } from '../../../format/text.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { TouchableCard } from '../../../ui/card.tsx';
 import { FieldError } from '../../../ui/field-error.tsx';
@@ -30,7 +30,7 @@ import { TimePicker } from './time-picker.tsx';
 import { useEntryEditor } from './use-entry-editor.ts';
 
 const sleepSchema = newEntrySchemas.sleep.omit(['id']);
-const RANGE_MESSAGE = `Waking must be after bedtime, by at most ${MAX_SLEEP_MINUTES / 60} hours.`;
+const RANGE_MESSAGE = `Waking must be after bedtime, by at most ${formatCount(MAX_SLEEP_MINUTES / 60, 'hour')}.`;
 
 export function SleepScreen() {
   return <EntryFormLoader type="sleep" Form={SleepForm} />;

@@ -1,5 +1,6 @@
 import { convertVolumeFromMl, convertVolumeToMl, type NumberRange } from '@food-journal/core';
 import { VOLUME_UNIT_LABELS } from '../../../format/formatter.ts';
+import { formatQuantity } from '../../../format/text.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { NumberField } from '../../../ui/number-field.tsx';
 import { useProfile } from '../../account/use-profile.ts';
@@ -35,7 +36,7 @@ export function VolumeField({ rangeMl, isInvalid, ...props }: VolumeFieldProps) 
       }}
       error={
         isInvalid
-          ? `Enter an amount between ${formatNumberInput(min)} and ${formatNumberInput(max)} ${unitLabel}.`
+          ? `Enter an amount between ${formatNumberInput(min)} and ${formatQuantity(formatNumberInput(max), unitLabel)}.`
           : undefined
       }
     />

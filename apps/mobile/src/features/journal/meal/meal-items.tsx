@@ -2,7 +2,7 @@ import { MAX_LABEL_LENGTH, MAX_MEAL_ITEM_COUNT, type MealItem } from '@food-jour
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { capitalizeText } from '../../../format/text.ts';
+import { capitalizeText, preventLineBreaks } from '../../../format/text.ts';
 import { Button } from '../../../ui/button.tsx';
 import { ChipGroup } from '../../../ui/chip-group.tsx';
 import { Chip } from '../../../ui/chip.tsx';
@@ -14,6 +14,11 @@ const BLANK_ITEM: MealItem = { name: '', portion: '' };
 
 export function removeBlankItems(items: readonly MealItem[]): MealItem[] {
   return items.filter((item) => item.name.trim() !== '');
+}
+
+/** Keeps each amount on one line with its unit, as in "1/2 cup". */
+function formatPortion(portion: string): string {
+  return portion.replace(/\d \S/g, preventLineBreaks);
 }
 
 interface MealItemsProps {
@@ -53,7 +58,7 @@ export function MealItems({ items, isRecognizing, onChange }: MealItemsProps) {
                   key={index}
                   variant={index === selection ? 'accent' : 'outlined'}
                   label={capitalizeText(item.name)}
-                  detail={item.portion}
+                  detail={formatPortion(item.portion)}
                   accessibilityHint="Edits this item"
                   onPress={() => setSelection(index)}
                 />

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ActionMenu, type MenuAction } from '../../../ui/action-menu.tsx';
@@ -12,7 +12,9 @@ import { useHideToastOnMount } from '../../../ui/toast.tsx';
 import { useGoBack } from '../../../ui/use-go-back.ts';
 import { hasPhoto, MealPhoto, type MealPhotoSource } from '../meal-photo.tsx';
 
-const PHOTO_HEIGHT = 320;
+const MAX_PHOTO_HEIGHT = 320;
+// On a short screen the items stay visible below the photo.
+const MAX_PHOTO_HEIGHT_RATIO = 0.4;
 const TOOLBAR_HEIGHT = sizes.touchTarget + 2 * spacing.xs;
 
 interface MealLayoutProps {
@@ -28,13 +30,15 @@ interface MealLayoutProps {
 export function MealLayout({ meal, photoBadge, menuActions = [], footer, children }: MealLayoutProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const goBack = useGoBack();
   const [isPanelUnderToolbar, setIsPanelUnderToolbar] = useState(false);
   useHideToastOnMount();
+  const photoHeight = Math.min(MAX_PHOTO_HEIGHT, MAX_PHOTO_HEIGHT_RATIO * windowHeight);
   const toolbarBottom = insets.top + TOOLBAR_HEIGHT;
   const isPhotoShown = meal !== undefined && hasPhoto(meal);
   const isToolbarOnPhoto = isPhotoShown && !isPanelUnderToolbar;
-  const panelScrollOffset = isPhotoShown ? PHOTO_HEIGHT - radius.sheet - toolbarBottom : 0;
+  const panelScrollOffset = isPhotoShown ? photoHeight - radius.sheet - toolbarBottom : 0;
   const buttonVariant = isToolbarOnPhoto ? 'overlay' : 'muted';
 
   return (
@@ -60,7 +64,7 @@ export function MealLayout({ meal, photoBadge, menuActions = [], footer, childre
         contentStyle={[styles.content, { paddingTop: isPhotoShown ? 0 : toolbarBottom - spacing.md }]}
       >
         {isPhotoShown && (
-          <View style={styles.photoFrame}>
+          <View style={[styles.photoFrame, { height: photoHeight }]}>
             <MealPhoto meal={meal} size="full" label="Meal photo" style={styles.fill} />
             <StatusBarShade height={toolbarBottom} />
             <View style={styles.photoBadge}>{photoBadge}</View>
@@ -102,7 +106,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   content: { gap: 0, paddingHorizontal: 0 },
-  photoFrame: { height: PHOTO_HEIGHT, marginBottom: -radius.sheet },
+  photoFrame: { marginBottom: -radius.sheet },
   shade: { position: 'absolute', top: 0 },
   photoBadge: {
     position: 'absolute',

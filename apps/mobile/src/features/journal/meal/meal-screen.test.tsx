@@ -5,6 +5,7 @@ import { createUser } from '@food-journal/test/support/phone/test-api.ts';
 import { MEAL_PHOTO_PATH } from '@food-journal/test/support/server/test-client.ts';
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 async function addPhotoMeal(optionName = 'Meal photo'): Promise<void> {
   await pressButton('Add entry');
@@ -105,6 +106,22 @@ test('releases the picked photo after importing it', async () => {
   await waitFor(() =>
     expect(dependencies.photoPicker.releasedPhotos).toMatchObject([{ uri: MEAL_PHOTO_PATH }]),
   );
+});
+
+test('opens above Today when Quick Add was dismissed during the import', async () => {
+  const { dependencies } = await renderApp();
+  const { importPhoto } = dependencies.photoFiles;
+  let finishImport = () => {};
+  const importGate = new Promise<void>((resolve) => (finishImport = resolve));
+  dependencies.photoFiles.importPhoto = (...args) => importGate.then(() => importPhoto(...args));
+  await pressButton('Add entry');
+  await pressButton('Meal photo');
+
+  act(() => router.back());
+  finishImport();
+  await screen.findByText('Your meal');
+
+  expect(router.canGoBack()).toBe(true);
 });
 
 test('offers the system settings when camera access is denied', async () => {

@@ -11,9 +11,7 @@ import { PhotoFailureNotice, usePhotoImport } from '../use-photo-import.tsx';
 /** Adds or replaces the photo of a saved meal. The photo is saved at once, apart from the form's edits. */
 export function PhotoControls({ meal }: { meal: JournalMeal }) {
   const scope = useAccount();
-  const { importPhoto, isImporting, failure } = usePhotoImport(({ uri }) =>
-    setMealPhoto(scope, meal.id, uri),
-  );
+  const { importPhoto, isImporting, failure } = usePhotoImport(({ uri }) => setMealPhoto(scope, meal, uri));
   return (
     <>
       <ChipGroup label={hasPhoto(meal) ? 'Replace the photo' : 'Add a photo'}>

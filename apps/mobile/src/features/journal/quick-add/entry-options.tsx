@@ -2,7 +2,7 @@ import type { EntryType } from '@food-journal/core';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { PhotoSource } from '../../../dependencies/photo-picker.ts';
 import type { Action } from '../../../ui/button.tsx';
 import { TouchableCard } from '../../../ui/card.tsx';
@@ -36,7 +36,13 @@ export function EntryOptions({ canRecognize, isImportingPhoto, onPickPhoto, onOp
           onPress={() => onPickPhoto('camera')}
           style={[styles.photoOption, !hasLargeText && styles.wideCell, { backgroundColor: colors.accent }]}
         >
-          <Icon icon={Camera} size="lg" color="onAccent" />
+          <View style={styles.photoIcon}>
+            {isImportingPhoto ? (
+              <ActivityIndicator aria-hidden color={colors.onAccent} />
+            ) : (
+              <Icon icon={Camera} size="lg" color="onAccent" />
+            )}
+          </View>
           <View>
             <Text variant="bodyStrong" color="onAccent">
               Meal photo
@@ -47,8 +53,18 @@ export function EntryOptions({ canRecognize, isImportingPhoto, onPickPhoto, onOp
           </View>
         </TouchableCard>
         <View style={[styles.column, !hasLargeText && styles.narrowCell]}>
-          <MealOption label="From library" icon={Images} onPress={() => onPickPhoto('library')} />
-          <MealOption label="Meal without photo" icon={Utensils} onPress={() => onOpenForm('meal')} />
+          <MealOption
+            label="From library"
+            icon={Images}
+            isDisabled={isImportingPhoto}
+            onPress={() => onPickPhoto('library')}
+          />
+          <MealOption
+            label="Meal without photo"
+            icon={Utensils}
+            isDisabled={isImportingPhoto}
+            onPress={() => onOpenForm('meal')}
+          />
         </View>
       </View>
       <View style={styles.formOptions}>
@@ -57,6 +73,7 @@ export function EntryOptions({ canRecognize, isImportingPhoto, onPickPhoto, onOp
           return (
             <TouchableCard
               key={type}
+              isDisabled={isImportingPhoto}
               onPress={() => onOpenForm(type)}
               style={[styles.formOption, hasLargeText && styles.halfRow]}
             >
@@ -72,9 +89,9 @@ export function EntryOptions({ canRecognize, isImportingPhoto, onPickPhoto, onOp
   );
 }
 
-function MealOption({ label, icon, onPress }: Required<Action>) {
+function MealOption({ label, icon, isDisabled, onPress }: Required<Action> & { isDisabled: boolean }) {
   return (
-    <TouchableCard onPress={onPress} style={styles.mealOption}>
+    <TouchableCard isDisabled={isDisabled} onPress={onPress} style={styles.mealOption}>
       <Icon icon={icon} color="accent" />
       <Text variant="labelStrong" style={styles.mealOptionLabel}>
         {label}
@@ -89,6 +106,7 @@ const styles = StyleSheet.create({
   wideCell: { flex: 5 },
   narrowCell: { flex: 4 },
   photoOption: { justifyContent: 'space-between', gap: spacing.xl },
+  photoIcon: { alignSelf: 'flex-start', justifyContent: 'center', height: spacing.xxl },
   mealOption: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import { allowsAiProcessing } from '@food-journal/core';
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter, type Href } from 'expo-router';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { Sheet } from '../../../ui/sheet.tsx';
 import { useProfile } from '../../account/use-profile.ts';
@@ -11,11 +11,17 @@ import { RepeatMealList } from './repeat-meal-list.tsx';
 
 export function QuickAddScreen() {
   const router = useRouter();
+  const navigation = useNavigation();
   const profile = useProfile();
   const { formatDate } = useFormatter();
   const pastDate = usePastDateParam();
-  // Each form replaces this sheet, so that saving returns to Today.
-  const { importPhoto, isImporting, failure } = usePhotoMeal(pastDate, (href) => router.replace(href));
+  const { importPhoto, isImporting, failure } = usePhotoMeal(pastDate, openForm);
+
+  function openForm(href: Href) {
+    // A form replaces this sheet, so that saving returns to Today. The sheet can close during a photo import.
+    if (navigation.isFocused()) router.replace(href);
+    else router.push(href);
+  }
 
   return (
     <Sheet title={`Add to ${pastDate ? formatDate(pastDate, 'weekdayDayMonth') : 'today'}`}>
@@ -24,9 +30,7 @@ export function QuickAddScreen() {
         canRecognize={allowsAiProcessing(profile)}
         isImportingPhoto={isImporting}
         onPickPhoto={importPhoto}
-        onOpenForm={(type) =>
-          router.replace({ pathname: `/${type}`, params: pastDate ? { date: pastDate } : {} })
-        }
+        onOpenForm={(type) => openForm({ pathname: `/${type}`, params: pastDate ? { date: pastDate } : {} })}
       />
       <RepeatMealList pastDate={pastDate} />
     </Sheet>

@@ -11,14 +11,12 @@ import { useCurrentDate } from '../data/use-current-date.ts';
 import { describeEntry, formatJournalTime } from '../describe-entry.ts';
 import { EntryIcon } from '../entry-icon.tsx';
 import { MealPhoto } from '../meal-photo.tsx';
-import { useOpenEntry } from '../use-open-entry.ts';
 
 const PICTURE_SIZE = 68;
 export const RESULT_HEIGHT = PICTURE_SIZE + 2 * spacing.md;
 
-export function SearchResultCard({ entry }: { entry: Entry }) {
+export function SearchResultCard({ entry, onPress }: { entry: Entry; onPress: () => void }) {
   const formatter = useFormatter();
-  const openEntry = useOpenEntry();
   const currentDate = useCurrentDate();
   const hasLargeText = useHasLargeText();
   const { title, subtitle } = describeEntry(entry, formatter, useProfile().volumeUnit);
@@ -33,7 +31,7 @@ export function SearchResultCard({ entry }: { entry: Entry }) {
   return (
     <TouchableCard
       hasPadding={false}
-      onPress={() => openEntry(entry)}
+      onPress={onPress}
       style={[styles.card, !hasLargeText && styles.inlineCard]}
     >
       {entry.type === 'meal' ? (

@@ -1,3 +1,4 @@
+import type { Entry } from '@food-journal/core';
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -14,7 +15,12 @@ import { RESULT_HEIGHT, SearchResultCard } from './search-result-card.tsx';
 
 type SearchQuery = ReturnType<typeof useSearchResults>['query'];
 
-export function SearchResults({ text }: { text: string }) {
+interface SearchResultsProps {
+  text: string;
+  onSelectEntry: (entry: Entry) => void;
+}
+
+export function SearchResults({ text, onSelectEntry }: SearchResultsProps) {
   const insets = useSafeAreaInsets();
   const { query, entries } = useSearchResults(text);
 
@@ -37,9 +43,11 @@ export function SearchResults({ text }: { text: string }) {
   );
   return (
     <FlashList
+      // A new search starts at the top.
+      key={text}
       data={entries}
       keyExtractor={(entry) => entry.id}
-      renderItem={({ item }) => <SearchResultCard entry={item} />}
+      renderItem={({ item }) => <SearchResultCard entry={item} onPress={() => onSelectEntry(item)} />}
       onEndReached={loadNextPage}
       ListFooterComponent={query.hasNextPage ? nextPageFooter : null}
       maintainVisibleContentPosition={{ disabled: true }}

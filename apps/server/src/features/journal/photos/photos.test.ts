@@ -110,6 +110,15 @@ describe('signed URL', () => {
     expect((await downloadPhoto(meal.photoUrl)).statusCode).toBe(404);
   });
 
+  test('changes when the photo is replaced', async () => {
+    const user = await server.createUser();
+    const meal = await user.createPhotoMeal();
+
+    await user.uploadPhoto(meal.id, { jpeg: await createImage().jpeg().toBuffer() });
+
+    expect((await user.getEntry(meal.id)).photoUrl).not.toBe(meal.photoUrl);
+  });
+
   test('is not valid for another meal', async () => {
     const user = await server.createUser();
     const [meal, otherMeal] = [await user.createPhotoMeal(), await user.createPhotoMeal()];

@@ -22,7 +22,8 @@ export function signMealPhoto(
   const expires = String(minuteStartMs + URL_LIFETIME_MS);
   const baseUrl = `${config.publicUrl}/v1/photos/${id}`;
   const signature = createPhotoSignature(config.secretKey, { id, viewerId, expires });
-  const query = `viewerId=${viewerId}&expires=${expires}&signature=${signature}`;
+  // With photoId, an HTTP cache cannot answer for a replaced photo. The download ignores it.
+  const query = `photoId=${photoId}&viewerId=${viewerId}&expires=${expires}&signature=${signature}`;
   return { photoId, photoUrl: `${baseUrl}/full?${query}`, thumbnailUrl: `${baseUrl}/thumbnail?${query}` };
 }
 

@@ -1,0 +1,1 @@
+export { ReadOnlySearchScreen as default } from '../../features/billing/paywall/read-only-search-screen.tsx';
