@@ -3,7 +3,6 @@ import { createRandom } from '@food-journal/demo/random.ts';
 
 const FIRST_DATE = '2027-01-04';
 const MISSING_DAY_PROBABILITY = 0.15;
-const DAY_TO_DAY_CORRELATION = 0.4;
 const RATING_NOISE = 0.8;
 const WEEKEND_RATING_EFFECT = 0.5;
 const LONG_NIGHT_MINUTES = 7 * 60;
@@ -13,6 +12,7 @@ interface SyntheticDaysOptions {
   dayCount: number;
   /** The points of energy that a night of over 7 hours adds. Nothing else affects an outcome. */
   sleepEffect?: number;
+  dayToDayCorrelation?: number;
 }
 
 /** Generates days on which every metric is autocorrelated and shifts at weekends, which invites false patterns. */
@@ -20,6 +20,7 @@ export function generateSyntheticDays({
   seed,
   dayCount,
   sleepEffect = 0,
+  dayToDayCorrelation = 0.4,
 }: SyntheticDaysOptions): DailySummary[] {
   const random = createRandom(`synthetic-days:${seed}`);
   const previousNoise = new Map<string, number>();
@@ -27,8 +28,8 @@ export function generateSyntheticDays({
   /** Advances the metric's own first-order autoregressive series, which has unit variance. */
   function generateNoise(metric: string): number {
     const noise =
-      DAY_TO_DAY_CORRELATION * (previousNoise.get(metric) ?? random.getNormal(0, 1)) +
-      Math.sqrt(1 - DAY_TO_DAY_CORRELATION ** 2) * random.getNormal(0, 1);
+      dayToDayCorrelation * (previousNoise.get(metric) ?? random.getNormal(0, 1)) +
+      Math.sqrt(1 - dayToDayCorrelation ** 2) * random.getNormal(0, 1);
     previousNoise.set(metric, noise);
     return noise;
   }

@@ -1,6 +1,6 @@
 import type { MealEntry } from '../journal/entry.ts';
 import type { GlucoseReading } from '../journal/journal.ts';
-import { getMinutesBetween, MINUTE_MS } from '../time/duration.ts';
+import { MINUTE_MS } from '../time/duration.ts';
 import type { GlucosePoint } from './line-segments.ts';
 import { selectReadingsBetween } from './select-readings.ts';
 
@@ -54,8 +54,9 @@ export function getMealWindowPoints(readings: readonly Reading[], eatenAt: strin
 }
 
 export function hasOtherMealInResponseWindow(meal: Meal, meals: readonly Meal[]): boolean {
+  const mealTimeMs = Date.parse(meal.occurredAt);
   return meals.some((otherMeal) => {
-    const minutesAfterMeal = getMinutesBetween(meal.occurredAt, otherMeal.occurredAt);
+    const minutesAfterMeal = (Date.parse(otherMeal.occurredAt) - mealTimeMs) / MINUTE_MS;
     return otherMeal.id !== meal.id && minutesAfterMeal >= 0 && minutesAfterMeal <= RESPONSE_WINDOW_MINUTES;
   });
 }

@@ -1,18 +1,15 @@
 import {
   computeAverage,
-  computeMealResponses,
   computeMedian,
   filterEntriesByType,
   groupBy,
-  hasOtherMealInResponseWindow,
   listMetricValues,
   summarizeDays,
   type DailySummary,
   type DescriptiveCard,
+  type Entry,
   type FavouriteMealsCard,
-  type GlucoseReading,
   type GlucoseRiseCard,
-  type Journal,
   type LocalDate,
   type MealEntry,
   type MealGroup,
@@ -21,18 +18,23 @@ import {
   type UsualReasonsCard,
   type WaterCard,
 } from '@food-journal/core';
+import type { GlucoseResponse } from './read-meal-responses.ts';
 
 const MIN_FAVOURITE_TASTE_RATING = 4;
 const MAX_GROUP_COUNT = 4;
 
-/** Describes `journal` without comparing anything, so the cards can appear from the first days. */
-export function buildDescriptiveCards(journal: Journal, today: LocalDate): DescriptiveCard[] {
-  const meals = filterEntriesByType(journal.entries, 'meal');
+/** Describes `entries` without comparing anything, so the cards can appear from the first days. */
+export function buildDescriptiveCards(
+  entries: Entry[],
+  responsesByMealId: ReadonlyMap<string, GlucoseResponse>,
+  today: LocalDate,
+): DescriptiveCard[] {
+  const meals = filterEntriesByType(entries, 'meal');
   // Today's water total and last meal are not final yet.
-  const completeDays = summarizeDays(journal.entries).filter((day) => day.localDate < today);
+  const completeDays = summarizeDays(entries).filter((day) => day.localDate < today);
   return [
     buildTopRatedMealsCard(meals) ?? buildRepeatedMealsCard(meals),
-    buildGlucoseRiseCard(meals, journal.glucoseReadings),
+    buildGlucoseRiseCard(meals, responsesByMealId),
     buildUsualReasonsCard(meals),
     buildMealTimingCard(completeDays),
     buildWaterCard(completeDays),
@@ -64,13 +66,17 @@ function buildRepeatedMealsCard(meals: MealEntry[]): FavouriteMealsCard | null {
   };
 }
 
-function buildGlucoseRiseCard(meals: MealEntry[], readings: GlucoseReading[]): GlucoseRiseCard | null {
+function buildGlucoseRiseCard(
+  meals: MealEntry[],
+  responsesByMealId: ReadonlyMap<string, GlucoseResponse>,
+): GlucoseRiseCard | null {
   // A second meal inside the window adds its own rise to the peak.
-  const isolatedMeals = meals.filter((meal) => !hasOtherMealInResponseWindow(meal, meals));
-  const responses = computeMealResponses(readings, isolatedMeals);
-  const groups = listRepeatedMeals(meals.filter((meal) => responses.has(meal.id))).map((group) => {
+  const isolatedMeals = meals.filter(
+    (meal) => responsesByMealId.get(meal.id)?.hasOtherMealInWindow === false,
+  );
+  const groups = listRepeatedMeals(isolatedMeals).map((group) => {
     const risesMgDl = group
-      .flatMap((meal) => responses.get(meal.id) ?? [])
+      .flatMap((meal) => responsesByMealId.get(meal.id) ?? [])
       .map((response) => response.peakMgDl - response.baselineMgDl);
     return { ...summarizeGroup(group), medianRiseMgDl: computeMedian(risesMgDl) };
   });

@@ -14,11 +14,10 @@ export interface Effect {
 
 /**
  * Fits the outcome by least squares on the group, a weekend indicator, a linear trend, and the previous day's
- * outcome and group. Returns `null` when the outcome is constant or the covariates determine the group.
+ * outcome and group. Returns `null` when the covariates determine the group.
  */
 export function estimateEffect(observations: Observation[], threshold: number): Effect | null {
   const rows = buildRows(observations, threshold);
-  if (new Set(rows.map((row) => row.outcomeValue)).size === 1) return null;
 
   // The library's pseudo-inverse would credit half of a weekend effect to a group that equals the weekends.
   const groupFit = new MultivariateLinearRegression(

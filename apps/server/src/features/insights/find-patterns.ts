@@ -29,6 +29,8 @@ const MIN_DIFFERENCES: Record<PatternOutcome, number> = {
 /** The share of days dropped from each end, such as a night that a strap recorded only in part. */
 const TRIMMED_SHARE = 0.1;
 
+const NO_EFFECT: Effect = { adjustedDifference: 0, pValue: 1 };
+
 interface Comparison extends Effect {
   pattern: Pattern;
   weight: number;
@@ -52,12 +54,18 @@ export function findPatterns(days: DailySummary[]): Pattern[] {
 /** Returns one comparison for each threshold of `factor` that can be tested. */
 function compareGroups(days: DaysByIndex, factor: PatternFactor, outcome: PatternOutcome): Comparison[] {
   const observations = listObservations(days, factor, outcome);
+  const isOutcomeConstant = new Set(observations.map(({ outcomeValue }) => outcomeValue)).size === 1;
+  if (isOutcomeConstant) return [];
+
   const factorValues = observations.map(({ factorValue }) => factorValue);
   return findThresholds(factor, factorValues).flatMap((threshold, index) => {
-    const effect = estimateEffect(observations, threshold);
-    if (effect === null) return [];
     const aboveThreshold = buildGroup(observations.filter(({ factorValue }) => factorValue > threshold));
     const atOrBelowThreshold = buildGroup(observations.filter(({ factorValue }) => factorValue <= threshold));
+    const meanDifference = Math.abs(aboveThreshold.outcomeMean - atOrBelowThreshold.outcomeMean);
+    // Means this close cannot give a card, so the costly fit is skipped. The comparison still counts in the correction.
+    const effect =
+      meanDifference < MIN_DIFFERENCES[outcome] ? NO_EFFECT : estimateEffect(observations, threshold);
+    if (effect === null) return [];
     return {
       ...effect,
       weight: index === 0 ? 1 : ADDITIONAL_THRESHOLD_WEIGHT,

@@ -3,7 +3,7 @@ import type { RequestContext } from '../../http/request-context.ts';
 import { getCurrentDate } from '../account/current-date.ts';
 import { readProfile } from '../account/queries.ts';
 import { requireJournalAccess } from '../journal/access.ts';
-import { readPatternReport } from './read-pattern-report.ts';
+import { buildPatternReport, readPatternWindow } from './read-pattern-report.ts';
 
 export async function getPatterns(
   context: RequestContext,
@@ -11,5 +11,6 @@ export async function getPatterns(
 ): Promise<PatternReport> {
   const access = await requireJournalAccess(context, { viewerId: context.userId, ownerId: input.userId });
   const { timeZone } = await readProfile(context, access.ownerId);
-  return readPatternReport(context, access, getCurrentDate(context.clock, timeZone));
+  const today = getCurrentDate(context.clock, timeZone);
+  return buildPatternReport(await readPatternWindow(context, access, today), today);
 }

@@ -1,61 +1,54 @@
 import {
   addDays,
   DESCRIPTIVE_WINDOW_DAY_COUNT,
+  filterEntriesByType,
   PATTERN_WINDOW_DAY_COUNT,
   summarizeDays,
   type DailyMetric,
   type DailySummary,
   type Entry,
-  type Journal,
   type LocalDate,
   type PatternReport,
 } from '@food-journal/core';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { JournalAccess } from '../journal/access.ts';
-import { readEntries, readJournal } from '../journal/read-journal.ts';
+import { readEntries } from '../journal/read-journal.ts';
 import { buildDescriptiveCards } from './descriptive-cards.ts';
 import { findPatterns } from './find-patterns.ts';
+import { readMealResponses, type GlucoseResponse } from './read-meal-responses.ts';
 
-/** The entries of the last `PATTERN_WINDOW_DAY_COUNT` days. Only the descriptive cards' days have glucose. */
 export interface PatternWindow {
-  recentJournal: Journal;
-  olderEntries: Entry[];
+  /** The entries of the last `PATTERN_WINDOW_DAY_COUNT` days, newest first. */
+  entries: Entry[];
+  /** For the meals of the last `DESCRIPTIVE_WINDOW_DAY_COUNT` days only. */
+  responsesByMealId: Map<string, GlucoseResponse>;
 }
 
-/** Computes the cards from the entries that `access` permits. `today` is the owner's current date. */
-export async function readPatternReport(
-  dependencies: ServerDependencies,
-  access: JournalAccess,
-  today: LocalDate,
-): Promise<PatternReport> {
-  return buildPatternReport(await readPatternWindow(dependencies, access, today), today);
-}
-
+/** Reads the entries that `access` permits. `today` is the owner's current date. */
 export async function readPatternWindow(
   dependencies: ServerDependencies,
   access: JournalAccess,
   today: LocalDate,
 ): Promise<PatternWindow> {
-  const recentFrom = addDays(today, 1 - DESCRIPTIVE_WINDOW_DAY_COUNT);
-  const [recentJournal, olderEntries] = await Promise.all([
-    readJournal(dependencies, access, { from: recentFrom, to: today }),
-    readEntries(dependencies, access, {
-      from: addDays(today, 1 - PATTERN_WINDOW_DAY_COUNT),
-      to: addDays(recentFrom, -1),
-    }),
-  ]);
-  return { recentJournal, olderEntries };
+  const from = addDays(today, 1 - PATTERN_WINDOW_DAY_COUNT);
+  const entries = await readEntries(dependencies, access, { from, to: today });
+  const meals = filterEntriesByType(filterDescriptiveEntries(entries, today), 'meal');
+  return { entries, responsesByMealId: await readMealResponses(dependencies.database, access, meals, meals) };
 }
 
 export function buildPatternReport(
-  { recentJournal, olderEntries }: PatternWindow,
+  { entries, responsesByMealId }: PatternWindow,
   today: LocalDate,
 ): PatternReport {
-  const days = summarizeDays([...recentJournal.entries, ...olderEntries]);
+  const days = summarizeDays(entries);
   return {
     // Today's totals are not final, and would put it in the wrong group.
     patterns: findPatterns(days.filter((day) => day.localDate < today)),
-    descriptiveCards: buildDescriptiveCards(recentJournal, today),
+    descriptiveCards: buildDescriptiveCards(
+      filterDescriptiveEntries(entries, today),
+      responsesByMealId,
+      today,
+    ),
     comparableDayCounts: {
       mood: countDaysWithMood(days, 'moodRating'),
       sleep: countDaysWithMood(days, 'sleepMinutes'),
@@ -64,6 +57,11 @@ export function buildPatternReport(
       movement: countDaysWithMood(days, 'movementMinutes'),
     },
   };
+}
+
+function filterDescriptiveEntries(entries: Entry[], today: LocalDate): Entry[] {
+  const from = addDays(today, 1 - DESCRIPTIVE_WINDOW_DAY_COUNT);
+  return entries.filter((entry) => entry.localDate >= from);
 }
 
 function countDaysWithMood(days: DailySummary[], metric: DailyMetric): number {

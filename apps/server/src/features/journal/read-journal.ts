@@ -5,7 +5,7 @@ import {
   type Entry,
   type Journal,
 } from '@food-journal/core';
-import { and, between, eq, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery } from '../../database/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
@@ -26,6 +26,8 @@ const getEntriesInRangeQuery = definePreparedQuery((database) =>
         between(entries.localDate, sql.placeholder('from'), sql.placeholder('to')),
       ),
     )
+    // Nearly the order of `compareEntries`, which makes that sort take linear time.
+    .orderBy(desc(entries.occurredAt))
     .prepare('select_entries_in_range'),
 );
 

@@ -1,25 +1,19 @@
 import {
   addDays,
-  computeMealResponses,
   DAY_MS,
   filterEntriesByType,
-  hasOtherMealInResponseWindow,
   isChallengeActive,
-  type GlucoseReading,
-  type MealEntry,
   type NewAiCoachMessage,
   type Profile,
 } from '@food-journal/core';
-import type { Database } from '../../../database/database.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { getCurrentDate } from '../../account/current-date.ts';
 import { readChallenges } from '../../challenges/read-challenges.ts';
-import { selectGlucoseReadings } from '../../glucose/queries.ts';
+import { readMealResponses } from '../../insights/read-meal-responses.ts';
 import { buildPatternReport, readPatternWindow } from '../../insights/read-pattern-report.ts';
-import { getOwnerAccess, type JournalAccess } from '../../journal/access.ts';
+import { getOwnerAccess } from '../../journal/access.ts';
 import type { CoachContext } from '../coach-model.ts';
 import { readRecentTurns } from '../read-messages.ts';
-import type { GlucoseResponse } from './describe-entry.ts';
 import { findMatchingMeals } from './find-matching-meals.ts';
 import { renderContext } from './render-context.ts';
 
@@ -52,17 +46,13 @@ export async function buildCoachContext(
     }),
   ]);
 
-  const newestFirstEntries = [...patternWindow.recentJournal.entries, ...patternWindow.olderEntries];
   const recentFrom = addDays(today, 1 - RECENT_DAY_COUNT);
-  const meals = filterEntriesByType(newestFirstEntries, 'meal');
-  const recentMeals = meals.filter((meal) => meal.localDate >= recentFrom);
+  const meals = filterEntriesByType(patternWindow.entries, 'meal');
   const matches = findMatchingMeals(message.body, meals, (meal) => meal.localDate < recentFrom);
-  const matchResponses = await Promise.all(
-    matches.meals.map((meal) => readMealResponse(database, access, meal, meals)),
-  );
+  const matchResponses = await readMealResponses(database, access, matches.meals, meals);
 
   // Numbered from the oldest, so that a new entry changes no other reference.
-  const entries = newestFirstEntries.toReversed();
+  const entries = patternWindow.entries.toReversed();
   const referencesByEntryId = new Map(entries.map((entry, index) => [entry.id, `e${index + 1}`]));
   const coachContext = renderContext({
     today,
@@ -79,10 +69,7 @@ export async function buildCoachContext(
       volumeUnit: profile.volumeUnit,
       glucoseUnit: profile.glucoseUnit ?? message.deviceGlucoseUnit ?? 'mg_dl',
       referencesByEntryId,
-      responsesByMealId: new Map([
-        ...computeResponses(patternWindow.recentJournal.glucoseReadings, recentMeals, meals),
-        ...matchResponses.flat(),
-      ]),
+      responsesByMealId: new Map([...patternWindow.responsesByMealId, ...matchResponses]),
     },
   });
   return { coachContext, entryIdsByReference: findCitableEntryIds(coachContext, referencesByEntryId) };
@@ -99,32 +86,4 @@ function findCitableEntryIds(
       .filter(([, reference]) => listedReferences.has(reference))
       .map(([entryId, reference]) => [reference, entryId]),
   );
-}
-
-async function readMealResponse(
-  database: Database,
-  access: JournalAccess,
-  meal: MealEntry,
-  allMeals: MealEntry[],
-) {
-  const readings = await selectGlucoseReadings(
-    database,
-    access,
-    { from: meal.localDate, to: meal.localDate },
-    [meal],
-  );
-  return computeResponses(readings, [meal], allMeals);
-}
-
-function computeResponses(
-  readings: GlucoseReading[],
-  meals: MealEntry[],
-  allMeals: MealEntry[],
-): [mealId: string, response: GlucoseResponse][] {
-  const responses = computeMealResponses(readings, meals);
-  return meals.flatMap((meal) => {
-    const response = responses.get(meal.id);
-    if (response === undefined) return [];
-    return [[meal.id, { ...response, hasOtherMealInWindow: hasOtherMealInResponseWindow(meal, allMeals) }]];
-  });
 }
