@@ -12,6 +12,7 @@ function buildClient(fields: Partial<ClientSummary>): ClientSummary {
     linkId: 'link',
     userId: 'user',
     name: 'Maya',
+    linkedAt: '2026-12-01T12:00:00.000Z',
     coversBilling: true,
     sharedFrom: null,
     unreadMessageCount: 0,
@@ -46,6 +47,12 @@ test.each([
 
 test('counts a client without entries as inactive', () => {
   expect(matchesClientFilter(buildClient({ lastEntry: null }), 'inactive', '2027-01-14')).toBe(true);
+});
+
+test('does not count a client who linked 2 days ago as inactive', () => {
+  const client = buildClient({ lastEntry: null, linkedAt: '2027-01-12T12:00:00.000Z' });
+
+  expect(matchesClientFilter(client, 'inactive', '2027-01-14')).toBe(false);
 });
 
 test('matches a name regardless of case and accents', () => {

@@ -1,5 +1,5 @@
 import type { EntryBase, MealPhoto } from '../journal/entry.ts';
-import { getDaysBetween, type LocalDate } from '../time/local-date.ts';
+import { getDaysBetween, getLocalDate, type LocalDate } from '../time/local-date.ts';
 
 export const CLIENT_FILTERS = ['all', 'unread', 'new_entries', 'inactive'] as const;
 export const RECENT_PHOTO_COUNT = 5;
@@ -15,6 +15,7 @@ export interface ClientSummary {
   linkId: string;
   userId: string;
   name: string;
+  linkedAt: string;
   coversBilling: boolean;
   sharedFrom: LocalDate | null;
   unreadMessageCount: number;
@@ -41,6 +42,14 @@ export function compareClients(first: ClientSummary, second: ClientSummary): num
   );
 }
 
+export function hasJoinedRecently({ linkedAt }: ClientSummary, today: LocalDate): boolean {
+  return getDaysBetween(getLocalDate(linkedAt, 0), today) < INACTIVE_AFTER_DAYS;
+}
+
+function hasRecentEntry({ lastEntry }: ClientSummary, today: LocalDate): boolean {
+  return lastEntry !== null && getDaysBetween(lastEntry.localDate, today) < INACTIVE_AFTER_DAYS;
+}
+
 export function matchesClientFilter(client: ClientSummary, filter: ClientFilter, today: LocalDate): boolean {
   switch (filter) {
     case 'all':
@@ -50,7 +59,7 @@ export function matchesClientFilter(client: ClientSummary, filter: ClientFilter,
     case 'new_entries':
       return client.newEntryCount > 0;
     case 'inactive':
-      return !client.lastEntry || getDaysBetween(client.lastEntry.localDate, today) >= INACTIVE_AFTER_DAYS;
+      return !hasRecentEntry(client, today) && !hasJoinedRecently(client, today);
   }
 }
 

@@ -160,6 +160,20 @@ test('registers the push token once the user allows notifications', async () => 
   await waitFor(() => expect(getPushToken).toHaveBeenCalled());
 });
 
+test('does not tell a client with a valid store plan that ending the link requires a plan', async () => {
+  const { user } = await createLink();
+  const { dependencies } = await renderApp({ user, path: '/my-coach' });
+  const requestConfirmation = jest
+    .spyOn(dependencies.dialogs, 'requestConfirmation')
+    .mockResolvedValue(false);
+
+  await pressButton('End coaching');
+
+  expect(requestConfirmation).toHaveBeenCalledWith(
+    expect.objectContaining({ message: expect.not.stringContaining('own plan') }),
+  );
+});
+
 test('ends the link from Settings', async () => {
   const { user } = await createLink();
   await renderApp({ user, path: '/settings' });

@@ -3,6 +3,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../format/text.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { Header } from '../../ui/header.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
@@ -28,7 +29,7 @@ export function CoachTabScreen() {
   return role === 'client' ? (
     <HumanThread key={latestLink.id} link={latestLink} />
   ) : (
-    <BothThreads link={latestLink} />
+    <BothThreads key={latestLink.id} link={latestLink} />
   );
 }
 
@@ -39,13 +40,14 @@ function BothThreads({ link }: { link: CoachLink }) {
   // "Ask the coach" in Insights sets this parameter, and the AI thread consumes it.
   if (question && selectedThread !== 'ai') setSelectedThread('ai');
 
+  const humanLabel = link.status === 'active' ? 'Your coach' : 'Former coach';
   const threadSwitcher = (
     <View style={styles.switcher}>
       <SegmentedControl<ThreadKind>
         role="tablist"
         label="Conversation"
         options={[
-          { value: 'human', label: unreadCount > 0 ? `Your coach · ${unreadCount} new` : 'Your coach' },
+          { value: 'human', label: joinDetails([humanLabel, unreadCount > 0 && `${unreadCount} new`]) },
           { value: 'ai', label: 'AI coach' },
         ]}
         value={selectedThread}
@@ -54,7 +56,7 @@ function BothThreads({ link }: { link: CoachLink }) {
     </View>
   );
   if (selectedThread === 'ai') return <AiCoachScreen threadSwitcher={threadSwitcher} />;
-  return <HumanThread key={link.id} link={link} threadSwitcher={threadSwitcher} />;
+  return <HumanThread link={link} threadSwitcher={threadSwitcher} />;
 }
 
 function HumanThread({ link, threadSwitcher }: { link: CoachLink; threadSwitcher?: ReactNode }) {

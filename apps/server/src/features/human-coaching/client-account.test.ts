@@ -62,32 +62,48 @@ describe.each([
     return { coach, client, meal };
   }
 
-  test('leaves the coach a free seat and nothing unread', async () => {
+  async function deleteAccount(user) {
+    await user.callEndpoint('deleteAccount');
+    await finishDeletion();
+  }
+
+  test("removes the client from the coach's list and unread count", async () => {
     const { coach, client } = await createCoachedClient();
 
-    await client.callEndpoint('deleteAccount');
-    await finishDeletion();
+    await deleteAccount(client);
 
     expect(await listClients(coach)).toEqual([]);
-    expect(await coach.callEndpoint('getEntitlement')).toMatchObject({ seats: { usedSeatCount: 0 } });
     expect(await coach.callEndpoint('getUnreadMessageCount')).toEqual({ unreadMessageCount: 0 });
   });
 
-  test('leaves the client the journal, without a plan', async () => {
+  test("frees the client's seat", async () => {
+    const { coach, client } = await createCoachedClient();
+
+    await deleteAccount(client);
+
+    expect(await coach.callEndpoint('getEntitlement')).toMatchObject({ seats: { usedSeatCount: 0 } });
+  });
+
+  test('leaves the client an entry that the coach commented on', async () => {
     const { coach, client, meal } = await createCoachedClient();
 
-    await coach.callEndpoint('deleteAccount');
-    await finishDeletion();
+    await deleteAccount(coach);
 
     expect(await client.listEntries()).toEqual([meal]);
+  });
+
+  test('makes the client a journaler without a plan', async () => {
+    const { coach, client } = await createCoachedClient();
+
+    await deleteAccount(coach);
+
     expect(await client.callEndpoint('getProfile')).toMatchObject({ role: 'journaler' });
     expect(await client.callEndpoint('getEntitlement')).toMatchObject({ plan: 'none' });
   });
 
   test('lets the client join another coach', async () => {
     const { coach, client } = await createCoachedClient();
-    await coach.callEndpoint('deleteAccount');
-    await finishDeletion();
+    await deleteAccount(coach);
 
     const link = await linkClient(await server.createUser({ isCoach: true }), client);
 
@@ -98,8 +114,7 @@ describe.each([
     const coach = await server.createUser({ isCoach: true });
     const { code } = await coach.callEndpoint('createInvite');
 
-    await coach.callEndpoint('deleteAccount');
-    await finishDeletion();
+    await deleteAccount(coach);
 
     expect((await server.createClient().sendRequest('previewInvite', { code })).statusCode).toBe(404);
   });

@@ -1,11 +1,13 @@
 import {
   getDaysBetween,
+  hasJoinedRecently,
   MAX_NEW_ENTRY_COUNT,
   RECENT_PHOTO_COUNT,
   type ClientSummary,
   type LocalDate,
 } from '@food-journal/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Formatter } from '../../../format/formatter.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
@@ -27,7 +29,7 @@ interface ClientCardProps {
 export function ClientCard({ client, currentDate, onPress }: ClientCardProps) {
   const formatter = useFormatter();
   const hasLargeText = useHasLargeText();
-  const badgeLabel = getBadgeLabel(client);
+  const badge = getBadge(client, currentDate);
 
   return (
     <TouchableCard onPress={onPress} style={styles.card}>
@@ -40,12 +42,10 @@ export function ClientCard({ client, currentDate, onPress }: ClientCardProps) {
           <Text variant="label" color="textSecondary">
             {describeLastEntry(client, currentDate, formatter)}
           </Text>
-          {badgeLabel !== null && hasLargeText && (
-            <Badge label={badgeLabel} tone="solid" style={styles.stackedBadge} />
-          )}
+          {badge && hasLargeText && <Badge {...badge} style={styles.stackedBadge} />}
         </View>
-        {badgeLabel !== null && !hasLargeText && <Badge label={badgeLabel} tone="solid" />}
-        {badgeLabel === null && <Icon icon={ChevronRight} color="textSecondary" />}
+        {badge && !hasLargeText && <Badge {...badge} />}
+        {badge === null && <Icon icon={ChevronRight} color="textSecondary" />}
       </View>
       {client.recentPhotos.length > 0 && <RecentPhotos photos={client.recentPhotos} />}
     </TouchableCard>
@@ -68,10 +68,13 @@ function RecentPhotos({ photos }: { photos: ClientSummary['recentPhotos'] }) {
   );
 }
 
-function getBadgeLabel({ unreadMessageCount, newEntryCount }: ClientSummary): string | null {
-  if (unreadMessageCount > 0) return `${unreadMessageCount} unread`;
-  if (newEntryCount >= MAX_NEW_ENTRY_COUNT) return `${MAX_NEW_ENTRY_COUNT - 1}+ new`;
-  return newEntryCount > 0 ? `${newEntryCount} new` : null;
+function getBadge(client: ClientSummary, currentDate: LocalDate): ComponentProps<typeof Badge> | null {
+  const { unreadMessageCount, newEntryCount } = client;
+  if (unreadMessageCount > 0) return { label: `${unreadMessageCount} unread`, tone: 'solid' };
+  if (newEntryCount >= MAX_NEW_ENTRY_COUNT)
+    return { label: `${MAX_NEW_ENTRY_COUNT - 1}+ new`, tone: 'solid' };
+  if (newEntryCount > 0) return { label: `${newEntryCount} new`, tone: 'solid' };
+  return hasJoinedRecently(client, currentDate) ? { label: 'Just joined', tone: 'accent' } : null;
 }
 
 function describeLastEntry(

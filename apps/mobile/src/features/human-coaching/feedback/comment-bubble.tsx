@@ -2,7 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/text.tsx';
 import { radius, spacing, useColors } from '../../../ui/theme.ts';
 
-export function CommentBubble({ heading, body }: { heading: string; body: string }) {
+interface CommentBubbleProps {
+  heading: string;
+  body: string;
+  /** Names what a press on the bubble does. */
+  actionLabel?: string;
+}
+
+export function CommentBubble({ heading, body, actionLabel }: CommentBubbleProps) {
   const colors = useColors();
   return (
     <View style={[styles.bubble, { backgroundColor: colors.accentMuted }]}>
@@ -10,10 +17,16 @@ export function CommentBubble({ heading, body }: { heading: string; body: string
         {heading}
       </Text>
       <Text variant="label">{body}</Text>
+      {actionLabel !== undefined && (
+        <Text variant="labelStrong" color="accent" style={styles.action}>
+          {actionLabel}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bubble: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radius.input },
+  action: { marginTop: 2 },
 });

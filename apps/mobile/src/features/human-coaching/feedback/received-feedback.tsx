@@ -1,4 +1,4 @@
-import { getThreadPath, type Entry } from '@food-journal/core';
+import { getThreadPath, type Entry, type EntryComment } from '@food-journal/core';
 import { useRouter } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { joinDetails } from '../../../format/text.ts';
 import { Badge } from '../../../ui/badge.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
+import { useActiveCoachLink } from '../link/queries.ts';
 import { CommentBubble } from './comment-bubble.tsx';
 import { useCoachFeedback } from './queries.ts';
 import { useFormatCommentTime } from './use-format-comment-time.ts';
@@ -14,14 +15,12 @@ interface ReceivedFeedbackProps {
   entry: Entry;
   /** Pads the feedback as the footer of a timeline card. */
   isInset?: boolean;
-  /** Makes each comment open its thread. */
+  /** Makes each comment of the active link open its thread. */
   canReply?: boolean;
 }
 
 /** The coach's reaction and comments on one of the user's own entries; nothing without any. */
 export function ReceivedFeedback({ entry, isInset = false, canReply = false }: ReceivedFeedbackProps) {
-  const router = useRouter();
-  const formatCommentTime = useFormatCommentTime();
   const feedback = useCoachFeedback(entry.localDate);
   const comments = feedback.comments.filter(({ entryId }) => entryId === entry.id);
   const reaction = feedback.reactions.find(({ entryId }) => entryId === entry.id);
@@ -37,26 +36,25 @@ export function ReceivedFeedback({ entry, isInset = false, canReply = false }: R
           style={styles.reaction}
         />
       )}
-      {comments.map(({ id, linkId, coachName, createdAt, body }) => {
-        const bubble = (
-          <CommentBubble
-            key={id}
-            heading={joinDetails([coachName, formatCommentTime(createdAt)])}
-            body={body}
-          />
-        );
-        if (!canReply) return bubble;
-        return (
-          <Touchable
-            key={id}
-            accessibilityHint="Opens your messages"
-            onPress={() => router.push(getThreadPath(linkId))}
-          >
-            {bubble}
-          </Touchable>
-        );
-      })}
+      {comments.map((comment) => (
+        <ReceivedComment key={comment.id} comment={comment} canReply={canReply} />
+      ))}
     </View>
+  );
+}
+
+function ReceivedComment({ comment, canReply }: { comment: EntryComment; canReply: boolean }) {
+  const { linkId, coachName, createdAt, body } = comment;
+  const router = useRouter();
+  const formatCommentTime = useFormatCommentTime();
+  const isLinkActive = useActiveCoachLink()?.id === linkId;
+  const heading = joinDetails([coachName, formatCommentTime(createdAt)]);
+
+  if (!canReply || !isLinkActive) return <CommentBubble heading={heading} body={body} />;
+  return (
+    <Touchable accessibilityHint="Opens your messages" onPress={() => router.push(getThreadPath(linkId))}>
+      <CommentBubble heading={heading} body={body} actionLabel="Reply" />
+    </Touchable>
   );
 }
 

@@ -30,7 +30,7 @@ export function InviteCard({ invite: { id, code, label, coversBilling, expiresAt
   }
 
   function handleShare() {
-    const text = `Join me on Food Journal. In the app, tap “I have a code from my coach” and enter ${code}. The code works once and expires on ${formatDay(expiresAt)}.`;
+    const text = `Join me on Food Journal. In the app, tap “I have a code from my coach” (or “Connect a coach” in Settings) and enter ${code}. The code works once and expires on ${formatDay(expiresAt)}.`;
     textSharing.shareText(text).catch(showError);
   }
 
@@ -50,7 +50,14 @@ export function InviteCard({ invite: { id, code, label, coversBilling, expiresAt
       <View style={styles.heading}>
         <View style={styles.texts}>
           {label !== '' && <Text variant="bodyStrong">{label}</Text>}
-          <Text variant="display" color="accent" selectable style={styles.code}>
+          <Text
+            variant="display"
+            color="accent"
+            selectable
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.code}
+          >
             {code}
           </Text>
         </View>
@@ -83,7 +90,6 @@ export function InviteCard({ invite: { id, code, label, coversBilling, expiresAt
           label="Share"
           aria-label={`Share ${code}`}
           icon={Share}
-          variant="secondary"
           size="small"
           onPress={handleShare}
           style={styles.action}

@@ -1,4 +1,4 @@
-import { MAX_DISPLAY_NAME_LENGTH, newInviteSchema } from '@food-journal/core';
+import { MAX_DISPLAY_NAME_LENGTH, newInviteSchema, type Invite } from '@food-journal/core';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRouter } from 'expo-router';
 import Gift from 'lucide-react-native/icons/gift';
@@ -16,21 +16,21 @@ import { PlanRow } from '../../billing/plan-row.tsx';
 import { useEntitlement } from '../../billing/queries.ts';
 import { useCreateInvite } from './queries.ts';
 
-export function NewInviteForm() {
+export function NewInviteForm({ onCreated }: { onCreated: (invite: Invite) => void }) {
   const router = useRouter();
   const { haptics } = useDependencies();
   const { seats } = useEntitlement();
   const freeSeatCount = seats ? Math.max(0, seats.seatCount - seats.usedSeatCount) : 0;
   const creation = useCreateInvite();
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: yupResolver(newInviteSchema),
     defaultValues: { label: '', coversBilling: true },
   });
 
-  function handleCreated() {
+  function handleCreated(invite: Invite) {
     haptics.playSuccess();
     Keyboard.dismiss();
-    reset();
+    onCreated(invite);
   }
 
   const submitInvite = handleSubmit((newInvite) => creation.mutate(newInvite, { onSuccess: handleCreated }));

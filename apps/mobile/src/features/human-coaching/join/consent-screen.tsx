@@ -2,6 +2,7 @@ import type { InvitePreview, SharingScope } from '@food-journal/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getErrorText } from '../../../api/error-text.ts';
+import { hasErrorCode } from '../../../api/request-error.ts';
 import { Button } from '../../../ui/button.tsx';
 import type { Option } from '../../../ui/chip-group.tsx';
 import { ErrorState } from '../../../ui/error-state.tsx';
@@ -100,7 +101,9 @@ function ConsentForm({ invite, onLinked, onDecline }: ConsentCallbacks & { invit
       {coversBilling && <StoreBillingNotice />}
       {/* These scroll with the content, so that agreeing comes after all of it on any screen. */}
       <View style={styles.actions}>
-        {createLink.isError && <Notice role="alert" message={getErrorText(createLink.error)} />}
+        {createLink.isError && (
+          <Notice role="alert" message={getLinkErrorText(createLink.error, coachName)} />
+        )}
         <Button
           label="Agree and connect"
           isLoading={createLink.isPending}
@@ -116,6 +119,12 @@ function ConsentForm({ invite, onLinked, onDecline }: ConsentCallbacks & { invit
       </View>
     </Screen>
   );
+}
+
+function getLinkErrorText(error: unknown, coachName: string): string {
+  return hasErrorCode(error, 'no_seat_available')
+    ? `${coachName} has no free seat for you yet. Let them know, then try the same code again.`
+    : getErrorText(error);
 }
 
 const styles = StyleSheet.create({

@@ -1,16 +1,14 @@
 import { useRouter } from 'expo-router';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { Button } from '../../../ui/button.tsx';
-import { Notice } from '../../../ui/notice.tsx';
 import { usePendingInviteCode } from './pending-invite-code.tsx';
-import { useInvitePreviewQuery } from './queries.ts';
+import { PendingInviteNotice } from './pending-invite-notice.tsx';
 
 /** Offers code entry on a sign-in screen, and then shows the accepted code. */
 export function InviteCodeLink() {
   const router = useRouter();
-  const { inviteCode, setInviteCode } = usePendingInviteCode();
-  if (inviteCode !== null)
-    return <AcceptedCodeNotice code={inviteCode} onRemove={() => setInviteCode(null)} />;
+  const { inviteCode } = usePendingInviteCode();
+  if (inviteCode !== null) return <PendingInviteNotice code={inviteCode} />;
   return (
     <Button
       label="I have a code from my coach"
@@ -18,18 +16,6 @@ export function InviteCodeLink() {
       variant="plain"
       size="small"
       onPress={() => router.push('/invite-code')}
-    />
-  );
-}
-
-function AcceptedCodeNotice({ code, onRemove }: { code: string; onRemove: () => void }) {
-  const coachName = useInvitePreviewQuery(code).data?.coachName ?? 'your coach';
-  return (
-    <Notice
-      icon={Ticket}
-      tone="accent"
-      message={`Sign in or create an account to connect with ${coachName}.`}
-      actions={[{ label: 'Remove code', onPress: onRemove }]}
     />
   );
 }

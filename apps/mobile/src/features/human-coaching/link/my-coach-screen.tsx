@@ -1,7 +1,8 @@
-import type { CoachLink } from '@food-journal/core';
+import { isSubscriptionActive, type CoachLink } from '@food-journal/core';
 import { useRouter } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTimeSelector } from '../../../dependencies/use-time-selector.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { Avatar } from '../../../ui/avatar.tsx';
 import { Button } from '../../../ui/button.tsx';
@@ -10,6 +11,7 @@ import { BackHeader } from '../../../ui/header.tsx';
 import { ListRow, ListSection } from '../../../ui/list.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { useProfile } from '../../account/use-profile.ts';
+import { useEntitlement } from '../../billing/queries.ts';
 import { StoreBillingNotice } from '../../billing/store-billing-notice.tsx';
 import { CoachHeading } from './coach-heading.tsx';
 import { useActiveCoachLink, useCoachLinksQuery } from './queries.ts';
@@ -56,7 +58,11 @@ function ActiveLinkDetails({ link: { id, coachName, sharedFrom } }: { link: Coac
   const isCovered = useProfile().role === 'client';
   const confirmEndLink = useConfirmEndLink();
   const sharingStart = sharedFrom ? formatDate(sharedFrom, 'dayMonthYear') : 'the start';
-  const planText = isCovered ? ' To keep logging, you’ll need your own plan.' : '';
+  const { subscription } = useEntitlement();
+  const hasOwnPlan = useTimeSelector(
+    (now) => subscription !== null && isSubscriptionActive(subscription, now),
+  );
+  const planText = isCovered && !hasOwnPlan ? ' To keep logging, you’ll need your own plan.' : '';
   const consequences = `They lose access straight away. You keep your journal, messages and comments.${planText}`;
 
   return (

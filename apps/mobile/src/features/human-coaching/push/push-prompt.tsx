@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getErrorText } from '../../../api/error-text.ts';
 import { Button } from '../../../ui/button.tsx';
 import { spacing } from '../../../ui/theme.ts';
@@ -13,7 +14,9 @@ export function PushPrompt() {
   const request = useRequestNotificationPermission();
   const showToast = useShowToast();
   const hasLargeText = useHasLargeText();
-  if (permission !== 'undetermined') return null;
+  // Above the keyboard, a small phone has no room for both this button and a message.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  if (permission !== 'undetermined' || isKeyboardVisible) return null;
 
   return (
     <Button

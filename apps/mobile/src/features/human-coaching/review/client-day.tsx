@@ -62,7 +62,7 @@ export function ClientDay({ client, date, newEntryIds }: ClientDayProps) {
 
   return (
     <>
-      <DayTiles entries={entries} volumeUnit={volumeUnit} />
+      {entries.length > 0 && <DayTiles entries={entries} volumeUnit={volumeUnit} />}
       {showMacros && <NutritionSummary entries={entries} />}
       {entries.length === 0 ? (
         <EmptyState

@@ -6,6 +6,7 @@ import { Text } from '../../../ui/text.tsx';
 import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { useIsOnline } from '../../account/scope/use-is-online.ts';
 import { useMessageDraft } from '../../account/scope/use-message-draft.ts';
+import { useProfile } from '../../account/use-profile.ts';
 import { STORAGE_ERROR_MESSAGE } from '../../journal/use-undo-toasts.ts';
 import { useSendMessage } from './use-send-message.ts';
 
@@ -15,6 +16,7 @@ interface ThreadFooterProps {
 }
 
 export function ThreadFooter({ linkId, hasEnded }: ThreadFooterProps) {
+  const isCoach = useProfile().role === 'coach';
   const isOnline = useIsOnline();
   const [draft, changeDraft] = useMessageDraft(linkId);
   const hasLargeText = useHasLargeText();
@@ -36,9 +38,11 @@ export function ThreadFooter({ linkId, hasEnded }: ThreadFooterProps) {
         isSendDisabled={sending.isPending}
         onSend={(body) => sending.mutate({ linkId, body }, { onSuccess: () => changeDraft('') })}
       />
-      <Text variant="caption" color="textSecondary" align="center">
-        {joinDetails(['Not for emergencies', !hasLargeText && 'replies can take a while'])}
-      </Text>
+      {!isCoach && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {joinDetails(['Not for emergencies', !hasLargeText && 'replies can take a while'])}
+        </Text>
+      )}
     </>
   );
 }

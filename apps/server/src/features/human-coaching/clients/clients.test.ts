@@ -23,6 +23,7 @@ describe('the client list', () => {
         linkId,
         userId: client.id,
         name: 'Maya',
+        linkedAt: '2027-01-14T20:00:00.000Z',
         unreadMessageCount: 1,
         newEntryCount: 2,
         lastEntry: { occurredAt: '2027-01-14T19:25:00.000Z', utcOffsetMinutes: 0, localDate: '2027-01-14' },

@@ -50,6 +50,7 @@ function selectClientRows(database: Database, coachId: string) {
       linkId: coachLinks.id,
       userId: coachLinks.clientId,
       name: buildClientName(),
+      linkedAt: coachLinks.createdAt,
       coversBilling: coachLinks.coversBilling,
       sharedFrom: coachLinks.sharedFrom,
       unreadMessageCount: database.$count(coachMessages, unreadCondition),

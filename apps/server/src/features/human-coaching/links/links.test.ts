@@ -96,17 +96,25 @@ describe('ending a link', () => {
     expect(await listClients(users.coach)).toEqual([]);
   });
 
-  test('leaves the former client the thread and the comments', async () => {
+  test('leaves the former client the thread', async () => {
+    const { coach, client, linkId } = await createLinkedUsers(server);
+    const message = await sendMessage(coach, linkId);
+
+    await coach.callEndpoint('endCoachLink', { linkId });
+
+    expect(await client.callEndpoint('getThread', { linkId })).toMatchObject({
+      linkStatus: 'revoked',
+      messages: [message],
+    });
+  });
+
+  test('leaves the former client the comments', async () => {
     const { coach, client, linkId } = await createLinkedUsers(server);
     const meal = await client.createEntry('meal');
     const comment = await sendMessage(coach, linkId, { entryId: meal.id });
 
     await coach.callEndpoint('endCoachLink', { linkId });
 
-    expect(await client.callEndpoint('getThread', { linkId })).toMatchObject({
-      linkStatus: 'revoked',
-      messages: [comment],
-    });
     expect(await client.callEndpoint('getCoachFeedback', { userId: client.id, ...TEST_WEEK })).toMatchObject({
       comments: [comment],
     });
