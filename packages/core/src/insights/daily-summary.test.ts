@@ -43,3 +43,12 @@ test('counts stress and boredom together', () => {
 
   expect(summarizeDays(meals)[0]?.stressOrBoredomMealCount).toBe(2);
 });
+
+test('does not add a nap to the night', () => {
+  const entries = [
+    buildEntry({ ...createEntryBase('00:00'), type: 'sleep', endedAt: '2027-01-14T05:00:00Z' }),
+    buildEntry({ ...createEntryBase('14:00'), type: 'sleep', endedAt: '2027-01-14T16:00:00Z' }),
+  ];
+
+  expect(summarizeDays(entries)).toMatchObject([{ sleepMinutes: 5 * 60 }]);
+});

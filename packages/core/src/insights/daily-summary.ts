@@ -1,5 +1,6 @@
 import { computeDayTotals } from '../journal/day-totals.ts';
 import { filterEntriesByType, type Entry, type MealEntry } from '../journal/entry.ts';
+import { isNap } from '../journal/nap.ts';
 import { getMinuteOfDay, type LocalDate } from '../time/local-date.ts';
 import { computeMean, groupBy } from './statistics.ts';
 
@@ -12,7 +13,7 @@ export interface DailySummary {
   /** The mean of the date's mood entries, as is `energyRating`. */
   moodRating?: number;
   energyRating?: number;
-  /** The sleep that ended on this date. */
+  /** The night that ended on this date, without naps. */
   sleepMinutes?: number;
   movementMinutes?: number;
   waterMl?: number;
@@ -36,7 +37,9 @@ export function summarizeDays(entries: readonly Entry[]): DailySummary[] {
 }
 
 function summarizeDay(localDate: LocalDate, entries: Entry[]): DailySummary {
-  const { sleepMinutes, movementMinutes, waterMl } = computeDayTotals(entries);
+  const { sleepMinutes, movementMinutes, waterMl } = computeDayTotals(
+    entries.filter((entry) => !isNap(entry)),
+  );
   const moods = filterEntriesByType(entries, 'mood');
   return {
     localDate,

@@ -5,6 +5,7 @@ export * from './entry-rules.ts';
 export * from './entry-schemas.ts';
 export * from './entry.ts';
 export * from './journal.ts';
+export * from './nap.ts';
 export * from './photo.ts';
 export * from './search.ts';
 export * from './select-repeatable-meals.ts';

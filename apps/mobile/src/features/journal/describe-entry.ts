@@ -1,6 +1,7 @@
 import {
   getJournalTime,
   getMinutesBetween,
+  isNap,
   type Entry,
   type MealEntry,
   type Nutrition,
@@ -49,7 +50,7 @@ export function describeEntry(entry: Entry, formatter: Formatter, volumeUnit: Vo
       };
     case 'sleep':
       return {
-        title: `Slept ${formatDuration(getMinutesBetween(entry.occurredAt, entry.endedAt))}`,
+        title: `${isNap(entry) ? 'Napped' : 'Slept'} ${formatDuration(getMinutesBetween(entry.occurredAt, entry.endedAt))}`,
         subtitle: joinDetails([
           `${formatter.formatTime(entry.occurredAt, entry.utcOffsetMinutes)} – ${formatJournalTime(entry, formatter)}`,
           entry.qualityRating !== null && getRatingLabel(SLEEP_QUALITY_OPTIONS, entry.qualityRating),

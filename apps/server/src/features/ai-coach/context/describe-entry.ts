@@ -3,6 +3,7 @@ import {
   getMinuteOfDay,
   getMinutesBetween,
   hasNutrition,
+  isNap,
   type Entry,
   type MealEntry,
   type MealResponse,
@@ -60,7 +61,7 @@ function describeContent(entry: Entry, details: EntryDetails, maxTextLength: num
       return `movement ${quoteUserText(entry.kind, MAX_LABEL_LENGTH, details)} ${formatDuration(entry.durationMinutes)}`;
     case 'sleep':
       return joinParts([
-        `woke after ${formatDuration(getMinutesBetween(entry.occurredAt, entry.endedAt))}`,
+        `${isNap(entry) ? 'napped' : 'woke after'} ${formatDuration(getMinutesBetween(entry.occurredAt, entry.endedAt))}`,
         `asleep from ${formatMinuteOfDay(getMinuteOfDay(entry.occurredAt, entry.utcOffsetMinutes))}`,
         entry.qualityRating !== null && `quality ${entry.qualityRating}`,
       ]);
