@@ -7,6 +7,9 @@ import type { Entry } from '../journal/entry.ts';
 export const AI_COACH_REPLY_KINDS = ['answer', 'support'] as const;
 export const REPORT_REASONS = ['inaccurate', 'harmful', 'judgemental', 'other'] as const;
 
+/** The number of earlier messages that the model receives with a question. */
+export const CONVERSATION_MESSAGE_COUNT = 6;
+
 export type AiCoachReplyKind = (typeof AI_COACH_REPLY_KINDS)[number];
 export type ReportReason = (typeof REPORT_REASONS)[number];
 

@@ -1,4 +1,9 @@
-import { DECLINED_ADVICE_REPLY, MEDICAL_NOTICE, SUPPORT_REPLY } from '@food-journal/core';
+import {
+  DECLINED_ADVICE_REPLY,
+  HIDDEN_NUTRITION_REPLY,
+  MEDICAL_NOTICE,
+  SUPPORT_REPLY,
+} from '@food-journal/core';
 import {
   buildNewMessage,
   createFailingCoachModel,
@@ -115,6 +120,15 @@ describe('hidden macros', () => {
 
     expect(reply.body).toContain('520 kcal');
     expect(await listReplies(user)).toMatchObject([{ body: 'A good lunch.' }]);
+  });
+
+  test('removes a bare figure from the reply to a follow-up of a calorie question', async () => {
+    const user = await server.createUser({ showMacros: false });
+    await askCoach(user, {}, 'How many calories was lunch?');
+
+    const reply = await askCoach(user, { body: 'About 700.' }, 'And dinner?');
+
+    expect(reply.body).toBe(HIDDEN_NUTRITION_REPLY);
   });
 });
 

@@ -1,5 +1,6 @@
 import {
-  hideReplyNutrition,
+  CONVERSATION_MESSAGE_COUNT,
+  hideConversationNutrition,
   MEDICAL_NOTICE,
   type AiCoachMessage,
   type AiCoachMessagePage,
@@ -8,7 +9,7 @@ import {
   type Entry,
   type Profile,
 } from '@food-journal/core';
-import { and, desc, eq, inArray, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, lte, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
@@ -29,12 +30,7 @@ export async function readMessagePage(
   cursor: string | undefined,
 ): Promise<AiCoachMessagePage> {
   const condition = cursor === undefined ? undefined : lt(aiCoachMessages.sequenceNumber, Number(cursor));
-  const rows = await selectMessageRows(dependencies.database, viewer.userId, condition).limit(PAGE_SIZE + 1);
-  const pageRows = rows.slice(0, PAGE_SIZE);
-  return {
-    messages: await convertRowsToMessages(dependencies, viewer, pageRows),
-    nextCursor: rows.length > PAGE_SIZE ? String(pageRows.at(-1)?.message.sequenceNumber) : null,
-  };
+  return readNewestMessages(dependencies, viewer, { condition, messageCount: PAGE_SIZE });
 }
 
 export async function requireReply(
@@ -42,14 +38,17 @@ export async function requireReply(
   viewer: Viewer,
   messageId: string,
 ): Promise<AiCoachReply> {
-  const rows = await selectMessageRows(
+  const [row] = await selectMessageRows(
     dependencies.database,
     viewer.userId,
     eq(aiCoachMessages.id, messageId),
   );
-  const [message] = await convertRowsToMessages(dependencies, viewer, rows);
-  if (!message?.reply) throw createNotFoundError('Reply');
-  return message.reply;
+  if (row === undefined) throw createNotFoundError('Message');
+  const condition = lte(aiCoachMessages.sequenceNumber, row.message.sequenceNumber);
+  const { messages } = await readNewestMessages(dependencies, viewer, { condition, messageCount: 1 });
+  const reply = messages[0]?.reply;
+  if (!reply) throw createNotFoundError('Reply');
+  return reply;
 }
 
 export async function findMessageStatus(
@@ -61,16 +60,32 @@ export async function findMessageStatus(
   return row && getMessageStatus(clock, row);
 }
 
-/** Returns the answered ones among the newest `messageCount` messages since `since`, newest first. */
+/** Returns the answered ones among the newest `CONVERSATION_MESSAGE_COUNT` messages since `since`, newest first. */
 export async function readRecentTurns(
   database: Database,
   userId: string,
-  { messageCount, since }: { messageCount: number; since: string },
+  since: string,
 ): Promise<ConversationTurn[]> {
-  const rows = await selectMessageRows(database, userId).limit(messageCount);
+  const rows = await selectMessageRows(database, userId).limit(CONVERSATION_MESSAGE_COUNT);
   return rows.flatMap(({ message, reply }) =>
     reply === null || message.createdAt < since ? [] : { question: message.body, answer: reply.body },
   );
+}
+
+async function readNewestMessages(
+  dependencies: ServerDependencies,
+  { userId, showMacros }: Viewer,
+  { condition, messageCount }: { condition: SQL | undefined; messageCount: number },
+): Promise<AiCoachMessagePage> {
+  // The additional rows tell whether the oldest reply continues a nutrition topic, and whether a page follows.
+  const rows = await selectMessageRows(dependencies.database, userId, condition).limit(
+    messageCount + CONVERSATION_MESSAGE_COUNT,
+  );
+  const messages = await convertRowsToMessages(dependencies, userId, rows);
+  return {
+    messages: (showMacros ? messages : hideConversationNutrition(messages)).slice(0, messageCount),
+    nextCursor: rows.length > messageCount ? String(rows[messageCount - 1]?.message.sequenceNumber) : null,
+  };
 }
 
 function selectMessageRows(database: Database, userId: string, condition?: SQL) {
@@ -91,7 +106,7 @@ function getMessageStatus(clock: Clock, { message, reply }: MessageRow): AiCoach
 
 async function convertRowsToMessages(
   dependencies: ServerDependencies,
-  { userId, showMacros }: Viewer,
+  userId: string,
   rows: MessageRow[],
 ): Promise<AiCoachMessage[]> {
   const citedEntryIds = rows.flatMap(({ reply }) => reply?.citedEntryIds ?? []);
@@ -103,12 +118,11 @@ async function convertRowsToMessages(
   const entriesById = new Map(citedEntries.map((entry) => [entry.id, entry]));
   return rows.map((row) => {
     const { id, body, createdAt } = row.message;
-    const reply = row.reply && convertRowToReply(row.reply, entriesById);
     return {
       id,
       body,
       status: getMessageStatus(dependencies.clock, row),
-      reply: reply === null || showMacros ? reply : hideReplyNutrition(reply),
+      reply: row.reply && convertRowToReply(row.reply, entriesById),
       createdAt,
     };
   });

@@ -1,4 +1,4 @@
-import { hideReplyNutrition, type AiCoachMessage } from '@food-journal/core';
+import { hideConversationNutrition, type AiCoachMessage } from '@food-journal/core';
 import type { FailureCode } from '../../../api/request-error.ts';
 import { filterMutationsByName, type Mutation } from '../../../outbox/mutation.ts';
 
@@ -21,11 +21,12 @@ export function buildConversation(
     .map(convertMutationToMessage);
   const queuedIds = new Set(queuedMessages.map(({ id }) => id));
 
-  const conversation = storedMessages
-    .filter(({ id }) => !queuedIds.has(id))
-    .map((message) => convertStoredMessage(message, showMacros));
-  for (const message of queuedMessages)
+  // A cached reply can be older than the macros setting.
+  const visibleMessages = showMacros ? storedMessages : hideConversationNutrition(storedMessages);
+  const conversation = visibleMessages.filter(({ id }) => !queuedIds.has(id)).map(convertStoredMessage);
+  for (const message of queuedMessages) {
     conversation.splice(findInsertionIndex(conversation, message), 0, message);
+  }
   return conversation;
 }
 
@@ -36,11 +37,9 @@ function findInsertionIndex(conversation: ConversationMessage[], message: Conver
   return index === -1 ? conversation.length : index;
 }
 
-function convertStoredMessage(message: AiCoachMessage, showMacros: boolean): ConversationMessage {
+function convertStoredMessage(message: AiCoachMessage): ConversationMessage {
   return {
     ...message,
-    // The cached reply can be older than the macros setting.
-    reply: message.reply === null || showMacros ? message.reply : hideReplyNutrition(message.reply),
     isQueued: false,
     failureCode: message.status === 'failed' ? 'coach_busy' : null,
   };

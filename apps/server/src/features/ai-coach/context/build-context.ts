@@ -18,7 +18,6 @@ import { findMatchingMeals } from './find-matching-meals.ts';
 import { renderContext } from './render-context.ts';
 
 const RECENT_DAY_COUNT = 14;
-const CONVERSATION_MESSAGE_COUNT = 6;
 const MAX_CONVERSATION_AGE_MS = 30 * DAY_MS;
 const LISTED_REFERENCE_PATTERN = /(?<=\[)e\d+(?=\])/g;
 
@@ -37,13 +36,13 @@ export async function buildCoachContext(
   const { database, clock } = dependencies;
   const access = getOwnerAccess(profile.userId);
   const today = getCurrentDate(clock, profile.timeZone);
+  const conversationSince = new Date(
+    clock.getCurrentTime().getTime() - MAX_CONVERSATION_AGE_MS,
+  ).toISOString();
   const [patternWindow, challenges, turns] = await Promise.all([
     readPatternWindow(dependencies, access, today),
     readChallenges(database, access),
-    readRecentTurns(database, profile.userId, {
-      messageCount: CONVERSATION_MESSAGE_COUNT,
-      since: new Date(clock.getCurrentTime().getTime() - MAX_CONVERSATION_AGE_MS).toISOString(),
-    }),
+    readRecentTurns(database, profile.userId, conversationSince),
   ]);
 
   const recentFrom = addDays(today, 1 - RECENT_DAY_COUNT);

@@ -161,6 +161,14 @@ describe('scope', () => {
     expect(await captureRequestText(user, 'Do I like salmon?')).not.toMatch(/523|kcal|protein/);
   });
 
+  test('omits the bare figure that answered a calorie question while macros are hidden', async () => {
+    const user = await server.createUser({ showMacros: false });
+    mock.setResponders(respondWithOutput({ ...MODEL_REPLY, body: 'About 523.' }));
+    await captureRequestText(user, 'How many calories was lunch?');
+
+    expect(await captureRequestText(user)).not.toContain('523');
+  });
+
   test.each([
     ['Smart Features are off', { smartFeaturesEnabled: false }, 'smart_features_off'],
     ['consent is missing', { hasAiConsent: false }, 'smart_features_off'],

@@ -3,6 +3,7 @@ import {
   DESCRIPTIVE_WINDOW_DAY_COUNT,
   getWeekRange,
   PATTERN_WINDOW_DAY_COUNT,
+  removeNutritionFigures,
   type ChallengeHistory,
   type DateRange,
   type Entry,
@@ -89,8 +90,9 @@ function renderProfile({ today, goals, details }: ContextSource): string {
 }
 
 function renderConversation({ turns, details }: ContextSource): ConversationTurn[] {
+  const visibleTurns = details.showMacros ? turns : removeAnswerNutrition(turns);
   // The API rejects an empty turn, which is what remains of a text that holds only hidden nutrition.
-  const limitedTurns = turns.map(({ question, answer }) => ({
+  const limitedTurns = visibleTurns.map(({ question, answer }) => ({
     question: limitUserText(question, MAX_TURN_TEXT_LENGTH, details) || '…',
     answer: limitUserText(answer, MAX_TURN_TEXT_LENGTH, details) || '…',
   }));
@@ -99,6 +101,14 @@ function renderConversation({ turns, details }: ContextSource): ConversationTurn
     MAX_CONVERSATION_LENGTH,
     ({ question, answer }) => question.length + answer.length,
   ).toReversed();
+}
+
+function removeAnswerNutrition(turns: ConversationTurn[]): ConversationTurn[] {
+  const questions = turns.map(({ question }) => question);
+  return turns.map(({ question, answer }, index) => ({
+    question,
+    answer: removeNutritionFigures(answer, questions.slice(index)),
+  }));
 }
 
 function renderMatchingMeals({ matches, details }: ContextSource): string {
