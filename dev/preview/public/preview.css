@@ -33,8 +33,11 @@ body {
   field-sizing: content;
 }
 
-/* react-native-web ignores `thumbColor` while a switch is on, and draws an Android 5 shape. */
-div:has(> input[role='switch']) {
+/*
+ * react-native-web ignores `thumbColor` while a switch is on, and draws an Android 5 shape.
+ * Without the switch's default size in the selector, every DOM insertion would restyle the whole page.
+ */
+div[style*='height: 20px; width: 40px']:has(> input[role='switch']) {
   width: 51px !important;
   height: 31px !important;
 

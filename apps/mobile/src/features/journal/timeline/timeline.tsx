@@ -24,11 +24,13 @@ export function useTimeColumnWidth(): number {
 interface TimelineProps extends EntryCardOptions {
   /** The entries of one day, in any order. */
   entries: readonly JournalEntry[];
+  /** A hidden timeline keeps only its first rows, so that showing it lays out one screenful. */
+  isHidden?: boolean;
 }
 
-/** On mounting, it renders the first rows at once and the others in an interruptible render. */
-export function Timeline({ entries, ...cardOptions }: TimelineProps) {
-  const maxRowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
+/** When it appears, it renders the first rows at once and the others in an interruptible render. */
+export function Timeline({ entries, isHidden = false, ...cardOptions }: TimelineProps) {
+  const maxRowCount = useDeferredValue(isHidden ? INITIAL_ROW_COUNT : Infinity, INITIAL_ROW_COUNT);
   const rows = groupTimelineRows(entries).slice(0, maxRowCount);
   return (
     <View role="list" aria-label="Timeline" style={styles.timeline}>

@@ -1,48 +1,24 @@
 import type { LocalDate } from '@food-journal/core';
 import { useRouter } from 'expo-router';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { LoadStatus } from '../../../api/query-client.ts';
 import { ErrorState, OfflineState } from '../../../ui/error-state.tsx';
-import { Notice } from '../../../ui/notice.tsx';
-import { useIsOnline } from '../../account/scope/use-is-online.ts';
 import { TimelineSkeleton } from '../timeline/timeline-skeleton.tsx';
 import { PhotoFailureNotice } from '../use-photo-import.tsx';
 import { usePhotoMeal } from '../use-photo-meal.ts';
 import { EmptyDay } from './empty-day.tsx';
+import { useOpenForDate } from './use-open-for-date.ts';
 
-interface DayStatusProps {
+interface DayPlaceholderProps {
   status: LoadStatus;
-  /** Pending entries exist even while the week has not loaded. */
-  hasEntries: boolean;
   pastDate: LocalDate | undefined;
   onRetry: () => void;
-  onAddEntry: () => void;
 }
 
-/** The loading, empty, offline and error states of a day. */
-export function DayStatus({ status, hasEntries, pastDate, onRetry, onAddEntry }: DayStatusProps) {
-  const isOnline = useIsOnline();
+/** The loading, offline, error and empty states of a day without entries. */
+export function DayPlaceholder({ status, pastDate, onRetry }: DayPlaceholderProps) {
   const router = useRouter();
+  const openForDate = useOpenForDate(pastDate);
   const { importPhoto, failure } = usePhotoMeal(pastDate, (href) => router.push(href));
-
-  if (hasEntries) {
-    if (status === 'ready' && !isOnline)
-      return <Notice tone="neutral" icon={WifiOff} message="Offline — changes will sync when connected" />;
-    if (status === 'ready' || status === 'loading') return null;
-    return (
-      <Notice
-        tone="neutral"
-        icon={status === 'offline' ? WifiOff : CloudAlert}
-        message={
-          status === 'offline'
-            ? 'The rest of this week needs a connection.'
-            : 'The rest of this week didn’t load.'
-        }
-        actions={[{ label: 'Try again', onPress: onRetry }]}
-      />
-    );
-  }
 
   switch (status) {
     case 'loading':
@@ -62,7 +38,7 @@ export function DayStatus({ status, hasEntries, pastDate, onRetry, onAddEntry }:
           <EmptyDay
             isToday={pastDate === undefined}
             onTakePhoto={() => importPhoto('camera')}
-            onAddEntry={onAddEntry}
+            onAddEntry={() => openForDate('/quick-add')}
           />
         </>
       );

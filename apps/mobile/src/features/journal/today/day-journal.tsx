@@ -1,0 +1,77 @@
+import {
+  computeMealResponses,
+  filterEntriesByType,
+  selectReadingsOfDate,
+  type Entry,
+  type GlucoseReading,
+  type LocalDate,
+  type MealEntry,
+} from '@food-journal/core';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../ui/theme.ts';
+import { useProfile } from '../../account/use-profile.ts';
+import { ChallengeMarkBadges } from '../../challenges/challenge-mark-badges.tsx';
+import { GlucoseCard } from '../../glucose/glucose-card.tsx';
+import { MealResponseBadge } from '../../glucose/meal-response-badge.tsx';
+import { useCoachFeedback } from '../../human-coaching/feedback/queries.ts';
+import { ReceivedFeedback } from '../../human-coaching/feedback/received-feedback.tsx';
+import type { JournalEntry } from '../data/apply-pending-mutations.ts';
+import { NutritionSummary } from '../timeline/nutrition-summary.tsx';
+import { Timeline } from '../timeline/timeline.tsx';
+import { useOpenEntry } from '../use-open-entry.ts';
+import { useStableValue } from './use-stable-value.ts';
+
+interface DayJournalProps {
+  date: LocalDate;
+  weekEntries: readonly JournalEntry[];
+  glucoseReadings: readonly GlucoseReading[];
+  isHidden: boolean;
+}
+
+/** The glucose line, nutrition totals and timeline of one day; nothing for a day without any. */
+export function DayJournal({ date, weekEntries, glucoseReadings, isHidden }: DayJournalProps) {
+  const { volumeUnit, showMacros } = useProfile();
+  const openEntry = useOpenEntry();
+  const { comments, reactions } = useCoachFeedback(date);
+  const entries = weekEntries.filter((entry) => entry.localDate === date);
+  const meals = useStableValue(filterEntriesByType(entries, 'meal'));
+  const mealResponses = computeMealResponses(glucoseReadings, meals);
+
+  // The marks and the feedback subscribe to queries, so only the cards that have any render them.
+  function renderMealBadges(meal: MealEntry) {
+    return (
+      <>
+        {meal.challengeMarks.length > 0 && <ChallengeMarkBadges meal={meal} />}
+        <MealResponseBadge response={mealResponses.get(meal.id)} />
+      </>
+    );
+  }
+
+  function renderFooter(entry: Entry) {
+    const hasFeedback = [...comments, ...reactions].some(({ entryId }) => entryId === entry.id);
+    return hasFeedback && <ReceivedFeedback entry={entry} isInset canReply />;
+  }
+
+  if (entries.length === 0 && selectReadingsOfDate(glucoseReadings, date).length === 0) return null;
+  return (
+    <View aria-hidden={isHidden} style={styles.day}>
+      <GlucoseCard date={date} readings={glucoseReadings} meals={meals} />
+      {showMacros && <NutritionSummary entries={entries} />}
+      {entries.length > 0 && (
+        <Timeline
+          entries={entries}
+          isHidden={isHidden}
+          volumeUnit={volumeUnit}
+          showMacros={showMacros}
+          onOpenEntry={openEntry}
+          renderMealBadges={renderMealBadges}
+          renderFooter={renderFooter}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { gap: spacing.md },
+});
