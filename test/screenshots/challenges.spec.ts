@@ -1,4 +1,5 @@
 import { DEMO_EMAILS } from '@food-journal/demo/fill-demo.ts';
+import { getButton } from '../support/browser/get-button.ts';
 import { expect, test } from './fixtures.ts';
 
 const CHALLENGES_PATH = '/insights?section=challenges';
@@ -8,7 +9,7 @@ test('an active and a past challenge', async ({ page, openDemo, captureScreen })
   await expect(page.getByText('day streak')).toBeVisible();
   await captureScreen('active', { hasVariants: true });
 
-  await page.getByRole('button', { name: /^Water goal/ }).click();
+  await getButton(page, /^Water goal/).click();
   await page
     .getByText('longest streak')
     .last()
@@ -32,20 +33,20 @@ test('starting a challenge', async ({ page, openApp, captureScreen }) => {
   await expect(page.getByText('Try one small thing')).toBeVisible();
   await captureScreen('empty', { hasVariants: true });
 
-  await page.getByRole('button', { name: 'Start Water goal' }).click();
-  await page.getByRole('button', { name: 'Start challenge' }).click();
+  await getButton(page, 'Start Water goal').click();
+  await getButton(page, 'Start challenge').click();
   await expect(page.getByText(/Enter an amount between/)).toBeVisible();
   await captureScreen('start-water-goal-invalid', { hasVariants: true });
 
   await page.getByRole('textbox', { name: 'Amount each day' }).fill('1500');
-  await page.getByRole('button', { name: 'Start challenge' }).click();
-  await page.getByRole('button', { name: 'Start Your own' }).click();
+  await getButton(page, 'Start challenge').click();
+  await getButton(page, 'Start Your own').click();
   await page
     .getByRole('textbox', { name: 'Your habit' })
     .fill('Have something to eat with my morning coffee before I open the laptop');
   await captureScreen('start-custom');
 
-  await page.getByRole('button', { name: 'Start challenge' }).click();
+  await getButton(page, 'Start challenge').click();
   await expect(page.getByText('day streak')).toHaveCount(2);
   await captureScreen('just-started', { hasVariants: true });
 });

@@ -2,6 +2,7 @@ import { DEMO_EMAILS } from '@food-journal/demo/fill-demo.ts';
 import { generateJournal, storeJournal } from '@food-journal/demo/journal.ts';
 import { DEFAULT_DEMO_PHOTO_DIRECTORY, loadDemoPhotos } from '@food-journal/demo/photos.ts';
 import type { Locator } from '@playwright/test';
+import { getButton } from '../support/browser/get-button.ts';
 import { SERVER_ERROR_RESPONSE } from '../support/browser/server-error-response.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -11,11 +12,11 @@ async function scrollToTopOf(locator: Locator): Promise<void> {
 
 test('a full week', async ({ page, openDemo, captureScreen }) => {
   await openDemo(DEMO_EMAILS.journaler, '/insights');
-  await page.getByRole('button', { name: 'Previous week' }).click();
+  await getButton(page, 'Previous week').click();
   await expect(page.getByText('over 7 days')).toBeVisible();
   await captureScreen('week-full', { hasVariants: true });
 
-  await page.getByRole('button', { name: /^Wednesday: Mood/ }).click();
+  await getButton(page, /^Wednesday: Mood/).click();
   await captureScreen('week-selected-day');
 
   await scrollToTopOf(page.getByText('Glucose around meals'));
@@ -67,7 +68,7 @@ test('patterns of the demo journal', async ({ page, openDemo, captureScreen }) =
   await scrollToTopOf(page.getByText('Meal times'));
   await captureScreen('patterns-descriptive-end');
 
-  await page.getByRole('button', { name: 'See the days: Sleep and energy' }).click();
+  await getButton(page, 'See the days: Sleep and energy').click();
   await expect(page.getByText('The days behind it')).toBeVisible();
   await captureScreen('pattern-days', { hasVariants: true });
 });
@@ -85,7 +86,7 @@ test('loading, error and offline', async ({ page, context, openApp, captureScree
 
   await context.setOffline(true);
   await page.getByRole('tab', { name: 'Week' }).click();
-  await page.getByRole('button', { name: 'Previous week' }).click({ clickCount: 3 });
+  await getButton(page, 'Previous week').click({ clickCount: 3 });
   await expect(page.getByText('You’re offline')).toBeVisible();
   await captureScreen('week-offline');
 });

@@ -9,7 +9,7 @@ export type RecognitionModelVersion = (typeof RECOGNITION_MODEL_VERSIONS)[number
 
 export interface Flags {
   recognitionModelVersion: RecognitionModelVersion;
-  /** The templates that can be started. Plain strings, because a newer server can name one that the app lacks. */
+  /** The templates that the app offers. Plain strings, because a newer server can name one that the app lacks. */
   challengeTemplates: string[];
 }
 

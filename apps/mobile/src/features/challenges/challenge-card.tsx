@@ -22,10 +22,10 @@ import { TEMPLATE_APPEARANCES } from './templates.ts';
 interface ChallengeCardProps extends ChallengeHistoryProps {
   /** A control at the end of the header. */
   menu?: ReactNode;
-  hint?: string;
+  footer?: ReactNode;
 }
 
-export function ChallengeCard({ challenge, today, menu, hint, onOpenDay }: ChallengeCardProps) {
+export function ChallengeCard({ challenge, today, menu, footer, onOpenDay }: ChallengeCardProps) {
   const subtitle = useChallengeSubtitle(challenge);
   const hasLargeText = useHasLargeText();
   const { icon, tone } = TEMPLATE_APPEARANCES[challenge.template];
@@ -44,11 +44,7 @@ export function ChallengeCard({ challenge, today, menu, hint, onOpenDay }: Chall
         {menu}
       </View>
       <ChallengeDetails challenge={challenge} today={today} onOpenDay={onOpenDay} />
-      {hint !== undefined && (
-        <Text variant="label" color="textSecondary">
-          {hint}
-        </Text>
-      )}
+      {footer}
     </Card>
   );
 }
@@ -72,7 +68,7 @@ export function ChallengeDetails({ challenge, today, onOpenDay }: ChallengeHisto
   );
 }
 
-/** Returns "Since 21 December" or "21 Dec – 3 Jan", after the amount of a water goal. */
+/** Returns "Since 21 December" or the range of an ended challenge, after the amount of a water goal. */
 export function useChallengeSubtitle({ startedOn, endedOn, waterGoalMl }: ChallengeHistory): string {
   const { formatDate, formatDateRange, formatVolumeTotal } = useFormatter();
   const { volumeUnit } = useProfile();

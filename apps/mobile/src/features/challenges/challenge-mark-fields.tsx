@@ -49,14 +49,14 @@ export function ChallengeMarkFields({ meal, onChange }: ChallengeMarkFieldsProps
   }
 
   return challenges.filter(isMarkable).map((challenge) => (
-    <View key={challenge.id} style={hasLargeText ? styles.stackedField : styles.row}>
-      <View style={[styles.row, !hasLargeText && styles.fill]}>
+    <View key={challenge.id} style={styles.field}>
+      <View style={styles.label}>
         <Icon icon={Flag} size="sm" color="accent" />
-        <Text variant="labelStrong" style={styles.fill}>
+        <Text variant="labelStrong" style={styles.title}>
           {challenge.title}
         </Text>
       </View>
-      <View style={!hasLargeText && styles.control}>
+      <View style={hasLargeText ? styles.wideControl : styles.control}>
         <SegmentedControl
           label={challenge.title}
           options={MARK_OPTIONS}
@@ -69,8 +69,16 @@ export function ChallengeMarkFields({ meal, onChange }: ChallengeMarkFieldsProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  stackedField: { gap: spacing.sm },
-  fill: { flex: 1 },
+  // The control moves below a title that does not fit beside it.
+  field: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  label: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.sm },
+  title: { flexShrink: 1 },
   control: { width: CONTROL_WIDTH },
+  wideControl: { width: '100%' },
 });

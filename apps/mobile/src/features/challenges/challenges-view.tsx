@@ -1,7 +1,5 @@
 import { isChallengeActive, type LocalDate } from '@food-journal/core';
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Flag from 'lucide-react-native/icons/flag';
-import { ActionMenu } from '../../ui/action-menu.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { IntroductionCard } from '../insights/introduction-card.tsx';
@@ -10,10 +8,9 @@ import { useRejectedMutations } from '../journal/sync/rejected-mutations.ts';
 import { RejectionNotice } from '../journal/sync/rejection-notice.tsx';
 import { ChallengeCard } from './challenge-card.tsx';
 import { useChallenges, useOwnChallengeHistories } from './data/queries.ts';
-import { useChallengeActions } from './data/use-challenge-actions.ts';
+import { OwnChallengeCard } from './own-challenge-card.tsx';
 import { PastChallenges } from './past-challenges.tsx';
 import { TemplateList } from './template-list.tsx';
-import { TEMPLATE_APPEARANCES } from './templates.ts';
 
 const SKELETON_HEIGHTS = [340, 220];
 
@@ -23,7 +20,6 @@ interface ChallengesViewProps {
 
 export function ChallengesView({ onOpenDay }: ChallengesViewProps) {
   const { challenges, today, status, refetch } = useOwnChallengeHistories();
-  const { stopChallenge } = useChallengeActions();
   // Offline, a challenge can be started even though the list has never loaded.
   if (status === 'loading' || status === 'error') {
     return (
@@ -54,26 +50,7 @@ export function ChallengesView({ onOpenDay }: ChallengesViewProps) {
         />
       )}
       {activeChallenges.map((challenge) => (
-        <ChallengeCard
-          key={challenge.id}
-          challenge={challenge}
-          today={today}
-          hint={
-            Object.keys(challenge.days).length === 0
-              ? TEMPLATE_APPEARANCES[challenge.template].instructions
-              : undefined
-          }
-          menu={
-            <ActionMenu
-              label={`Options for ${challenge.title}`}
-              variant="plain"
-              actions={[
-                { label: 'Stop challenge', icon: CircleStop, onPress: () => void stopChallenge(challenge) },
-              ]}
-            />
-          }
-          onOpenDay={onOpenDay}
-        />
+        <OwnChallengeCard key={challenge.id} challenge={challenge} today={today} onOpenDay={onOpenDay} />
       ))}
       <TemplateList activeChallenges={activeChallenges} />
       <PastChallenges

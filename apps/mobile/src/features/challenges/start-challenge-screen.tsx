@@ -1,5 +1,4 @@
 import {
-  CHALLENGE_TEMPLATES,
   getLocalDate,
   MAX_CHALLENGE_TITLE_LENGTH,
   newChallengeSchema,
@@ -23,13 +22,14 @@ import { TimeChip } from '../journal/forms/time-chip.tsx';
 import { useGuardedClose } from '../journal/forms/use-guarded-close.ts';
 import { VolumeField } from '../journal/forms/volume-field.tsx';
 import { useChallengeActions } from './data/use-challenge-actions.ts';
+import { useOfferedTemplates } from './data/use-offered-templates.ts';
 import { TEMPLATE_APPEARANCES } from './templates.ts';
 
 const formSchema = newChallengeSchema.omit(['id', 'startedOn']);
 
 export function StartChallengeScreen() {
   const params = useLocalSearchParams<{ template?: string }>();
-  const template = CHALLENGE_TEMPLATES.find((name) => name === params.template);
+  const template = useOfferedTemplates().find((name) => name === params.template);
   return template ? (
     <StartChallengeForm template={template} />
   ) : (

@@ -1,18 +1,15 @@
-import { CHALLENGE_TEMPLATES, type Challenge } from '@food-journal/core';
+import type { Challenge } from '@food-journal/core';
 import { useRouter } from 'expo-router';
 import { Button } from '../../ui/button.tsx';
 import { ListRow, ListSection } from '../../ui/list.tsx';
-import { useFlags } from '../flags/queries.ts';
+import { useOfferedTemplates } from './data/use-offered-templates.ts';
 import { TEMPLATE_APPEARANCES } from './templates.ts';
 
-/** The templates that the flags enable and that have no active challenge. */
+/** The offered templates that have no active challenge. */
 export function TemplateList({ activeChallenges }: { activeChallenges: Challenge[] }) {
   const router = useRouter();
-  const { challengeTemplates } = useFlags();
-  const templates = CHALLENGE_TEMPLATES.filter(
-    (template) =>
-      challengeTemplates.includes(template) &&
-      !activeChallenges.some((challenge) => challenge.template === template),
+  const templates = useOfferedTemplates().filter(
+    (template) => !activeChallenges.some((challenge) => challenge.template === template),
   );
   if (templates.length === 0) return null;
 

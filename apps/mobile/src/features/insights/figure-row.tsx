@@ -3,12 +3,12 @@ import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 
-export interface Figure {
+interface Figure {
   value: string;
   label: string;
 }
 
-/** Large values with a label under each. */
+/** Large values with a label under each, or beside it with large text. */
 export function FigureRow({ figures }: { figures: Figure[] }) {
   const hasLargeText = useHasLargeText();
   return (
@@ -19,7 +19,7 @@ export function FigureRow({ figures }: { figures: Figure[] }) {
           accessible
           role="img"
           aria-label={`${value} ${label}`}
-          style={!hasLargeText && styles.figure}
+          style={hasLargeText ? styles.inlineFigure : styles.figure}
         >
           <Text variant="display">{value}</Text>
           <Text variant="label" color="textSecondary">
@@ -35,4 +35,5 @@ const styles = StyleSheet.create({
   figures: { gap: spacing.sm },
   row: { flexDirection: 'row' },
   figure: { flexGrow: 1, flexShrink: 1 },
+  inlineFigure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

@@ -117,6 +117,20 @@ describe('patterns', () => {
     expect(await screen.findAllByText(/^Energy \d\.\d$/)).not.toHaveLength(0);
   });
 
+  test('opens a favourite meal', async () => {
+    const user = await createUser();
+    await user.createEntry('meal', {
+      items: [{ name: 'Soup', portion: '' }],
+      tasteRating: 5,
+      note: 'With dill',
+    });
+    await renderApp({ user, path: PATTERNS_PATH });
+
+    await pressButton('Soup');
+
+    expect(await screen.findByDisplayValue('With dill')).toBeOnTheScreen();
+  });
+
   test("prefills the coach's question", async () => {
     await renderPatterns();
 
@@ -135,9 +149,13 @@ describe('patterns', () => {
 describe('challenges', () => {
   const homeCooking = { template: 'home_cooking', title: 'Home cooking', startedOn: '2026-12-01' };
 
-  async function createUserWithChallenge() {
+  async function createUserWithChallenge(fields = {}) {
     const user = await createUser();
-    const challenge = await user.callEndpoint('startChallenge', { ...homeCooking, id: randomUUID() });
+    const challenge = await user.callEndpoint('startChallenge', {
+      ...homeCooking,
+      ...fields,
+      id: randomUUID(),
+    });
     return { user, challenge };
   }
 
@@ -156,6 +174,16 @@ describe('challenges', () => {
     await pressButton('Start challenge');
 
     await waitFor(async () => expect(await listChallenges(user)).toMatchObject([{ waterGoalMl: 1893 }]));
+  });
+
+  test("shows today's water on a water goal", async () => {
+    const { user } = await createUserWithChallenge({ template: 'water_goal', waterGoalMl: 2000 });
+    await user.createEntry('water', { occurredAt: '2027-01-13T12:00:00Z', volumeMl: 500 });
+    await user.createEntry('water', { volumeMl: 750 });
+
+    await renderApp({ user, path: CHALLENGES_PATH });
+
+    expect(await screen.findByText('750 ml')).toBeOnTheScreen();
   });
 
   test('asks for a name before it starts a custom challenge', async () => {

@@ -59,6 +59,15 @@ describe('starting a challenge', () => {
     expect(await listChallenges(user)).toMatchObject([{ endedOn: null }, { endedOn: '2027-01-12' }]);
   });
 
+  test('accepts a template that the flags no longer offer', async () => {
+    server.dependencies.flags = { ...server.dependencies.flags, challengeTemplates: [] };
+    const user = await server.createUser();
+
+    const response = await user.sendRequest('startChallenge', buildNewChallenge());
+
+    expect(response.statusCode).toBe(200);
+  });
+
   test.each([
     ['a water goal without an amount', { template: 'water_goal' }],
     ['an amount on another template', { waterGoalMl: 2000 }],

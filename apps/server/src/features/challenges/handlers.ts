@@ -32,6 +32,10 @@ export async function listChallenges(
   return { challenges, currentDate: getCurrentDate(context.clock, timeZone) };
 }
 
+/**
+ * Ignores the flag `challengeTemplates`: an offline phone can offer a disabled template, and refusing its queued
+ * start would drop the marks of every meal logged since.
+ */
 export async function startChallenge(
   { database, clock, userId }: RequestContext,
   newChallenge: NewChallenge,
@@ -64,6 +68,7 @@ export async function stopChallenge(
 
 function rejectFutureDate(clock: Clock, fieldName: string, localDate: LocalDate): void {
   const latestDate = getLocalDate(clock.getCurrentTime().toISOString(), MAX_UTC_OFFSET_MINUTES);
-  if (localDate > latestDate)
+  if (localDate > latestDate) {
     throw new ApiError('invalid_input', `${fieldName} must not be after ${latestDate}`);
+  }
 }

@@ -10,6 +10,7 @@ import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { useChallenges } from '../../challenges/data/queries.ts';
 import { useChallengeActions } from '../../challenges/data/use-challenge-actions.ts';
+import { useOfferedTemplates } from '../../challenges/data/use-offered-templates.ts';
 import { useDismissNextStep } from '../data/queries.ts';
 
 export function NextStepCard({ replyId, title }: { replyId: string; title: string }) {
@@ -17,6 +18,7 @@ export function NextStepCard({ replyId, title }: { replyId: string; title: strin
   const { challenges } = useChallenges();
   const { startCustomChallenge } = useChallengeActions();
   const dismissNextStep = useDismissNextStep();
+  const canStart = useOfferedTemplates().includes('custom');
   const isStarted = challenges.some((challenge) => isChallengeActive(challenge) && challenge.title === title);
 
   return (
@@ -37,11 +39,13 @@ export function NextStepCard({ replyId, title }: { replyId: string; title: strin
           />
         ) : (
           <>
-            <Button
-              label="Start as a challenge"
-              size="small"
-              onPress={() => void startCustomChallenge(title)}
-            />
+            {canStart && (
+              <Button
+                label="Start as a challenge"
+                size="small"
+                onPress={() => void startCustomChallenge(title)}
+              />
+            )}
             <Button
               label="Not now"
               variant="plain"

@@ -1,11 +1,11 @@
 import { RATING_RANGE, type Pattern } from '@food-journal/core';
 import type { ReactNode } from 'react';
-import { formatCount, preventLineBreaks } from '../../../format/text.ts';
+import { formatCount } from '../../../format/text.ts';
 import { Text } from '../../../ui/text.tsx';
 import { ENTRY_APPEARANCES } from '../../journal/labels.ts';
 import type { PatternText } from './describe-pattern.ts';
 import { PatternCard } from './pattern-card.tsx';
-import { ValueBar } from './value-bar.tsx';
+import { ValueBar } from '../value-bar.tsx';
 
 const MIN_SLEEP_SCALE_MINUTES = 10 * 60;
 
@@ -28,7 +28,7 @@ export function ComparisonCard({ pattern, text, footer }: ComparisonCardProps) {
       {groups.map(({ label, outcomeMean, days }) => (
         <ValueBar
           key={label}
-          label={`${label} · ${preventLineBreaks(formatCount(days.length, 'day'))}`}
+          label={`${label} · ${formatCount(days.length, 'day')}`}
           valueText={text.formatOutcome(outcomeMean)}
           fraction={outcomeMean / scale}
           tone={tone}

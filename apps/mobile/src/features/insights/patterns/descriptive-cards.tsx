@@ -17,7 +17,7 @@ import { FigureRow } from '../figure-row.tsx';
 import type { Reader } from './describe-pattern.ts';
 import { FavouriteMeals, GlucoseRise } from './meal-group-cards.tsx';
 import { PatternCard } from './pattern-card.tsx';
-import { ValueBar } from './value-bar.tsx';
+import { ValueBar } from '../value-bar.tsx';
 
 const SPAN_STEP_MINUTES = 15;
 
@@ -37,7 +37,7 @@ export function DescriptiveCardView({ card, reader }: { card: DescriptiveCard; r
     case 'favourite_meals':
       return <FavouriteMeals card={card} reader={reader} />;
     case 'glucose_rise':
-      return <GlucoseRise card={card} />;
+      return <GlucoseRise card={card} reader={reader} />;
     case 'usual_reasons':
       return <UsualReasons card={card} />;
     case 'meal_timing':
@@ -71,12 +71,13 @@ function UsualReasons({ card: { reasons } }: { card: UsualReasonsCard }) {
 function MealTiming({ card }: { card: MealTimingCard }) {
   const { formatMinuteOfDay } = useFormatter();
   const { medianFirstMealMinuteOfDay: firstMinute, medianLastMealMinuteOfDay: lastMinute, dayCount } = card;
+  const spanMinutes = Math.round((lastMinute - firstMinute) / SPAN_STEP_MINUTES) * SPAN_STEP_MINUTES;
   return (
     <PatternCard
       icon={Clock}
-      tone="movement"
+      tone="accent"
       topic="Meal times"
-      title={`Meals span about ${formatDuration(Math.round((lastMinute - firstMinute) / SPAN_STEP_MINUTES) * SPAN_STEP_MINUTES)}`}
+      title={`Meals span about ${formatDuration(spanMinutes)}`}
       note={`Typical times on ${formatCount(dayCount, 'day')}`}
     >
       <FigureRow

@@ -1,4 +1,4 @@
-import type { FavouriteMealsCard, GlucoseRiseCard, MealLocation } from '@food-journal/core';
+import type { FavouriteMealsCard, GlucoseRiseCard, MealEntry, MealLocation } from '@food-journal/core';
 import Activity from 'lucide-react-native/icons/activity';
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
@@ -6,10 +6,12 @@ import { formatCount } from '../../../format/text.ts';
 import { ListRow } from '../../../ui/list.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { radius, sizes, spacing } from '../../../ui/theme.ts';
+import { Touchable } from '../../../ui/touchable.tsx';
 import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { useGlucoseFormatter } from '../../glucose/use-glucose-unit.ts';
 import { getMealTitle } from '../../journal/describe-entry.ts';
 import { MealPhoto } from '../../journal/meal-photo.tsx';
+import { useOpenEntry } from '../../journal/use-open-entry.ts';
 import type { Reader } from './describe-pattern.ts';
 import { PatternCard } from './pattern-card.tsx';
 
@@ -22,20 +24,34 @@ const LOCATION_PHRASES: Record<MealLocation, string | null> = {
 };
 
 export function FavouriteMeals({ card, reader }: { card: FavouriteMealsCard; reader: Reader }) {
-  const hasLargeText = useHasLargeText();
   return (
     <PatternCard icon={Star} tone="mood" topic="Favourite meals" {...describeFavourites(card, reader)}>
       <View style={styles.favourites}>
         {card.groups.map(({ meal }) => (
-          <View key={meal.id} style={[styles.favourite, { width: hasLargeText ? '50%' : '25%' }]}>
-            <MealPhoto meal={meal} size="thumbnail" style={styles.favouritePhoto} />
-            <Text variant="caption" numberOfLines={2}>
-              {getMealTitle({ items: meal.items.slice(0, 1) })}
-            </Text>
-          </View>
+          <FavouriteMeal key={meal.id} meal={meal} reader={reader} />
         ))}
       </View>
     </PatternCard>
+  );
+}
+
+function FavouriteMeal({ meal, reader }: { meal: MealEntry; reader: Reader }) {
+  const hasLargeText = useHasLargeText();
+  const openEntry = useOpenEntry();
+  const style = [styles.favourite, hasLargeText && styles.wideFavourite];
+  const content = (
+    <>
+      <MealPhoto meal={meal} size="thumbnail" style={styles.favouritePhoto} />
+      <Text variant="caption" numberOfLines={2}>
+        {getMealTitle({ items: meal.items.slice(0, 1) })}
+      </Text>
+    </>
+  );
+  if (reader === 'coach') return <View style={style}>{content}</View>;
+  return (
+    <Touchable onPress={() => openEntry(meal)} style={style}>
+      {content}
+    </Touchable>
   );
 }
 
@@ -60,7 +76,8 @@ function describeFavourites(
   return { title, note: mealCount === 2 ? `Both meals ${ratingText}` : `All ${ratedMealsText}` };
 }
 
-export function GlucoseRise({ card }: { card: GlucoseRiseCard }) {
+export function GlucoseRise({ card, reader }: { card: GlucoseRiseCard; reader: Reader }) {
+  const openEntry = useOpenEntry();
   const { formatValueWithUnit } = useGlucoseFormatter();
   return (
     <PatternCard
@@ -77,6 +94,7 @@ export function GlucoseRise({ card }: { card: GlucoseRiseCard }) {
             leading={<MealPhoto meal={meal} size="thumbnail" style={styles.rowPhoto} />}
             title={getMealTitle(meal)}
             subtitle={`${medianRiseMgDl < 0 ? '−' : '+'}${formatValueWithUnit(Math.abs(medianRiseMgDl))} · ${formatCount(mealCount, 'meal')}`}
+            onPress={reader === 'owner' ? () => openEntry(meal) : undefined}
           />
         ))}
       </View>
@@ -86,7 +104,8 @@ export function GlucoseRise({ card }: { card: GlucoseRiseCard }) {
 
 const styles = StyleSheet.create({
   favourites: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -spacing.xs },
-  favourite: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+  favourite: { width: '25%', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  wideFavourite: { width: '50%' },
   favouritePhoto: { aspectRatio: 1, borderRadius: radius.input },
   rows: { marginVertical: -spacing.sm },
   rowPhoto: {

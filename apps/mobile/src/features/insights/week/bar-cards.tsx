@@ -1,4 +1,4 @@
-import { computeAverage, convertVolumeFromMl, listMetricValues } from '@food-journal/core';
+import { computeAverage, convertVolumeFromMl, listMetricValues, type DailySummary } from '@food-journal/core';
 import { StyleSheet, View } from 'react-native';
 import { formatCount, formatDuration } from '../../../format/text.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
@@ -64,6 +64,22 @@ function BarCard({ metric, dayNoun, minScale, formatValue, formatBarLabel, ...ca
   const average = computeAverage(cardProps.days, metric);
   const scale = Math.max(minScale, ...listMetricValues(cardProps.days, metric));
 
+  function describeDay(day: DailySummary): string {
+    const value = day[metric];
+    return value === undefined ? '' : formatValue(value);
+  }
+
+  function renderBar(value: number | undefined) {
+    if (value === undefined) return <View style={[styles.bar, { backgroundColor: colors.border }]} />;
+    const height = (value / scale) * MAX_BAR_HEIGHT;
+    return (
+      <>
+        <ChartLabel text={formatBarLabel(value)} />
+        <View style={[styles.bar, { height, backgroundColor: colors[cardProps.entryType] }]} />
+      </>
+    );
+  }
+
   return (
     <WeekChartCard
       {...cardProps}
@@ -72,24 +88,8 @@ function BarCard({ metric, dayNoun, minScale, formatValue, formatBarLabel, ...ca
           ? `${formatValue(average.mean)} avg · ${formatCount(average.dayCount, dayNoun)}`
           : 'Nothing logged'
       }
-      describeDay={({ [metric]: value }) => (value === undefined ? '' : formatValue(value))}
-      renderColumn={({ [metric]: value }) => (
-        <View style={styles.column}>
-          {value === undefined ? (
-            <View style={[styles.bar, { backgroundColor: colors.border }]} />
-          ) : (
-            <>
-              <ChartLabel text={formatBarLabel(value)} />
-              <View
-                style={[
-                  styles.bar,
-                  { height: (value / scale) * MAX_BAR_HEIGHT, backgroundColor: colors[cardProps.entryType] },
-                ]}
-              />
-            </>
-          )}
-        </View>
-      )}
+      describeDay={describeDay}
+      renderColumn={(day) => <View style={styles.column}>{renderBar(day[metric])}</View>}
     />
   );
 }

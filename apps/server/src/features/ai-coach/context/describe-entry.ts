@@ -6,10 +6,10 @@ import {
   isNap,
   type Entry,
   type MealEntry,
-  type MealResponse,
   type MoodEntry,
   type Nutrition,
 } from '@food-journal/core';
+import type { GlucoseResponse } from '../../insights/read-meal-responses.ts';
 import {
   formatDuration,
   formatGlucoseLevel,
@@ -21,10 +21,6 @@ import {
 } from './context-text.ts';
 
 const MAX_LABEL_LENGTH = 40;
-
-export interface GlucoseResponse extends MealResponse {
-  hasOtherMealInWindow: boolean;
-}
 
 /** What describing an entry needs besides the entry. */
 export interface EntryDetails extends DisplaySettings {

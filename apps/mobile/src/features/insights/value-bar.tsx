@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../ui/text.tsx';
-import { getToneColors, radius, spacing, useColors, type Tone } from '../../../ui/theme.ts';
+import { Text } from '../../ui/text.tsx';
+import { getToneColors, radius, spacing, useColors, type Tone } from '../../ui/theme.ts';
 
 const SECONDARY_OPACITY = 0.4;
 
@@ -10,10 +10,10 @@ interface ValueBarProps {
   /** The filled part of the bar, from 0 to 1. */
   fraction: number;
   tone: Tone;
-  isSecondary: boolean;
+  isSecondary?: boolean;
 }
 
-export function ValueBar({ label, valueText, fraction, tone, isSecondary }: ValueBarProps) {
+export function ValueBar({ label, valueText, fraction, tone, isSecondary = false }: ValueBarProps) {
   const colors = useColors();
   const fillStyle = {
     width: `${fraction * 100}%`,
