@@ -10,9 +10,7 @@ import { expect, pickPhoto, test } from './fixtures.ts';
 
 const EMPTY_TODAY_TEXT = 'Nothing logged yet — start with one photo.';
 
-async function submitSignUp(page: Page, { isCoach }: { isCoach: boolean }): Promise<void> {
-  await page.getByRole('button', { name: 'Create an account' }).click();
-  await page.getByRole('switch', { name: 'I’m a health coach' }).setChecked(isCoach);
+async function submitSignUp(page: Page): Promise<void> {
   await page.getByRole('textbox', { name: 'E-mail' }).fill(generateEmail());
   await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
   await getButton(page, 'Create account').click();
@@ -40,7 +38,9 @@ test("acceptance 6: a new user with a new coach's code lands on Today and has th
   openApp,
 }) => {
   await openApp({ user: null });
-  await submitSignUp(page, { isCoach: true });
+  await getButton(page, /Create an account/).click();
+  await page.getByRole('switch', { name: 'I’m a health coach' }).check();
+  await submitSignUp(page);
   await completeOnboarding(page, 'Dana');
   await page.getByRole('tab', { name: 'Clients' }).click();
   await getButton(page, 'Invite').click();
@@ -49,7 +49,10 @@ test("acceptance 6: a new user with a new coach's code lands on Today and has th
 
   await openApp({ user: null });
   await enterCodeOnWelcome(page, code.toLowerCase());
-  await submitSignUp(page, { isCoach: false });
+  await getButton(page, /Create an account/).click();
+  await expect(page.getByRole('heading', { name: 'Start your journal' })).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'I’m a health coach' })).toBeHidden();
+  await submitSignUp(page);
   await getButton(page, 'Agree and connect').click();
   await completeOnboarding(page, 'Maya');
 

@@ -8,6 +8,8 @@ import type {
 export interface FakeNotifications extends Notifications {
   permission: NotificationPermission;
   badgeCount: number;
+  mutedPaths: string[];
+  dismissedPaths: string[];
   schedule: readonly LocalNotification[];
   tapNotification(path: string): void;
 }
@@ -26,6 +28,8 @@ export function createFakeNotifications(dialogs: Dialogs): FakeNotifications {
   const fake: FakeNotifications = {
     permission: 'undetermined',
     badgeCount: 0,
+    mutedPaths: [],
+    dismissedPaths: [],
     schedule: [],
 
     async getPermission() {
@@ -45,6 +49,15 @@ export function createFakeNotifications(dialogs: Dialogs): FakeNotifications {
 
     async setBadgeCount(badgeCount) {
       fake.badgeCount = badgeCount;
+    },
+
+    mutePath(path) {
+      fake.mutedPaths.push(path);
+      return () => void fake.mutedPaths.splice(fake.mutedPaths.indexOf(path), 1);
+    },
+
+    async dismissPath(path) {
+      fake.dismissedPaths.push(path);
     },
 
     async replaceSchedule(notifications) {

@@ -11,8 +11,10 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: async () => mockScheduledRequests.clear(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   scheduleNotificationAsync: async (request) => mockScheduledRequests.set(request.identifier, request),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -63,4 +65,43 @@ test('delivers the path of the notification that launched the app', () => {
   createNotifications().subscribeToTaps(listener);
 
   expect(listener).toHaveBeenCalledWith('/meal?id=1');
+});
+
+function buildNotification(path: string) {
+  return { request: { identifier: `id of ${path}`, content: { data: { path } } } };
+}
+
+function receiveInForeground(path: string) {
+  const [handler] = jest.mocked(ExpoNotifications.setNotificationHandler).mock.lastCall;
+  return handler.handleNotification(buildNotification(path));
+}
+
+test.each([
+  { path: '/threads/1', isShown: false },
+  { path: '/threads/2', isShown: true },
+])('with /threads/1 muted, a notification for $path has isShown $isShown', async ({ path, isShown }) => {
+  createNotifications().mutePath('/threads/1');
+
+  expect(await receiveInForeground(path)).toMatchObject({
+    shouldShowBanner: isShown,
+    shouldShowList: isShown,
+  });
+});
+
+test('shows a notification after its path is unmuted', async () => {
+  const unmute = createNotifications().mutePath('/threads/1');
+
+  unmute();
+
+  expect(await receiveInForeground('/threads/1')).toMatchObject({ shouldShowBanner: true });
+});
+
+test('dismisses only the delivered notifications of the path', async () => {
+  jest
+    .mocked(ExpoNotifications.getPresentedNotificationsAsync)
+    .mockResolvedValue([buildNotification('/threads/1'), buildNotification('/threads/2')]);
+
+  await createNotifications().dismissPath('/threads/1');
+
+  expect(jest.mocked(ExpoNotifications.dismissNotificationAsync).mock.calls).toEqual([['id of /threads/1']]);
 });

@@ -10,13 +10,19 @@ import type {
 const REMINDER_CHANNEL_ID = 'reminders';
 
 export function createNotifications(): Notifications {
+  // An array, because two screens can mute one path during a transition.
+  const mutedPaths: string[] = [];
+
   ExpoNotifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: false,
-      shouldSetBadge: false,
-    }),
+    async handleNotification(notification) {
+      const isShown = !mutedPaths.some((path) => path === getPath(notification));
+      return {
+        shouldShowBanner: isShown,
+        shouldShowList: isShown,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   let previousReplacement = Promise.resolve();
@@ -40,6 +46,13 @@ export function createNotifications(): Notifications {
     async setBadgeCount(badgeCount) {
       await ExpoNotifications.setBadgeCountAsync(badgeCount);
     },
+
+    mutePath(path) {
+      mutedPaths.push(path);
+      return () => void mutedPaths.splice(mutedPaths.indexOf(path), 1);
+    },
+
+    dismissPath,
 
     replaceSchedule(notifications) {
       // Calls run in sequence, because interleaved ones could leave a notification of the older schedule.
@@ -68,6 +81,18 @@ function convertPermission(status: ExpoNotifications.NotificationPermissionsStat
   return status.canAskAgain ? 'undetermined' : 'denied';
 }
 
+function getPath(notification: ExpoNotifications.Notification): unknown {
+  return notification.request.content.data?.path;
+}
+
+async function dismissPath(path: string): Promise<void> {
+  for (const notification of await ExpoNotifications.getPresentedNotificationsAsync()) {
+    if (getPath(notification) === path) {
+      await ExpoNotifications.dismissNotificationAsync(notification.request.identifier);
+    }
+  }
+}
+
 async function replaceSchedule(notifications: readonly LocalNotification[]): Promise<void> {
   await ExpoNotifications.cancelAllScheduledNotificationsAsync();
   await createChannels();
@@ -91,7 +116,7 @@ function subscribeToTaps(listener: (path: string) => void): () => void {
   function handleResponse(response: ExpoNotifications.NotificationResponse): void {
     // Otherwise the next subscriber would receive this tap as the one that launched the app.
     ExpoNotifications.clearLastNotificationResponse();
-    const path = response.notification.request.content.data?.path;
+    const path = getPath(response.notification);
     if (typeof path === 'string' && path.startsWith('/')) listener(path);
   }
 

@@ -20,6 +20,10 @@ export interface Notifications {
   /** Resolves to this phone's Expo push token. It needs a connection. */
   getPushToken(): Promise<string>;
   setBadgeCount(badgeCount: number): Promise<void>;
+  /** In the foreground, hides each arriving notification that opens `path`. Returns the unmute function. */
+  mutePath(path: string): () => void;
+  /** Removes the delivered notifications that open `path` from the system's list. */
+  dismissPath(path: string): Promise<void>;
   /** Makes `notifications` the only scheduled ones. */
   replaceSchedule(notifications: readonly LocalNotification[]): Promise<void>;
   /**

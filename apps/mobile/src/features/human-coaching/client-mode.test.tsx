@@ -80,6 +80,16 @@ test('clears the unread badges when the thread opens', async () => {
   });
 });
 
+test('silences the notifications of the open thread', async () => {
+  const { coach, user, linkId } = await createLink();
+  await sendMessage(coach, linkId);
+
+  const { dependencies } = await renderApp({ user, path: '/coach' });
+
+  await waitFor(() => expect(dependencies.notifications.dismissedPaths).toContain(`/threads/${linkId}`));
+  expect(dependencies.notifications.mutedPaths).toEqual([`/threads/${linkId}`]);
+});
+
 test('sends a message that was written offline once connected', async () => {
   const { coach, user, linkId } = await createLink();
   const { dependencies } = await renderApp({ user, path: '/coach' });

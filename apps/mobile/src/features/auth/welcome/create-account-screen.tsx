@@ -8,6 +8,8 @@ import { BackHeader } from '../../../ui/header.tsx';
 import { Introduction } from '../../../ui/introduction.tsx';
 import { ListSection, SwitchRow } from '../../../ui/list.tsx';
 import { Screen } from '../../../ui/screen.tsx';
+import { usePendingInviteCode } from '../../human-coaching/join/pending-invite-code.tsx';
+import { PendingInviteNotice } from '../../human-coaching/join/pending-invite-notice.tsx';
 import { LegalLinks } from '../../settings/legal-links.tsx';
 import { EmailField } from '../fields/email-field.tsx';
 import { PasswordField } from '../fields/password-field.tsx';
@@ -16,6 +18,8 @@ import { useRequestSignInMail, useSignUp } from '../queries.ts';
 
 export function CreateAccountScreen() {
   const router = useRouter();
+  // A coach account cannot redeem a code, so the code's notice replaces the role switch.
+  const { inviteCode } = usePendingInviteCode();
   const signUp = useSignUp();
   const mailRequest = useRequestSignInMail();
   const { control, clearErrors, getValues, handleSubmit, setFocus, trigger } = useForm({
@@ -58,16 +62,20 @@ export function CreateAccountScreen() {
         purpose="new"
         onSubmitEditing={() => void handleSignUp()}
       />
-      <ListSection>
-        <SwitchRow
-          icon={Users}
-          tone="water"
-          title="I’m a health coach"
-          subtitle="Invite clients and support them between sessions"
-          isOn={roleField.value === 'coach'}
-          onChange={(isCoach) => roleField.onChange(isCoach ? 'coach' : 'journaler')}
-        />
-      </ListSection>
+      {inviteCode === null ? (
+        <ListSection>
+          <SwitchRow
+            icon={Users}
+            tone="water"
+            title="I’m a health coach"
+            subtitle="Invite clients and support them between sessions"
+            isOn={roleField.value === 'coach'}
+            onChange={(isCoach) => roleField.onChange(isCoach ? 'coach' : 'journaler')}
+          />
+        </ListSection>
+      ) : (
+        <PendingInviteNotice code={inviteCode} />
+      )}
       <RequestFailure error={signUp.error ?? mailRequest.error} />
       <Button label="Create account" isLoading={signUp.isPending} onPress={() => void handleSignUp()} />
       <Button

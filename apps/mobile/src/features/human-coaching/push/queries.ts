@@ -1,4 +1,6 @@
+import { getThreadPath } from '@food-journal/core';
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import { useAccount } from '../../account/scope/account-provider.tsx';
@@ -19,6 +21,15 @@ export function usePushRegistration(): void {
     },
     enabled: hasCoaching && permission === 'granted',
   });
+}
+
+/** While the screen has focus, a message of this thread appears in it without a notification. */
+export function useMuteThread(linkId: string): void {
+  const { notifications } = useDependencies();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) return notifications.mutePath(getThreadPath(linkId));
+  }, [notifications, isFocused, linkId]);
 }
 
 /** Shows `badgeCount` on the app icon until the account signs out. */

@@ -1,13 +1,15 @@
-import { SECOND_MS } from '@food-journal/core';
+import { getThreadPath, SECOND_MS } from '@food-journal/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { getLoadStatus } from '../../../api/query-client.ts';
 import { hasErrorCode } from '../../../api/request-error.ts';
+import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import { useAccount, useQueuedMutations } from '../../account/scope/account-provider.tsx';
 import { listQueuedMessages, type ThreadMessage } from '../data/apply-pending-mutations.ts';
 import { COACH_LINKS_KEY, OWN_FEEDBACK_KEY, UNREAD_COUNT_KEY } from '../data/query-keys.ts';
 import { useHasCoaching } from '../link/queries.ts';
+import { useMuteThread } from '../push/queries.ts';
 import { useThreadQuery } from './use-thread-query.ts';
 
 const UNREAD_COUNT_POLL_INTERVAL_MS = 20 * SECOND_MS;
@@ -20,6 +22,7 @@ export function useThread(linkId: string) {
   const mutations = useQueuedMutations();
   const isFocused = useIsFocused();
   const query = useThreadQuery(linkId, isFocused);
+  useMuteThread(linkId);
 
   const pages = query.data?.pages ?? [];
   const storedMessages = pages.flatMap((page) => page.messages);
@@ -54,10 +57,12 @@ export function useThread(linkId: string) {
 /** `fetchedAt` changes with each poll, which repeats a request that failed. */
 function useMarkThreadRead(linkId: string, lastMessageId: string | undefined, fetchedAt: number): void {
   const { api, queryClient } = useAccount();
+  const { notifications } = useDependencies();
   const { mutate: markRead } = useMutation({
     mutationFn: (messageId: string) =>
       api.callEndpoint('markThreadRead', { linkId, lastMessageId: messageId }),
     onSuccess() {
+      void notifications.dismissPath(getThreadPath(linkId));
       void queryClient.invalidateQueries({ queryKey: UNREAD_COUNT_KEY });
       void queryClient.invalidateQueries({ queryKey: OWN_FEEDBACK_KEY });
     },
