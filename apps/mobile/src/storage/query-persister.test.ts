@@ -40,6 +40,15 @@ test('restores a query after a restart', async () => {
   expect(queryClient.getQueryData(createPersistedKey('week'))).toEqual({ entries: [] });
 });
 
+test('marks a restored query as stale', async () => {
+  const { storage, storeData } = await startPersister();
+  await storeData(createPersistedKey('week'), { entries: [] });
+
+  const { queryClient } = await startPersister(storage);
+
+  expect(queryClient.getQueryState(createPersistedKey('week')).isInvalidated).toBe(true);
+});
+
 test('does not store a query without a persisted key', async () => {
   const { storage, storeData } = await startPersister();
 

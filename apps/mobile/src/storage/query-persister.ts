@@ -45,6 +45,8 @@ export class QueryPersister {
     this.queryClient.setQueryDefaults([PERSISTED_KEY_ROOT], { gcTime: Infinity });
     const storageKeys = await listStorageKeys(this.storage);
     await Promise.all(storageKeys.map((storageKey) => this.restoreQuery(storageKey)));
+    // Marks them stale without a request; another device may have changed them while the app was closed.
+    await this.queryClient.invalidateQueries({ queryKey: [PERSISTED_KEY_ROOT], refetchType: 'none' });
 
     return this.queryClient.getQueryCache().subscribe((event) => {
       const queryKey = event.query.queryKey as QueryKey;
@@ -71,8 +73,6 @@ export class QueryPersister {
     }
     const { queryKey, data, updatedAt } = record;
     this.queryClient.setQueryData(queryKey, data, { updatedAt });
-    // Marks it stale without a request; another device may have changed it while the app was closed.
-    await this.queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
     this.storedQueries.set(storageKey, { queryKey, byteCount: getByteCount(text), usedAtMs: updatedAt });
   }
 

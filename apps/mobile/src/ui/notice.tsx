@@ -5,6 +5,7 @@ import { Button, type Action } from './button.tsx';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
 import { getToneColors, radius, spacing, useColors, type Tone } from './theme.ts';
+import { useAnnouncement } from './use-announcement.ts';
 import { useHasLargeText } from './use-has-large-text.ts';
 
 interface NoticeProps {
@@ -30,11 +31,12 @@ export function Notice({
   const colors = useColors();
   const hasLargeText = useHasLargeText();
   const { foreground, background } = getToneColors(tone);
+  useAnnouncement(role === 'alert' ? message : null);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       {!hasLargeText && <Icon icon={icon} color={foreground} />}
       <View style={styles.body}>
-        <View accessible role={role} aria-live="polite">
+        <View accessible role={role} aria-live={role === 'status' ? 'polite' : undefined}>
           {title !== undefined && <Text variant="labelStrong">{title}</Text>}
           <Text variant="label">{message}</Text>
         </View>

@@ -8,12 +8,12 @@ import {
   type HostInstance,
   type LayoutChangeEvent,
 } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CompactFontScale } from './font-scale.tsx';
 import { Text } from './text.tsx';
 import { ColorsContext, radius, sizes, spacing, useSheetColors } from './theme.ts';
 import { useHideToastOnMount } from './toast.tsx';
+import { useKeyboardHeight } from './use-keyboard-height.ts';
 
 const FIELD_ERROR_HEIGHT = spacing.xxxl;
 
@@ -34,7 +34,7 @@ export function Sheet({ title, accessory, footer, children }: SheetProps) {
   const colors = useSheetColors();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   useHideToastOnMount();

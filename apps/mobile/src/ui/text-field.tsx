@@ -70,6 +70,7 @@ export function TextField({
         {icon && <Icon icon={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           placeholder={isLabelHidden ? label : undefined}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}

@@ -1,16 +1,20 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import type { Action } from './button.tsx';
 import { Text } from './text.tsx';
 import { radius, shadows, sizes, spacing, TRANSITION_MS, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 import { useAnnouncement } from './use-announcement.ts';
+import { useKeyboardHeight } from './use-keyboard-height.ts';
 
 const DEFAULT_DURATION_MS = 5000;
 // Above the tab bar and the add button, so that a toast never blocks the next entry.
 const BOTTOM_OFFSET = 144;
+// Above the footer that a form keeps on top of the keyboard.
+const KEYBOARD_OFFSET = sizes.control + spacing.xxxl;
 
 export interface Toast {
   message: string;
@@ -49,14 +53,26 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <SetToastContext value={setToast}>
       {children}
-      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      {toast && (
+        <ToastOverlay>
+          <ToastView toast={toast} onDismiss={() => setToast(null)} />
+        </ToastOverlay>
+      )}
     </SetToastContext>
   );
+}
+
+/** iOS presents sheets and modals above the root view, where they would cover the toast. */
+function ToastOverlay({ children }: { children: ReactNode }) {
+  if (Platform.OS !== 'ios') return children;
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
 }
 
 function ToastView({ toast: { message, action }, onDismiss }: { toast: Toast; onDismiss: () => void }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const bottom = keyboardHeight > 0 ? keyboardHeight + KEYBOARD_OFFSET : insets.bottom + BOTTOM_OFFSET;
   useAnnouncement(message);
 
   function handleActionPress() {
@@ -65,10 +81,7 @@ function ToastView({ toast: { message, action }, onDismiss }: { toast: Toast; on
   }
 
   return (
-    <Animated.View
-      entering={FadeInDown.duration(TRANSITION_MS)}
-      style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-    >
+    <Animated.View entering={FadeInDown.duration(TRANSITION_MS)} style={[styles.position, { bottom }]}>
       <View style={[styles.toast, { backgroundColor: colors.text }]}>
         <Text role="status" variant="label" color="background" style={styles.message}>
           {message}

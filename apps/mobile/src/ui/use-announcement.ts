@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Makes the screen reader speak `message` on mount and on change. iOS has no live regions. */
-export function useAnnouncement(message: string): void {
+export function useAnnouncement(message: string | null): void {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message !== null) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }

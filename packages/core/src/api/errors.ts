@@ -1,4 +1,4 @@
-/** Every error code of the API, with its HTTP status. The phone reads any 401 as an expired session. */
+/** Every error code of the API, with its HTTP status. `unauthenticated` ends the phone's session. */
 export const ERROR_STATUS_CODES = {
   invalid_input: 400,
   entry_in_future: 400,
