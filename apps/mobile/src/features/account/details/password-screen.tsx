@@ -1,5 +1,4 @@
 import { passwordChangeSchema, passwordSchema } from '@food-journal/core';
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import { Text } from '../../../ui/text.tsx';
 import { radius, sizes, spacing } from '../../../ui/theme.ts';
 import { useShowToast } from '../../../ui/toast.tsx';
 import { useGoBack } from '../../../ui/use-go-back.ts';
+import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { PasswordField } from '../../auth/fields/password-field.tsx';
 import { RequestFailure } from '../../auth/fields/request-failure.tsx';
 import { useCredentialChange, usePasswordStatus, useRequestConfirmationMail } from './queries.ts';
@@ -52,7 +52,7 @@ function PasswordForm({ isCurrentPasswordRequired }: { isCurrentPasswordRequired
   const change = useCredentialChange('changePassword');
   const mailRequest = useRequestConfirmationMail();
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: yupResolver(isCurrentPasswordRequired ? schemaWithCurrentPassword : passwordChangeSchema),
+    resolver: createYupResolver(isCurrentPasswordRequired ? schemaWithCurrentPassword : passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
 

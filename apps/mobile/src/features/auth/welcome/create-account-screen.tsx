@@ -1,5 +1,4 @@
 import { signUpSchema } from '@food-journal/core';
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useRouter } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useController, useForm } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { BackHeader } from '../../../ui/header.tsx';
 import { Introduction } from '../../../ui/introduction.tsx';
 import { ListSection, SwitchRow } from '../../../ui/list.tsx';
 import { Screen } from '../../../ui/screen.tsx';
+import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { usePendingInviteCode } from '../../human-coaching/join/pending-invite-code.tsx';
 import { PendingInviteNotice } from '../../human-coaching/join/pending-invite-notice.tsx';
 import { LegalLinks } from '../../settings/legal-links.tsx';
@@ -23,7 +23,7 @@ export function CreateAccountScreen() {
   const signUp = useSignUp();
   const mailRequest = useRequestSignInMail();
   const { control, clearErrors, getValues, handleSubmit, setFocus, trigger } = useForm({
-    resolver: yupResolver(signUpSchema),
+    resolver: createYupResolver(signUpSchema),
     defaultValues: { email: '', password: '', role: 'journaler' },
   });
   const { field: roleField } = useController({ control, name: 'role' });

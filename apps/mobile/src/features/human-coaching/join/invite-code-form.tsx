@@ -1,5 +1,4 @@
 import { INVITE_CODE_LENGTH, inviteCodeInputSchema } from '@food-journal/core';
-import { yupResolver } from '@hookform/resolvers/yup';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useForm } from 'react-hook-form';
 import { getErrorText } from '../../../api/error-text.ts';
@@ -9,13 +8,14 @@ import { BackHeader } from '../../../ui/header.tsx';
 import { Notice } from '../../../ui/notice.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { useValidateInviteCode } from './queries.ts';
 
 /** A screen that asks for a code, and calls `onValidCode` once the server has accepted it. */
 export function InviteCodeForm({ onValidCode }: { onValidCode: (code: string) => void }) {
   const validation = useValidateInviteCode();
   const { control, handleSubmit } = useForm({
-    resolver: yupResolver(inviteCodeInputSchema),
+    resolver: createYupResolver(inviteCodeInputSchema),
     defaultValues: { code: '' },
   });
   const submitCode = handleSubmit(({ code }) =>

@@ -1,5 +1,4 @@
 import { convertVolumeToMl, WATER_RANGE_ML, waterFieldsSchema } from '@food-journal/core';
-import { yupResolver } from '@hookform/resolvers/yup';
 import CupSoda from 'lucide-react-native/icons/cup-soda';
 import GlassWater from 'lucide-react-native/icons/glass-water';
 import Milk from 'lucide-react-native/icons/milk';
@@ -10,6 +9,7 @@ import { TouchableCard } from '../../../ui/card.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
+import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { useProfile } from '../../account/use-profile.ts';
 import { EntryFormLoader, type EntryFormProps } from './entry-form-loader.tsx';
 import { EntrySheet } from './entry-sheet.tsx';
@@ -33,7 +33,7 @@ function WaterForm({ entry, pastDate }: EntryFormProps<'water'>) {
   const formatter = useFormatter();
   const { time, setTime, resolveTime, isTimeEdited } = useEntryTime(entry, pastDate);
   const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(waterFieldsSchema),
+    resolver: createYupResolver(waterFieldsSchema),
     mode: 'onChange',
     defaultValues: entry && { volumeMl: entry.volumeMl },
   });
