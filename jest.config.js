@@ -20,11 +20,10 @@ const TRANSFORMED_PACKAGES = [
 function createProject(platform) {
   // Watch plugins are a global option, which a project must not have.
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const caller = { name: 'metro', bundler: 'jest', platform };
-  const babelTransform = [
-    '<rootDir>/test/support/phone/transformer.cjs',
-    { presets: ['expo/internal/babel-preset'], caller },
-  ];
+  const babelOptions = {
+    presets: ['expo/internal/babel-preset'],
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+  };
 
   return {
     ...preset,
@@ -34,7 +33,17 @@ function createProject(platform) {
     roots: ['<rootDir>/apps/mobile'],
     testMatch: ['**/*.test.tsx', '**/src/adapters/**/*.test.ts'],
     testEnvironment: '<rootDir>/test/support/phone/environment.cjs',
-    transform: { ...preset.transform, '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    // The first pattern that matches applies.
+    transform: {
+      '/node_modules/.+\\.(m?js|tsx?)$': [
+        '<rootDir>/test/support/phone/package-transformer.cjs',
+        babelOptions,
+      ],
+      ...preset.transform,
+      '\\.[jt]sx?$': ['babel-jest', babelOptions],
+    },
+    // A global is slow to look up in jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       // These are parts of the transformer itself.
@@ -48,7 +57,7 @@ export default {
   projects: [createProject('ios'), createProject('android')],
   maxWorkers: WORKER_COUNT,
   // A worker's heap grows with each file, and a large one exits so slowly that jest reports a leak.
-  workerIdleMemoryLimit: '500MB',
+  workerIdleMemoryLimit: '1500MB',
   globalSetup: '<rootDir>/test/support/phone/global-setup.cjs',
   globalTeardown: '<rootDir>/test/support/phone/global-teardown.cjs',
   // The first render of a file loads, and on a cold cache transpiles, most of React Native.

@@ -6,6 +6,7 @@ declare const nodeNetworking: Partial<typeof globalThis>;
 
 // Each of these is the library's own double of its native module.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -15,6 +16,9 @@ jest.mock(
 );
 
 Object.assign(globalThis, nodeNetworking);
+
+// React captures a stack trace for each element, and jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
 
 // Screens wait for the real API, whose latency depends on the machine's load.
 configure({ asyncUtilTimeout: 30_000 });
