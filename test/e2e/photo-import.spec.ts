@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { getButton } from '../support/browser/get-button.ts';
 import { createTestImage } from '../support/images.ts';
 import { expect, pickPhoto, test } from './fixtures.ts';
 
@@ -7,7 +8,7 @@ import { expect, pickPhoto, test } from './fixtures.ts';
 async function addLibraryMeal(page, user, image: Buffer) {
   const imagePath = test.info().outputPath('library-photo');
   await writeFile(imagePath, image);
-  await pickPhoto(page.getByRole('button', { name: 'From library' }), imagePath);
+  await pickPhoto(getButton(page, 'From library'), imagePath);
   await expect.poll(() => user.listEntries()).toMatchObject([{ photoUrl: expect.any(String) }]);
   const [meal] = await user.listEntries();
   return meal;

@@ -1,3 +1,4 @@
+import { getButton } from '../support/browser/get-button.ts';
 import { SERVER_ERROR_RESPONSE } from '../support/browser/server-error-response.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -36,7 +37,7 @@ test('search', async ({ page, openDemo, captureScreen }) => {
 });
 
 test('calendar', async ({ page, openDemo, captureScreen }) => {
-  const previousMonthButton = page.getByRole('button', { name: 'Previous month' });
+  const previousMonthButton = getButton(page, 'Previous month');
   await openDemo('journaler@example.com', '/calendar');
   await expect(page.getByText('You logged something on 14 days.')).toBeVisible();
   await captureScreen('calendar');

@@ -27,7 +27,7 @@ test('without a plan, a search result opens its day in the read-only journal', a
   fireEvent.changeText(await screen.findByLabelText('Search your journal'), 'creme');
   fireEvent.press(await screen.findByText('Crème brûlée'));
 
-  expect(await screen.findByRole('heading', { name: /9 Dec.* 2026/ })).toBeOnTheScreen();
+  expect(await screen.findByText('Read-only · 9 December 2026')).toBeOnTheScreen();
 });
 
 test('the calendar goes to the month of a picked date', async () => {

@@ -4,6 +4,7 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { joinDetails } from '../../../format/text.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import type { Option } from '../../../ui/chip-group.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
@@ -50,8 +51,8 @@ export function ReadOnlyJournalScreen() {
     <Screen
       header={
         <BackHeader
-          title={section === 'day' ? formatDate(date, 'dayMonthYear') : 'Your journal'}
-          subtitle="Read-only"
+          title="Your journal"
+          subtitle={joinDetails(['Read-only', section === 'day' && formatDate(date, 'dayMonthYear')])}
         >
           <IconButton icon={Search} label="Search" onPress={() => router.push('/read-only-search')} />
         </BackHeader>
@@ -76,17 +77,23 @@ export function ReadOnlyJournalScreen() {
             datesWithEntries={week.entries.map((entry) => entry.localDate)}
             onSelectDate={setDate}
           />
-          <Day date={date} week={week} />
+          <Day date={date} week={week} onOpenMonth={() => setSection('month')} />
         </>
       )}
     </Screen>
   );
 }
 
-function Day({ date, week }: { date: LocalDate; week: JournalWeek }) {
+interface DayProps {
+  date: LocalDate;
+  week: JournalWeek;
+  onOpenMonth: () => void;
+}
+
+function Day({ date, week, onOpenMonth }: DayProps) {
   const { volumeUnit, showMacros } = useProfile();
   const entries = week.entries.filter((entry) => entry.localDate === date);
-  if (entries.length === 0) return <DayStatus week={week} />;
+  if (entries.length === 0) return <DayStatus week={week} onOpenMonth={onOpenMonth} />;
 
   return (
     <>
@@ -106,7 +113,7 @@ function Day({ date, week }: { date: LocalDate; week: JournalWeek }) {
   );
 }
 
-function DayStatus({ week: { status, refetch } }: { week: JournalWeek }) {
+function DayStatus({ week: { status, refetch }, onOpenMonth }: Omit<DayProps, 'date'>) {
   switch (status) {
     case 'loading':
       return <TimelineSkeleton />;
@@ -125,6 +132,7 @@ function DayStatus({ week: { status, refetch } }: { week: JournalWeek }) {
           icon={NotebookText}
           title="Nothing on this day"
           message="The month view shows the days that have entries."
+          action={{ label: 'See the month', onPress: onOpenMonth }}
         />
       );
   }

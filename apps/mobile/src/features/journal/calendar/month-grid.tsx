@@ -9,14 +9,13 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../format/text.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
+import { CompactFontScale } from '../../../ui/font-scale.tsx';
 import { Skeleton, SkeletonGroup } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { radius, spacing, useColors } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
 import { MealPhoto } from '../meal-photo.tsx';
 
-// Seven columns leave no room for a day number at a larger scale.
-const MAX_DAY_FONT_SCALE = 1.4;
 const CELL_PADDING = 2;
 // Slightly under a seventh, so that rounding never wraps the last column.
 const COLUMN_WIDTH_PERCENT = 14.28;
@@ -33,39 +32,42 @@ export function MonthGrid({ month, days, currentDate, onSelectDate }: MonthGridP
   const formatter = useFormatter();
   const firstRowIndent = <View style={{ width: `${COLUMN_WIDTH_PERCENT * getWeekdayIndex(month.from)}%` }} />;
 
+  // Seven columns leave no room for text at a larger scale.
   return (
-    <View style={styles.grid}>
-      <View aria-hidden style={styles.rows}>
-        {listDates(getWeekRange(month.from)).map((date) => (
-          <Text key={date} variant="caption" color="textSecondary" align="center" style={styles.column}>
-            {formatter.formatDate(date, 'weekdayInitial')}
-          </Text>
-        ))}
-      </View>
-      {days === undefined ? (
-        <SkeletonGroup style={styles.rows}>
-          {firstRowIndent}
-          {listDates(month).map((date) => (
-            <View key={date} style={styles.column}>
-              <Skeleton borderRadius={radius.small} style={styles.tile} />
-            </View>
-          ))}
-        </SkeletonGroup>
-      ) : (
-        <View style={styles.rows}>
-          {firstRowIndent}
-          {listDates(month).map((date) => (
-            <DayCell
-              key={date}
-              date={date}
-              day={days.find((day) => day.localDate === date)}
-              currentDate={currentDate}
-              onPress={() => onSelectDate(date)}
-            />
+    <CompactFontScale>
+      <View style={styles.grid}>
+        <View aria-hidden style={styles.rows}>
+          {listDates(getWeekRange(month.from)).map((date) => (
+            <Text key={date} variant="caption" color="textSecondary" align="center" style={styles.column}>
+              {formatter.formatDate(date, 'weekdayInitial')}
+            </Text>
           ))}
         </View>
-      )}
-    </View>
+        {days === undefined ? (
+          <SkeletonGroup style={styles.rows}>
+            {firstRowIndent}
+            {listDates(month).map((date) => (
+              <View key={date} style={styles.column}>
+                <Skeleton borderRadius={radius.small} style={styles.tile} />
+              </View>
+            ))}
+          </SkeletonGroup>
+        ) : (
+          <View style={styles.rows}>
+            {firstRowIndent}
+            {listDates(month).map((date) => (
+              <DayCell
+                key={date}
+                date={date}
+                day={days.find((day) => day.localDate === date)}
+                currentDate={currentDate}
+                onPress={() => onSelectDate(date)}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </CompactFontScale>
   );
 }
 
@@ -100,11 +102,7 @@ function DayCell({ date, day, currentDate, onPress }: DayCellProps) {
             isToday && { backgroundColor: colors.accent },
           ]}
         >
-          <Text
-            variant="captionStrong"
-            color={isToday ? 'onAccent' : 'text'}
-            maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
-          >
+          <Text variant="captionStrong" color={isToday ? 'onAccent' : 'text'}>
             {Number(date.slice(-2))}
           </Text>
         </View>
@@ -117,7 +115,6 @@ const styles = StyleSheet.create({
   // Wider than the screen's content, so that a column is a full touch target on a 320 pt screen.
   grid: { gap: spacing.xs, marginHorizontal: -spacing.md - CELL_PADDING },
   rows: { flexDirection: 'row', flexWrap: 'wrap' },
-
   column: { width: `${COLUMN_WIDTH_PERCENT}%`, padding: CELL_PADDING },
   tile: { aspectRatio: 0.66, borderRadius: radius.small, overflow: 'hidden', alignItems: 'flex-start' },
   dayNumber: {

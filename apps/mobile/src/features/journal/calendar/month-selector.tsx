@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
+import { COMPACT_MAX_FONT_SCALE } from '../../../ui/font-scale.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -43,7 +44,12 @@ export function MonthSelector({ month, currentDate, onChange }: MonthSelectorPro
         onPress={() => setIsPickerOpen(true)}
         style={styles.month}
       >
-        <Text variant="bodyStrong" align="center" style={styles.monthName}>
+        <Text
+          variant="bodyStrong"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.monthName}
+        >
           {formatDate(month.from, 'monthYear')}
         </Text>
         <Icon icon={ChevronDown} size="sm" color="textSecondary" />

@@ -1,6 +1,7 @@
 import {
   getJournalTime,
   getMinutesBetween,
+  isEntryInFuture,
   MAX_SLEEP_MINUTES,
   newEntrySchemas,
   type ZonedInstant,
@@ -11,6 +12,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../../dependencies/app-dependencies.ts';
+import { useTimeSelector } from '../../../dependencies/use-time-selector.ts';
 import { formatCount, formatDuration } from '../../../format/text.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { TouchableCard } from '../../../ui/card.tsx';
@@ -31,6 +33,7 @@ import { useEntryEditor } from './use-entry-editor.ts';
 
 const sleepSchema = newEntrySchemas.sleep.omit(['id']);
 const RANGE_MESSAGE = `Waking must be after bedtime, by at most ${formatCount(MAX_SLEEP_MINUTES / 60, 'hour')}.`;
+const FUTURE_MESSAGE = 'That wake time is still to come. Choose an earlier one.';
 
 export function SleepScreen() {
   return <EntryFormLoader type="sleep" Form={SleepForm} />;
@@ -58,7 +61,8 @@ function SleepForm({ entry, pastDate }: EntryFormProps<'sleep'>) {
     endUtcOffsetMinutes: wakeTime.utcOffsetMinutes,
     qualityRating,
   };
-  const isValid = sleepSchema.isValidSync(sleep);
+  const isInFuture = useTimeSelector((currentTime) => isEntryInFuture(sleep, currentTime));
+  const isValid = !isInFuture && sleepSchema.isValidSync(sleep);
 
   function changePeriod(changes: Partial<SleepPeriod>) {
     setPeriod(alignBedtime({ ...period, ...changes }));
@@ -98,7 +102,7 @@ function SleepForm({ entry, pastDate }: EntryFormProps<'sleep'>) {
           {`${formatDuration(getMinutesBetween(bedtime.occurredAt, wakeTime.occurredAt))} of sleep`}
         </Text>
       ) : (
-        <FieldError message={RANGE_MESSAGE} />
+        <FieldError message={isInFuture ? FUTURE_MESSAGE : RANGE_MESSAGE} />
       )}
       <View style={styles.quality}>
         <Text variant="labelStrong">How was it?</Text>

@@ -105,7 +105,7 @@ function ItemEditor({ item, shouldFocus, onChange, onDone, onRemove }: ItemEdito
       <View style={styles.fields}>
         <TextField
           label="Item"
-          placeholder="What did you have?"
+          placeholder="Food or drink"
           autoFocus={shouldFocus}
           maxLength={MAX_LABEL_LENGTH}
           returnKeyType="next"

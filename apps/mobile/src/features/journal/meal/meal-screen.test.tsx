@@ -31,7 +31,7 @@ test('saves a recognised photo meal with its reflection', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Hungry' }));
   fireEvent.press(screen.getByRole('radio', { name: '4' }));
   fireEvent.press(screen.getByRole('radio', { name: 'Home' }));
-  fireEvent.changeText(screen.getByLabelText('In your own words'), 'Ready for a walk');
+  fireEvent.changeText(screen.getByLabelText('Something else'), 'Ready for a walk');
   await pressButton('Save');
 
   expect(await screen.findByText('Herbed salmon, quinoa, broccoli')).toBeOnTheScreen();

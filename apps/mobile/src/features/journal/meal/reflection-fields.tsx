@@ -38,7 +38,7 @@ export function ReflectionFields({ meal, onChange }: ReflectionFieldsProps) {
       />
       <SuggestionField
         label="How did you feel afterwards?"
-        inputLabel="In your own words"
+        inputLabel="Something else"
         suggestions={SUGGESTED_FEELINGS}
         value={meal.feelingAfter ?? ''}
         onChange={(text) => onChange({ feelingAfter: text || null })}

@@ -25,7 +25,7 @@ interface EntryOptionsProps {
 export function EntryOptions({ canRecognize, isImportingPhoto, onPickPhoto, onOpenForm }: EntryOptionsProps) {
   const colors = useColors();
   const hasLargeText = useHasLargeText();
-  const photoCaption = canRecognize ? 'We name what’s on the plate' : 'Saved to your journal as it is';
+  const photoCaption = canRecognize ? 'We name what’s on the plate' : 'Saved without any analysis';
   return (
     <>
       <View style={hasLargeText ? styles.column : styles.row}>
@@ -75,7 +75,7 @@ export function EntryOptions({ canRecognize, isImportingPhoto, onPickPhoto, onOp
               key={type}
               isDisabled={isImportingPhoto}
               onPress={() => onOpenForm(type)}
-              style={[styles.formOption, hasLargeText && styles.halfRow]}
+              style={[styles.formOption, hasLargeText && styles.fullRow]}
             >
               <IconCircle icon={icon} tone={tone} size="lg" />
               <Text variant="labelStrong" numberOfLines={1} adjustsFontSizeToFit>
@@ -125,5 +125,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: 0,
   },
-  halfRow: { minWidth: '45%' },
+  fullRow: { minWidth: '100%', flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },
 });

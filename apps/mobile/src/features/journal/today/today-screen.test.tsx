@@ -101,6 +101,15 @@ test('blocks a movement of more than 600 minutes', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
+test('blocks a wake time in the future', async () => {
+  await renderApp({ path: '/sleep' });
+
+  await pressButton(/Woke up/);
+  await pickDateTime(new Date('2027-01-14T23:30:00Z'));
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
 test('blocks a sleep of more than 16 hours', async () => {
   await renderApp({ path: '/sleep' });
 
