@@ -44,6 +44,14 @@ export interface CoachFeedback {
   reactions: EntryReaction[];
 }
 
+/** Returns the comments or reactions that are on one of `entries`. */
+export function filterByEntries<Feedback extends { entryId: string | null }>(
+  feedback: readonly Feedback[],
+  entries: readonly Pick<Entry, 'id'>[],
+): Feedback[] {
+  return feedback.filter(({ entryId }) => entries.some(({ id }) => id === entryId));
+}
+
 export const threadQuerySchema = linkIdSchema.shape({
   cursor: string().matches(/^\d{1,15}$/, '${path} must be the nextCursor of a previous page'),
 });

@@ -67,6 +67,26 @@ test('makes a shared mood private', async () => {
   await waitFor(async () => expect(await listSharedEntries()).toEqual([]));
 });
 
+test('marks a private mood on Today', async () => {
+  const { user } = await createLink();
+  await user.createEntry('mood', { isPrivate: true });
+
+  await renderApp({ user });
+
+  expect(await screen.findByText('Private')).toBeOnTheScreen();
+});
+
+test('shows the comment on an earlier drink while the row of drinks is collapsed', async () => {
+  const { coach, user, linkId } = await createLink();
+  const earlierDrink = await user.createEntry('water', { occurredAt: '2027-01-14T09:00:00.000Z' });
+  await user.createEntry('water', { occurredAt: '2027-01-14T10:00:00.000Z' });
+  await sendMessage(coach, linkId, { entryId: earlierDrink.id, body: 'A good start' });
+
+  await renderApp({ user });
+
+  expect(await screen.findByText('A good start')).toBeOnTheScreen();
+});
+
 test('clears the unread badges when the thread opens', async () => {
   const { coach, user, linkId } = await createLink();
   await sendMessage(coach, linkId);

@@ -39,6 +39,10 @@ async function createCoachWithClients() {
   };
 }
 
+async function listReactions(client) {
+  return (await client.callEndpoint('getCoachFeedback', { userId: client.id, ...TEST_WEEK })).reactions;
+}
+
 test('sends a reaction in one tap', async () => {
   const coach = await createUser({ isCoach: true });
   const { client, linkId } = await addClient(coach, 'Ada', 'Porridge');
@@ -46,10 +50,21 @@ test('sends a reaction in one tap', async () => {
 
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Like Porridge' }));
 
-  await waitFor(async () => {
-    const { reactions } = await client.callEndpoint('getCoachFeedback', { userId: client.id, ...TEST_WEEK });
-    expect(reactions).toHaveLength(1);
-  });
+  await waitFor(async () => expect(await listReactions(client)).toHaveLength(1));
+});
+
+test('removes the reaction on an earlier drink from the row that groups the drinks', async () => {
+  const coach = await createUser({ isCoach: true });
+  const client = await createUser();
+  const link = await linkClient(coach, client);
+  const earlierDrink = await client.createEntry('water', { occurredAt: '2027-01-14T09:00:00.000Z' });
+  await client.createEntry('water', { occurredAt: '2027-01-14T10:00:00.000Z' });
+  await coach.callEndpoint('addReaction', { linkId: link.id, entryId: earlierDrink.id });
+  await renderApp({ user: coach, path: `/clients/${link.id}` });
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Like 2 drinks', checked: true }));
+
+  await waitFor(async () => expect(await listReactions(client)).toEqual([]));
 });
 
 test('marks the client reviewed and opens the next one', async () => {

@@ -107,7 +107,7 @@ function Day({ date, week, onOpenMonth }: DayProps) {
         entries={entries}
         volumeUnit={volumeUnit}
         showMacros={showMacros}
-        renderFooter={(entry) => <ReceivedFeedback entry={entry} isInset />}
+        renderFooter={(row) => <ReceivedFeedback entries={row} isInset />}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { getThreadPath, type Entry, type EntryComment } from '@food-journal/core';
+import { filterByEntries, getThreadPath, type Entry, type EntryComment } from '@food-journal/core';
 import { useRouter } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import { StyleSheet, View } from 'react-native';
@@ -6,24 +6,25 @@ import { joinDetails } from '../../../format/text.ts';
 import { Badge } from '../../../ui/badge.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
+import type { TimelineRow } from '../../journal/timeline/group-timeline-rows.ts';
 import { useActiveCoachLink } from '../link/queries.ts';
 import { CommentBubble } from './comment-bubble.tsx';
 import { useCoachFeedback } from './queries.ts';
 import { useFormatCommentTime } from './use-format-comment-time.ts';
 
 interface ReceivedFeedbackProps {
-  entry: Entry;
+  entries: TimelineRow<Entry>;
   /** Pads the feedback as the footer of a timeline card. */
   isInset?: boolean;
   /** Makes each comment of the active link open its thread. */
   canReply?: boolean;
 }
 
-/** The coach's reaction and comments on one of the user's own entries; nothing without any. */
-export function ReceivedFeedback({ entry, isInset = false, canReply = false }: ReceivedFeedbackProps) {
-  const feedback = useCoachFeedback(entry.localDate);
-  const comments = feedback.comments.filter(({ entryId }) => entryId === entry.id);
-  const reaction = feedback.reactions.find(({ entryId }) => entryId === entry.id);
+/** The coach's reaction and comments on one row of the user's own journal; nothing without any. */
+export function ReceivedFeedback({ entries, isInset = false, canReply = false }: ReceivedFeedbackProps) {
+  const feedback = useCoachFeedback(entries[0].localDate);
+  const comments = filterByEntries(feedback.comments, entries);
+  const [reaction] = filterByEntries(feedback.reactions, entries);
   if (comments.length === 0 && reaction === undefined) return null;
 
   return (

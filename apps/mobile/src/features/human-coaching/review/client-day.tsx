@@ -14,6 +14,7 @@ import { GlucoseCard } from '../../glucose/glucose-card.tsx';
 import { MealResponseBadge } from '../../glucose/meal-response-badge.tsx';
 import { useJournalWeek } from '../../journal/data/queries.ts';
 import { DayTiles } from '../../journal/timeline/day-tiles.tsx';
+import type { TimelineRow } from '../../journal/timeline/group-timeline-rows.ts';
 import { NutritionSummary } from '../../journal/timeline/nutrition-summary.tsx';
 import { TimelineSkeleton } from '../../journal/timeline/timeline-skeleton.tsx';
 import { Timeline } from '../../journal/timeline/timeline.tsx';
@@ -54,10 +55,9 @@ export function ClientDay({ client, date, newEntryIds }: ClientDayProps) {
     );
   }
 
-  function renderFooter(entry: Entry) {
-    // Controls on each of a day's many drinks would lengthen a review without adding to it.
-    if (entry.type === 'water') return null;
-    return <FeedbackControls client={client} entry={entry} isNew={newEntryIds.includes(entry.id)} />;
+  function renderFooter(row: TimelineRow<Entry>) {
+    const isNew = row.some(({ id }) => newEntryIds.includes(id));
+    return <FeedbackControls client={client} entries={row} isNew={isNew} />;
   }
 
   return (

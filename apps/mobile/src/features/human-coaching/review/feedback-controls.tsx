@@ -1,4 +1,4 @@
-import type { ClientSummary, Entry } from '@food-journal/core';
+import { filterByEntries, type ClientSummary, type Entry } from '@food-journal/core';
 import { useRouter } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import { Touchable } from '../../../ui/touchable.tsx';
 import { useAccount, useQueuedMutations } from '../../account/scope/account-provider.tsx';
 import { useProfile } from '../../account/use-profile.ts';
 import { describeEntry } from '../../journal/describe-entry.ts';
+import type { TimelineRow } from '../../journal/timeline/group-timeline-rows.ts';
 import { STORAGE_ERROR_MESSAGE } from '../../journal/use-undo-toasts.ts';
 import { setReaction } from '../data/actions.ts';
 import {
@@ -25,36 +26,49 @@ import { useDeliveryLabel } from '../thread/use-delivery-label.ts';
 
 interface FeedbackControlsProps {
   client: ClientSummary;
-  entry: Entry;
+  entries: TimelineRow<Entry>;
   isNew: boolean;
 }
 
-/** The footer of a client's entry: the coach's comments, the reaction and the way to comment. */
-export function FeedbackControls({ client, entry, isNew }: FeedbackControlsProps) {
+/**
+ * The footer of a row of a client's timeline: the coach's comments, the reaction and the way to comment.
+ * A row of several drinks shows the feedback on all of them, and adds new feedback to the newest.
+ */
+export function FeedbackControls({ client, entries, isNew }: FeedbackControlsProps) {
+  const [newestEntry] = entries;
   const router = useRouter();
   const colors = useColors();
   const scope = useAccount();
   const showToast = useShowToast();
   const mutations = useQueuedMutations();
-  const feedback = useCoachFeedback(entry.localDate, client.userId);
-  const { title } = describeEntry(entry, useFormatter(), useProfile().volumeUnit);
-  const target = { linkId: client.linkId, entryId: entry.id };
+  const feedback = useCoachFeedback(newestEntry.localDate, client.userId);
+  const { title } = describeEntry(newestEntry, useFormatter(), useProfile().volumeUnit);
+  const rowName = entries.length > 1 ? `${entries.length} drinks` : title;
 
   const queuedComments = listQueuedMessages(mutations, scope.userId, feedback.comments);
-  const comments = [...feedback.comments, ...queuedComments].filter(({ entryId }) => entryId === entry.id);
-  const hasReaction =
-    findQueuedReaction(mutations, entry.id) ?? feedback.reactions.some(({ entryId }) => entryId === entry.id);
+  const comments = filterByEntries([...feedback.comments, ...queuedComments], entries);
+  const likedEntries = entries.filter(
+    ({ id }) => findQueuedReaction(mutations, id) ?? feedback.reactions.some(({ entryId }) => entryId === id),
+  );
+  const hasReaction = likedEntries.length > 0;
 
   function handleToggleReaction() {
-    setReaction(scope, { ...target, hasReaction: !hasReaction }).catch(() =>
-      showToast({ message: STORAGE_ERROR_MESSAGE }),
-    );
+    for (const { id } of hasReaction ? likedEntries : [newestEntry]) {
+      setReaction(scope, { linkId: client.linkId, entryId: id, hasReaction: !hasReaction }).catch(() =>
+        showToast({ message: STORAGE_ERROR_MESSAGE }),
+      );
+    }
   }
 
   function handleAddComment() {
     router.push({
       pathname: '/comment',
-      params: { ...target, clientId: client.userId, date: entry.localDate },
+      params: {
+        linkId: client.linkId,
+        clientId: client.userId,
+        entryId: newestEntry.id,
+        date: newestEntry.localDate,
+      },
     });
   }
 
@@ -64,9 +78,9 @@ export function FeedbackControls({ client, entry, isNew }: FeedbackControlsProps
         <OwnComment key={comment.id} comment={comment} />
       ))}
       <View style={styles.controls}>
-        <ReactionButton label={`Like ${title}`} isOn={hasReaction} onPress={handleToggleReaction} />
+        <ReactionButton label={`Like ${rowName}`} isOn={hasReaction} onPress={handleToggleReaction} />
         <Touchable
-          aria-label={`Add a comment on ${title}`}
+          aria-label={`Add a comment on ${rowName}`}
           onPress={handleAddComment}
           style={[styles.commentButton, { backgroundColor: colors.surfaceMuted }]}
         >

@@ -82,7 +82,7 @@ function MealForm({ entry, pastDate }: EntryFormProps<'meal'>) {
       {entry && (
         <RecognitionPrompt meal={entry} state={recognitionState} hasEditedItems={draft.items !== undefined} />
       )}
-      {entry && <ReceivedFeedback entry={entry} />}
+      {entry && <ReceivedFeedback entries={[entry]} />}
       <MealSharingSwitch
         entry={entry}
         isPrivate={meal.isPrivate}

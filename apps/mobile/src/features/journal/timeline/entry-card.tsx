@@ -1,13 +1,16 @@
 import type { Entry, MealEntry, VolumeUnit } from '@food-journal/core';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../format/use-formatter.ts';
+import { Badge } from '../../../ui/badge.tsx';
 import { Card } from '../../../ui/card.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
 import { describeEntry } from '../describe-entry.ts';
 import { EntryIcon } from '../entry-icon.tsx';
+import type { TimelineRow } from './group-timeline-rows.ts';
 import { MealCardContent } from './meal-card-content.tsx';
 import { SummaryRow } from './summary-row.tsx';
 import { SyncBadge } from './sync-badge.tsx';
@@ -20,8 +23,8 @@ export interface EntryCardOptions {
   onOpenEntry?: (entry: Entry) => void;
   /** Renders `Badge`s before a meal's own. */
   renderMealBadges?: (meal: MealEntry) => ReactNode;
-  /** Renders content at the bottom of a card, outside its touch target and without padding. */
-  renderFooter?: (entry: Entry) => ReactNode;
+  /** Renders content at the bottom of a row's card, outside its touch target and without padding. */
+  renderFooter?: (entries: TimelineRow<Entry>) => ReactNode;
 }
 
 export function EntryCard({ entry, ...options }: EntryCardOptions & { entry: JournalEntry }) {
@@ -40,7 +43,7 @@ export function EntryCard({ entry, ...options }: EntryCardOptions & { entry: Jou
   return (
     <Card hasPadding={false}>
       {onOpenEntry ? <Touchable onPress={() => onOpenEntry(entry)}>{content}</Touchable> : content}
-      {renderFooter?.(entry)}
+      {renderFooter?.([entry])}
     </Card>
   );
 }
@@ -56,6 +59,7 @@ function EntrySummary({ entry, volumeUnit, isReadOnly }: EntrySummaryProps) {
   return (
     <View style={styles.summary}>
       <SummaryRow icon={<EntryIcon entry={entry} />} {...describeEntry(entry, formatter, volumeUnit)}>
+        {entry.type === 'mood' && entry.isPrivate && <Badge icon={Lock} label="Private" />}
         <SyncBadge entries={[entry]} />
       </SummaryRow>
       {entry.type === 'mood' && entry.note ? (

@@ -44,18 +44,16 @@ export function WaterGroupCard({ entries, volumeUnit, onOpenEntry, renderFooter 
       </Touchable>
       {isExpanded &&
         entries.map((entry) => (
-          <View key={entry.id}>
-            <View style={[styles.entry, { borderColor: colors.border }]}>
-              <ListRow
-                title={describeEntry(entry, formatter, volumeUnit).title}
-                value={formatJournalTime(entry, formatter)}
-                trailing={<SyncBadge entries={[entry]} />}
-                onPress={onOpenEntry && (() => onOpenEntry(entry))}
-              />
-            </View>
-            {renderFooter?.(entry)}
+          <View key={entry.id} style={[styles.entry, { borderColor: colors.border }]}>
+            <ListRow
+              title={describeEntry(entry, formatter, volumeUnit).title}
+              value={formatJournalTime(entry, formatter)}
+              trailing={<SyncBadge entries={[entry]} />}
+              onPress={onOpenEntry && (() => onOpenEntry(entry))}
+            />
           </View>
         ))}
+      {renderFooter?.(entries)}
     </Card>
   );
 }

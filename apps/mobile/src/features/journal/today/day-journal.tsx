@@ -1,5 +1,6 @@
 import {
   computeMealResponses,
+  filterByEntries,
   filterEntriesByType,
   selectReadingsOfDate,
   type Entry,
@@ -16,6 +17,7 @@ import { MealResponseBadge } from '../../glucose/meal-response-badge.tsx';
 import { useCoachFeedback } from '../../human-coaching/feedback/queries.ts';
 import { ReceivedFeedback } from '../../human-coaching/feedback/received-feedback.tsx';
 import type { JournalEntry } from '../data/apply-pending-mutations.ts';
+import type { TimelineRow } from '../timeline/group-timeline-rows.ts';
 import { NutritionSummary } from '../timeline/nutrition-summary.tsx';
 import { Timeline } from '../timeline/timeline.tsx';
 import { useOpenEntry } from '../use-open-entry.ts';
@@ -47,9 +49,9 @@ export function DayJournal({ date, weekEntries, glucoseReadings, isHidden }: Day
     );
   }
 
-  function renderFooter(entry: Entry) {
-    const hasFeedback = [...comments, ...reactions].some(({ entryId }) => entryId === entry.id);
-    return hasFeedback && <ReceivedFeedback entry={entry} isInset canReply />;
+  function renderFooter(row: TimelineRow<Entry>) {
+    const hasFeedback = filterByEntries([...comments, ...reactions], row).length > 0;
+    return hasFeedback && <ReceivedFeedback entries={row} isInset canReply />;
   }
 
   if (entries.length === 0 && selectReadingsOfDate(glucoseReadings, date).length === 0) return null;
