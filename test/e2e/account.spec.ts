@@ -3,13 +3,14 @@ import { APP_LINK_PREFIX } from '@food-journal/core';
 import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { completeOnboarding, signUpInBrowser, waitForMail } from '../support/browser/account.ts';
+import { getButton } from '../support/browser/get-button.ts';
 import { generateEmail } from '../support/server/accounts.ts';
 import { expect, test } from './fixtures.ts';
 
 async function completeOnboardingAndStartTrial(page: Page) {
   await completeOnboarding(page, 'Ada');
-  await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
-  await page.getByRole('button', { name: 'Confirm' }).click();
+  await getButton(page, 'Start 7-day free trial').click();
+  await getButton(page, 'Confirm').click();
 }
 
 /** Opens the landing page of `link`, then the route that its button would open in the phone app. */
@@ -40,7 +41,7 @@ test('a new user reaches Today with a mailed link, through onboarding and a tria
   await openApp({ user: null });
 
   await page.getByLabel('E-mail', { exact: true }).fill(email);
-  await page.getByRole('button', { name: 'E-mail me a sign-in link' }).click();
+  await getButton(page, 'E-mail me a sign-in link').click();
   await followMailedLink(page, (await waitForMail(server, email)).link);
   await completeOnboardingAndStartTrial(page);
 
@@ -65,7 +66,7 @@ test('the ZIP export has the journal and the photo of a meal', async ({ page, se
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    page.getByRole('button', { name: 'Export ZIP' }).click(),
+    getButton(page, 'Export ZIP').click(),
   ]);
 
   const files = unzipSync(await readFile(await download.path()));

@@ -1,3 +1,4 @@
+import { getButton } from '../support/browser/get-button.ts';
 import { linkClient } from '../support/server/coaching.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -11,10 +12,10 @@ test('a trial bought on the Paywall leads to Today and is stored on the server',
   const user = await openApp({ user: await server.createUser({ productId: null }) });
 
   await page.getByRole('radio', { name: 'Coach Plus' }).click();
-  await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
-  await page.getByRole('button', { name: 'Confirm' }).click();
+  await getButton(page, 'Start 7-day free trial').click();
+  await getButton(page, 'Confirm').click();
 
-  await expect(page.getByRole('button', { name: 'Add entry' })).toBeVisible();
+  await expect(getButton(page, 'Add entry')).toBeVisible();
   expect(await user.callEndpoint('getEntitlement')).toMatchObject({
     plan: 'coach_plus',
     subscription: { status: 'trial' },
@@ -27,13 +28,13 @@ test('a pending purchase that the store approves starts the plan at the next lau
   openApp,
 }) => {
   await openApp({ user: await server.createUser({ productId: null }), path: '/?store=pending' });
-  await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
-  await page.getByRole('button', { name: 'Confirm' }).click();
+  await getButton(page, 'Start 7-day free trial').click();
+  await getButton(page, 'Confirm').click();
   await expect(page.getByText('Your purchase is waiting for approval')).toBeVisible();
 
   await page.goto('/');
 
-  await expect(page.getByRole('button', { name: 'Add entry' })).toBeVisible();
+  await expect(getButton(page, 'Add entry')).toBeVisible();
 });
 
 test('a user with a lapsed plan can read the journal', async ({ page, server, openApp }) => {
@@ -41,10 +42,10 @@ test('a user with a lapsed plan can read the journal', async ({ page, server, op
   await user.createEntry('meal', { items: [{ name: 'Lentil soup', portion: '1 bowl' }] });
   await openApp({ user });
 
-  await page.getByRole('button', { name: 'Read my journal' }).click();
+  await getButton(page, 'Read my journal').click();
 
   await expect(page.getByText('Lentil soup')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Add entry' })).toBeHidden();
+  await expect(getButton(page, 'Add entry')).toBeHidden();
 });
 
 test('a user with a lapsed plan opens an earlier day from the month view', async ({
@@ -56,21 +57,21 @@ test('a user with a lapsed plan opens an earlier day from the month view', async
   const items = [{ name: 'Lentil soup', portion: '1 bowl' }];
   await user.createEntry('meal', { items, occurredAt: '2027-01-04T12:00:00.000Z' });
   await openApp({ user });
-  await page.getByRole('button', { name: 'Read my journal' }).click();
+  await getButton(page, 'Read my journal').click();
 
   await page.getByRole('tab', { name: 'Month' }).click();
-  await page.getByRole('button', { name: /4 January, 1 entry/ }).click();
+  await getButton(page, /4 January, 1 entry/).click();
 
   await expect(page.getByText('Lentil soup')).toBeVisible();
 });
 
 test('a user with a lapsed plan can export the journal', async ({ page, server, openApp }) => {
   await openApp({ user: await server.createUser({ subscription: ENDED }) });
-  await page.getByRole('button', { name: 'Export' }).click();
+  await getButton(page, 'Export').click();
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    page.getByRole('button', { name: 'Export ZIP' }).click(),
+    getButton(page, 'Export ZIP').click(),
   ]);
 
   expect(download.suggestedFilename()).toMatch(/\.zip$/);
@@ -87,8 +88,8 @@ test('a linked user without a plan reaches the coach link from the Paywall', asy
   });
   await openApp({ user });
 
-  await page.getByRole('button', { name: 'More options' }).click();
+  await getButton(page, 'More options').click();
   await page.getByRole('menuitem', { name: 'My coach and messages' }).click();
 
-  await expect(page.getByRole('button', { name: 'End coaching' })).toBeVisible();
+  await expect(getButton(page, 'End coaching')).toBeVisible();
 });

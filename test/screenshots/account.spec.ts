@@ -1,29 +1,25 @@
-import type { Page } from '@playwright/test';
 import { signUpInBrowser, waitForMail } from '../support/browser/account.ts';
+import { getButton } from '../support/browser/get-button.ts';
 import { waitForText } from '../support/browser/wait-for-text.ts';
 import { signUp } from '../support/server/accounts.ts';
 import { test } from './fixtures.ts';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
 
 test('welcome', async ({ page, openApp, captureScreen }) => {
   await openApp({ user: null });
   await waitForText(page, 'Notice how food');
   await captureScreen('welcome', { hasVariants: true });
 
-  await pressButton(page, /^Sign in$/);
+  await getButton(page, 'Sign in').click();
   await waitForText(page, 'Enter your password.');
   await captureScreen('welcome-invalid');
 
   await page.getByRole('textbox', { name: 'E-mail' }).fill('alex@example.com');
   await page.getByRole('textbox', { name: 'Password' }).fill('incorrect');
-  await pressButton(page, /^Sign in$/);
+  await getButton(page, 'Sign in').click();
   await waitForText(page, 'don’t match');
   await captureScreen('welcome-refused');
 
-  await pressButton(page, 'Create an account');
+  await getButton(page, /Create an account/).click();
   await waitForText(page, 'Start your journal');
   await captureScreen('create-account', { hasVariants: true });
 });
@@ -33,7 +29,7 @@ test('expired session and link', async ({ page, server, openApp, captureScreen }
   await user.callEndpoint('deleteSession');
   await openApp({ user });
   await waitForText(page, 'Please sign in again');
-  await captureScreen('welcome-expired');
+  await captureScreen('welcome-expired', { hasVariants: true });
 
   await page.goto('/sign-in?token=used');
   await waitForText(page, 'This link has expired');
@@ -66,22 +62,22 @@ test('onboarding', async ({ page, openApp, captureScreen }) => {
   await signUpInBrowser(page, 'alex.k@example.com');
   await captureScreen('onboarding-preferences', { hasVariants: true });
 
-  await pressButton(page, 'Correct it');
+  await getButton(page, 'Correct it').click();
   await waitForText(page, 'Save and send code');
   await captureScreen('email');
   await page.getByRole('textbox', { name: 'E-mail' }).fill('alex.kim@example.com');
-  await pressButton(page, 'Save and send code');
+  await getButton(page, 'Save and send code').click();
   await waitForText(page, 'Confirm it’s you');
   await captureScreen('confirm-email');
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
-  await pressButton(page, 'Continue');
+  await getButton(page, 'Continue').click();
   for (const name of ['Steadier energy', 'Eating more mindfully', 'Cooking at home']) {
     await page.getByRole('checkbox', { name }).click();
   }
   await captureScreen('onboarding-goals', { hasVariants: true });
 
-  await pressButton(page, 'Continue');
+  await getButton(page, 'Continue').click();
   await waitForText(page, 'See the whole picture');
   await captureScreen('onboarding-connections', { hasVariants: true });
 });
@@ -91,24 +87,24 @@ test('settings', async ({ page, openDemo, captureScreen }) => {
   await waitForText(page, 'Smart Features');
   await captureScreen('settings', { hasVariants: true });
 
-  await page.getByRole('button', { name: 'Sign out' }).scrollIntoViewIfNeeded();
+  await getButton(page, 'Sign out').scrollIntoViewIfNeeded();
   await captureScreen('settings-end', { hasVariants: true });
 
-  await pressButton(page, /^Goals/);
+  await getButton(page, /^Goals/).click();
   await waitForText(page, 'Steadier energy');
   await captureScreen('goals');
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
-  await pressButton(page, /Alex K/);
+  await getButton(page, /Alex K/).click();
   await waitForText(page, 'Change password');
   await captureScreen('account');
 
-  await pressButton(page, 'Change password');
+  await getButton(page, 'Change password').click();
   await waitForText(page, 'Current password');
   await captureScreen('password', { hasVariants: true });
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
-  await pressButton(page, /^Name/);
+  await getButton(page, /^Name/).click();
   await waitForText(page, 'Your name');
   await captureScreen('name');
 });
@@ -129,13 +125,13 @@ test('settings of an unconfirmed account with long details', async ({
 });
 
 for (const [state, answer] of [
-  ['on', /^Allow$/],
+  ['on', 'Allow'],
   ['denied', 'Don’t allow'],
 ] as const) {
   test(`reminders ${state}`, async ({ page, openApp, captureScreen }) => {
     await openApp({ path: '/reminders' });
     await page.getByRole('switch', { name: 'Evening' }).click();
-    await pressButton(page, answer);
+    await getButton(page, answer).click();
     await page.getByRole('switch', { name: 'How do you feel?' }).click();
     await waitForText(page, 'Minutes after eating');
     await captureScreen(`reminders-${state}`, { hasVariants: true });
@@ -154,17 +150,17 @@ test('export and deletion', async ({ page, context, openApp, captureScreen }) =>
   await waitForText(page, 'What happens');
   await captureScreen('delete-account', { hasVariants: true });
 
-  await pressButton(page, 'Export my journal');
+  await getButton(page, /^Export my journal/).click();
   await waitForText(page, 'Journal and photos');
   await captureScreen('export', { hasVariants: true });
 
   await page.route('**/v1/export', (route) => route.abort());
-  await pressButton(page, 'Export JSON');
+  await getButton(page, 'Export JSON').click();
   await waitForText(page, 'didn’t finish');
   await captureScreen('export-failed');
 
   await page.route('**/v1/export.zip', () => {});
-  await pressButton(page, 'Export ZIP');
+  await getButton(page, 'Export ZIP').click();
   await waitForText(page, 'Preparing');
   await captureScreen('export-preparing');
 
@@ -181,7 +177,7 @@ test('web pages and mail', async ({ page, server, captureScreen }) => {
     await captureScreen(`page-${name}`);
   }
   await page.getByLabel('E-mail').fill('robin@example.com');
-  await pressButton(page, 'E-mail me a code');
+  await getButton(page, 'E-mail me a code').click();
   await waitForText(page, 'We’ve sent a code');
   await captureScreen('page-delete-account-code');
 

@@ -2,6 +2,7 @@ import { DAY_MS } from '@food-journal/core';
 import { DEMO_EMAILS } from '@food-journal/demo/fill-demo.ts';
 import { startSeatTrial } from '@food-journal/server/features/billing/queries.ts';
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/browser/get-button.ts';
 import { linkClient } from '../support/server/coaching.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -9,8 +10,8 @@ const ENDED = { status: 'expired', expiresAt: '2027-01-10T12:00:00.000Z', renewa
 const RENEWING = { expiresAt: '2027-02-03T12:00:00.000Z' };
 
 async function startTrial(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
-  await page.getByRole('button', { name: 'Confirm' }).click();
+  await getButton(page, 'Start 7-day free trial').click();
+  await getButton(page, 'Confirm').click();
 }
 
 test('Paywall', async ({ page, server, openApp, captureScreen }) => {
@@ -18,7 +19,7 @@ test('Paywall', async ({ page, server, openApp, captureScreen }) => {
   await expect(page.getByText('$9.99', { exact: true })).toBeVisible();
   await captureScreen('paywall', { hasVariants: true });
 
-  await page.getByRole('button', { name: 'More options' }).click();
+  await getButton(page, 'More options').click();
   await captureScreen('paywall-menu');
 });
 
@@ -73,11 +74,11 @@ test('Paywall of a lapsed plan, and its read-only journal', async ({
   await expect(page.getByText('Subscribe for $9.99 a month')).toBeVisible();
   await captureScreen('paywall-lapsed', { hasVariants: true });
 
-  await page.getByRole('button', { name: 'Read my journal' }).click();
+  await getButton(page, 'Read my journal').click();
   await expect(page.getByText('Salmon with broccoli')).toBeVisible();
   await captureScreen('read-only-journal', { hasVariants: true });
 
-  await page.getByRole('button', { name: 'Previous day' }).click();
+  await getButton(page, 'Previous day').click();
   await captureScreen('read-only-journal-empty');
 
   await page.getByRole('tab', { name: 'Month' }).click();
@@ -113,7 +114,7 @@ test('Paywall after a failed payment', async ({ page, server, openApp, captureSc
 
 test('plan that cannot be confirmed', async ({ page, server, openApp, captureScreen }) => {
   await openApp();
-  await expect(page.getByRole('button', { name: 'Add entry' })).toBeVisible();
+  await expect(getButton(page, 'Add entry')).toBeVisible();
   await page.route('**/v1/entitlement', (route) => route.abort());
   await page.clock.setSystemTime(server.dependencies.clock.getCurrentTime().getTime() + 4 * DAY_MS);
   await page.reload();
@@ -123,7 +124,7 @@ test('plan that cannot be confirmed', async ({ page, server, openApp, captureScr
 
 test('plan management', async ({ page, openDemo, captureScreen }) => {
   await openDemo(DEMO_EMAILS.journaler, '/plan');
-  await expect(page.getByRole('button', { name: 'Manage subscription' })).toBeVisible();
+  await expect(getButton(page, 'Manage subscription')).toBeVisible();
   await captureScreen('plan', { hasVariants: true });
 
   await page.getByRole('radio', { name: 'Coach Plus' }).click();
@@ -170,8 +171,8 @@ test('seats before the trial, during it and after a purchase', async ({
   await expect(page.getByText('1 of 3 in use')).toBeVisible();
   await captureScreen('seats-trial');
 
-  await page.getByRole('button', { name: 'Subscribe for' }).click();
-  await page.getByRole('button', { name: 'Confirm' }).click();
+  await getButton(page, /^Subscribe for/).click();
+  await getButton(page, 'Confirm').click();
   await expect(page.getByText('1 of 5 in use')).toBeVisible();
   await captureScreen('seats-subscribed');
 });
@@ -189,6 +190,6 @@ test('seats that have ended', async ({ page, server, openApp, captureScreen }) =
   await expect(page.getByText('Your seats have ended')).toBeVisible();
   await captureScreen('seats-ended-notice');
 
-  await page.getByRole('button', { name: 'Choose seats' }).click();
+  await getButton(page, 'Choose seats').click();
   await captureScreen('seats-ended');
 });

@@ -12,11 +12,11 @@ export async function waitForMail(server, email: string) {
 
 /** Navigates from Welcome to the first onboarding step. */
 export async function signUpInBrowser(page: Page, email: string): Promise<void> {
-  await page.getByRole('button', { name: 'Create an account' }).click();
+  await getButton(page, /Create an account/).click();
   await expect(page.getByRole('heading', { name: 'Start your journal' })).toBeVisible();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
-  await page.getByRole('button', { name: 'Create account' }).click();
+  await getButton(page, 'Create account').click();
   await expect(page.getByRole('heading', { name: 'Make it yours' })).toBeVisible();
 }
 

@@ -9,6 +9,8 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   name: FieldPath<Values>;
   /** Shown instead of the schema's message while the value is invalid. */
   invalidMessage?: string;
+  /** Why the server refused the value; shown while the value is valid. */
+  refusalMessage?: string;
 }
 
 /** A `TextField` bound to a string field of a react-hook-form form. */
@@ -16,6 +18,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   invalidMessage,
+  refusalMessage,
   ...props
 }: FormTextFieldProps<Values, Output>) {
   const {
@@ -28,7 +31,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={error && (invalidMessage ?? error.message)}
+      error={error ? (invalidMessage ?? error.message) : refusalMessage}
       {...props}
     />
   );

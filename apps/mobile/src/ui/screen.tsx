@@ -23,6 +23,8 @@ interface ScreenProps extends Pick<ScrollViewProps, 'onScroll'> {
   hasTopInset?: boolean;
   /** `false` for content that scrolls itself, such as a list; it then gets no padding. */
   isScrollable?: boolean;
+  /** The height to keep visible between the focused input and the keyboard, such as that of a form's buttons. */
+  keyboardClearance?: number;
   /** Enables pull to refresh; the indicator shows until the promise settles. */
   onRefresh?: () => Promise<unknown>;
   /** A change of this value remounts the content, scrolled to the top. */
@@ -37,6 +39,7 @@ export function Screen({
   hasTabBar = false,
   hasTopInset = true,
   isScrollable = true,
+  keyboardClearance = spacing.xxxl,
   onRefresh,
   onScroll,
   contentKey,
@@ -62,7 +65,7 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           key={contentKey}
-          bottomOffset={(footer ? footerHeight : 0) + spacing.xxxl}
+          bottomOffset={(footer ? footerHeight : 0) + keyboardClearance}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           onScroll={onScroll}

@@ -7,6 +7,8 @@ export interface Job<Payload> {
   name: string;
   /** A rejected `run` is retried with exponential backoff. The default is 25 attempts, over about 3 days. */
   maxAttemptCount?: number;
+  /** Of the jobs that are due, the one with the lowest value starts first. The default is 0. */
+  priority?: number;
   run(dependencies: ServerDependencies, payload: Payload): Promise<void>;
 }
 
@@ -34,6 +36,7 @@ export async function enqueueJob<Payload>(
       ${JSON.stringify(payload)}::json,
       run_at => ${runAt?.toISOString() ?? null}::timestamptz,
       max_attempts => ${job.maxAttemptCount ?? null}::integer,
+      priority => ${job.priority ?? null}::integer,
       job_key => ${jobKey ?? null}::text
     )`);
 }

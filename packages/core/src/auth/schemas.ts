@@ -11,10 +11,14 @@ const MAIL_CODE_PATTERN = new RegExp(`^\\d{${MAIL_CODE_LENGTH}}$`);
 
 const addressSchema = string().email().required();
 
+export function normalizeEmail(text: string): string {
+  return text.trim().toLowerCase();
+}
+
 export const emailSchema = createFormatSchema(
   '${path} must be an e-mail address',
   (text) => text.length <= MAX_EMAIL_LENGTH && addressSchema.isValidSync(text.trim()),
-  (text) => text.trim().toLowerCase(),
+  normalizeEmail,
 );
 
 export const mailCodeSchema = createFormatSchema(

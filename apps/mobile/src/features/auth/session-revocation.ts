@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { array, string } from 'yup';
 import { createApiClient } from '../../api/api-client.ts';
 import { hasErrorCode } from '../../api/request-error.ts';
 import { useDependencies, type AppDependencies } from '../../dependencies/app-dependencies.ts';
+import { subscribeToRetryTriggers } from '../../dependencies/retry-triggers.ts';
 import type { TokenStore } from '../../dependencies/token-store.ts';
 import { parseStoredJson } from '../../storage/parse-stored-json.ts';
 
@@ -24,18 +24,10 @@ export async function revokeSession(dependencies: RevocationDependencies, token:
 /** Repeats the unanswered revocations at launch, on reconnect and on foreground. */
 export function useRevocationRetries(): void {
   const dependencies = useDependencies();
-  useEffect(() => {
-    const unsubscribeConnectivity = dependencies.connectivity.subscribe((isOnline) => {
-      if (isOnline) void retryRevocations(dependencies);
-    });
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void retryRevocations(dependencies);
-    });
-    return () => {
-      unsubscribeConnectivity();
-      appStateSubscription.remove();
-    };
-  }, [dependencies]);
+  useEffect(
+    () => subscribeToRetryTriggers(dependencies.connectivity, () => void retryRevocations(dependencies)),
+    [dependencies],
+  );
 }
 
 async function retryRevocations(dependencies: RevocationDependencies): Promise<void> {

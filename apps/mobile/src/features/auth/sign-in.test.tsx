@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { pressButton } from '@food-journal/test/support/phone/press-button.ts';
 import { renderApp } from '@food-journal/test/support/phone/render-app.tsx';
+import { selectMenuItem } from '@food-journal/test/support/phone/select-menu-item.ts';
 import { createClient, createUser, runServerCommand } from '@food-journal/test/support/phone/test-api.ts';
 import { waitForProfile } from '@food-journal/test/support/phone/wait-for-profile.ts';
 import { describe, expect, test } from '@jest/globals';
@@ -37,6 +38,16 @@ describe('Welcome', () => {
     await pressButton('Sign in');
 
     expect(await screen.findByText('That e-mail and password don’t match.')).toBeOnTheScreen();
+  });
+
+  test('keeps the typed address for a new account', async () => {
+    await renderApp({ user: null });
+    await enterText('E-mail', 'ada@example.com');
+
+    await pressButton(/Create an account/);
+
+    await screen.findByText('Start your journal');
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('ada@example.com');
   });
 
   test('signs in with the mailed code', async () => {
@@ -95,6 +106,16 @@ describe('a link opened while the app runs', () => {
     expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
   });
 
+  test('returns a confirmed user to the screen that was open when the link has expired', async () => {
+    await renderApp();
+    await screen.findByRole('tab', { name: 'Today' });
+
+    act(() => router.navigate('/sign-in?token=used'));
+
+    await screen.findByText(/link or code isn’t right/);
+    await waitFor(() => expect(screen.queryByLabelText('6-digit code')).not.toBeOnTheScreen());
+  });
+
   test('confirms the address and returns to the screen that was open', async () => {
     const user = await signUp();
     await renderApp({ user });
@@ -124,6 +145,32 @@ test('a mailed code replaces a forgotten password', async () => {
     password: PASSWORD,
   });
   expect(response.statusCode).toBe(200);
+});
+
+test('signing out warns an account that has lost its address', async () => {
+  const user = await signUp();
+  await user.callEndpoint('updateProfile', { onboardingStep: 'complete' });
+  const { token } = await waitForMail(user.email);
+  await createClient().callEndpoint('createMailSession', { token, shouldCreateNewAccount: true });
+  const { dependencies } = await renderApp({ user });
+
+  await pressButton('More options');
+  await selectMenuItem('Sign out');
+
+  await waitFor(() =>
+    expect(dependencies.dialogs.requests).toMatchObject([{ title: 'Sign out without an e-mail address?' }]),
+  );
+});
+
+test('an export that fails because the session has ended returns to Welcome', async () => {
+  const { user, dependencies } = await renderApp({ path: '/export' });
+  await screen.findByText('Journal only');
+  await user.callEndpoint('deleteSession');
+  dependencies.fileSharing.shareRemoteFile = () => Promise.reject(new Error('Response has status 401'));
+
+  await pressButton('Export JSON');
+
+  expect(await screen.findByText('Please sign in again')).toBeOnTheScreen();
 });
 
 describe('onboarding', () => {

@@ -1,6 +1,7 @@
 import { useDependencies } from '../../dependencies/app-dependencies.ts';
 import { formatCount } from '../../format/text.ts';
 import { useAccount } from '../account/scope/account-provider.tsx';
+import { useProfile } from '../account/use-profile.ts';
 import { useSession } from './session-provider.tsx';
 import { revokeSession } from './session-revocation.ts';
 
@@ -17,12 +18,24 @@ export function useEraseLocalAccount(): () => Promise<void> {
   };
 }
 
-/** Returns a function that signs out, after a warning when that would discard unsent changes. */
+/** Returns a function that signs out, after a warning when that would lose the account or unsent changes. */
 export function useSignOut(): () => Promise<void> {
   const { outbox } = useAccount();
+  const { email } = useProfile();
   const { session } = useSession();
   const dependencies = useDependencies();
   const eraseLocalAccount = useEraseLocalAccount();
+
+  function confirmLockout(): Promise<boolean> {
+    return dependencies.dialogs.requestConfirmation({
+      title: 'Sign out without an e-mail address?',
+      message:
+        'Your account has no address, so you won’t be able to sign in again. Add one first to keep your journal.',
+      confirmLabel: 'Sign out anyway',
+      cancelLabel: 'Stay signed in',
+      isDestructive: true,
+    });
+  }
 
   function confirmDiscard(mutationCount: number): Promise<boolean> {
     return dependencies.dialogs.requestConfirmation({
@@ -36,6 +49,7 @@ export function useSignOut(): () => Promise<void> {
 
   return async function signOut() {
     if (session === null) return;
+    if (email === null && !(await confirmLockout())) return;
     const mutationCount = outbox.getMutations().length;
     if (mutationCount > 0 && !(await confirmDiscard(mutationCount))) return;
     // In this order, because a request that met the revoked session would report it as expired.

@@ -14,9 +14,8 @@ import { useAccount } from '../account/scope/account-provider.tsx';
 import type { AccountScope } from '../account/scope/account-scope.ts';
 import { storeResponse } from '../account/scope/store-response.ts';
 
-export const entitlementQueryKey = createPersistedKey('entitlement');
-
-const MAX_CACHE_AGE_MS = 3 * DAY_MS;
+export const ENTITLEMENT_QUERY_KEY = createPersistedKey('entitlement');
+export const MAX_CACHE_AGE_DAYS = 3;
 
 interface CachedEntitlement {
   entitlement: Entitlement;
@@ -31,7 +30,7 @@ function buildCachedEntitlement(entitlement: Entitlement, clock: Clock): CachedE
 }
 
 export function storeEntitlement(scope: AccountScope, entitlement: Entitlement, clock: Clock): Promise<void> {
-  return storeResponse(scope, entitlementQueryKey, buildCachedEntitlement(entitlement, clock));
+  return storeResponse(scope, ENTITLEMENT_QUERY_KEY, buildCachedEntitlement(entitlement, clock));
 }
 
 /** The signed-in layout waits for this query, so screens use `useEntitlement`. */
@@ -39,7 +38,7 @@ export function useEntitlementQuery() {
   const { api } = useAccount();
   const { clock } = useDependencies();
   return useQuery({
-    queryKey: entitlementQueryKey,
+    queryKey: ENTITLEMENT_QUERY_KEY,
     queryFn: async () => buildCachedEntitlement(await api.callEndpoint('getEntitlement', {}), clock),
     // The user may be returning from a cancellation or a payment in the store's app.
     refetchOnWindowFocus: 'always',
@@ -57,7 +56,7 @@ export function usePlanAccess(): PlanAccess {
   const { data, isError, isPaused } = useEntitlementQuery();
   // The absolute value keeps a clock that was set back from extending the cache.
   const isCacheExpired = useTimeSelector(
-    (now) => data !== undefined && Math.abs(now.getTime() - data.fetchedAtMs) > MAX_CACHE_AGE_MS,
+    (now) => data !== undefined && Math.abs(now.getTime() - data.fetchedAtMs) > MAX_CACHE_AGE_DAYS * DAY_MS,
   );
 
   if (requiresPaywall(entitlement)) return 'denied';

@@ -6,7 +6,7 @@ import { PROFILE_QUERY_KEY } from '../account/profile-cache.ts';
 import { useAccount } from '../account/scope/account-provider.tsx';
 import { useProfile } from '../account/use-profile.ts';
 import { PURCHASE_MUTATION_KEY, submitPurchases } from './purchase/submit-purchases.ts';
-import { entitlementQueryKey, useEntitlement } from './queries.ts';
+import { ENTITLEMENT_QUERY_KEY, useEntitlement } from './queries.ts';
 
 const UNFINISHED_PURCHASES_QUERY_KEY = ['unfinished-purchases'];
 const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
@@ -51,6 +51,6 @@ function useRoleConsistency(): void {
   useEffect(() => {
     if (isConsistent) return;
     void queryClient.invalidateQueries({ queryKey: PROFILE_QUERY_KEY });
-    void queryClient.invalidateQueries({ queryKey: entitlementQueryKey });
+    void queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY_KEY });
   }, [isConsistent, queryClient]);
 }

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useDependencies } from '../../dependencies/app-dependencies.ts';
 import { useShowToast } from '../../ui/toast.tsx';
 import { STORE_NAMES } from './labels.ts';
-import { entitlementQueryKey } from './queries.ts';
+import { ENTITLEMENT_QUERY_KEY } from './queries.ts';
 
 /** Returns a function that opens the store's page for cancelling a subscription or changing its payment method. */
 export function useOpenStoreSubscriptions(): (subscription: Subscription) => void {
@@ -22,6 +22,6 @@ export function useOpenStoreSubscriptions(): (subscription: Subscription) => voi
     }
     billingProvider
       .openSubscriptionManagement(productId)
-      .then(() => queryClient.invalidateQueries({ queryKey: entitlementQueryKey }), showInstructions);
+      .then(() => queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY_KEY }), showInstructions);
   };
 }

@@ -5,6 +5,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Shield from 'lucide-react-native/icons/shield';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Trash from 'lucide-react-native/icons/trash';
+import { formatEmailAddress } from '../../format/email-address.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Header } from '../../ui/header.tsx';
@@ -36,7 +37,7 @@ export function SettingsScreen() {
         <ListRow
           leading={!hasLargeText && <Avatar name={displayName || (email ?? '')} tone="accent" />}
           title={displayName || 'Your account'}
-          subtitle={email ?? undefined}
+          subtitle={email === null ? undefined : formatEmailAddress(email)}
           onPress={() => router.push('/account')}
         />
       </ListSection>

@@ -16,6 +16,8 @@ export const sendSignInMailJob: Job<{ requestId: string }> = {
   name: 'send_sign_in_mail',
   // With exponential backoff, the last attempt starts about 10 minutes after the request.
   maxAttemptCount: 7,
+  // The user is waiting for the mail, and a backlog of recognition or strap jobs can take minutes.
+  priority: -1,
   async run(dependencies, { requestId }) {
     const request = await findUnexpiredRequest(dependencies, eq(signInRequests.id, requestId));
     if (request === undefined) return;

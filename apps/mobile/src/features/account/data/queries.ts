@@ -4,10 +4,12 @@ import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import { useSession } from '../../auth/session-provider.tsx';
 import { useEraseLocalAccount } from '../../auth/use-sign-out.ts';
 import { useCurrentDate } from '../../journal/data/use-current-date.ts';
+import { PROFILE_QUERY_KEY } from '../profile-cache.ts';
 import { useAccount } from '../scope/account-provider.tsx';
 
 export function useExport() {
   const { apiUrl, fileSharing } = useDependencies();
+  const { queryClient } = useAccount();
   const { session } = useSession();
   const today = useCurrentDate();
   return useMutation({
@@ -18,6 +20,8 @@ export function useExport() {
         fileName: `food-journal-${today}.${format}`,
         mimeType: `application/${format}`,
       }),
+    // The download reports no status code. If the session has ended, this request returns the user to Welcome.
+    onError: () => void queryClient.invalidateQueries({ queryKey: PROFILE_QUERY_KEY }),
   });
 }
 

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import User from 'lucide-react-native/icons/user';
+import { formatEmailAddress } from '../../../format/email-address.ts';
 import { BackHeader } from '../../../ui/header.tsx';
 import { ListRow, ListSection } from '../../../ui/list.tsx';
 import { Screen } from '../../../ui/screen.tsx';
@@ -26,7 +27,7 @@ export function AccountScreen() {
           icon={Mail}
           tone="water"
           title="E-mail address"
-          subtitle={email ?? 'Not set'}
+          subtitle={email === null ? 'Not set' : formatEmailAddress(email)}
           onPress={() => router.push('/email')}
         />
         <ListRow

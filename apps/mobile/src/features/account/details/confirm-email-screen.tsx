@@ -1,29 +1,36 @@
 import type { EndpointInput } from '@food-journal/core';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { getErrorText } from '../../../api/error-text.ts';
 import { BackHeader } from '../../../ui/header.tsx';
-import { Introduction } from '../../../ui/introduction.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { useShowToast } from '../../../ui/toast.tsx';
 import { useGoBack } from '../../../ui/use-go-back.ts';
 import { CodeForm } from '../../auth/mail/code-form.tsx';
+import { MailIntroduction } from '../../auth/mail/mail-introduction.tsx';
 import { useProfile } from '../use-profile.ts';
 import { useCredentialChange, useRequestConfirmationMail } from './queries.ts';
 
 /** Takes the mailed code, or the `token` of the mailed link as a route parameter. */
 export function ConfirmEmailScreen() {
   const { token } = useLocalSearchParams<{ token?: string }>();
-  const { email } = useProfile();
+  const { email, isEmailConfirmed } = useProfile();
   const goBack = useGoBack();
   const showToast = useShowToast();
   const confirmation = useCredentialChange('confirmEmail');
   const mailRequest = useRequestConfirmationMail();
 
+  function closeWithToast(message: string) {
+    showToast({ message });
+    goBack();
+  }
+
   function confirmEmail(credential: EndpointInput<'confirmEmail'>) {
     confirmation.mutate(credential, {
-      onSuccess() {
-        showToast({ message: 'Your e-mail address is confirmed.' });
-        goBack();
+      onSuccess: () => closeWithToast('Your e-mail address is confirmed.'),
+      onError(error) {
+        // A confirmed user who opens an old sign-in link has no code to type.
+        if (isEmailConfirmed && credential.token !== undefined) closeWithToast(getErrorText(error));
       },
     });
   }
@@ -36,10 +43,7 @@ export function ConfirmEmailScreen() {
   if (email === null) return <Redirect href="/email" />;
   return (
     <Screen header={<BackHeader />}>
-      <Introduction
-        title="Confirm it’s you"
-        message={`Type the code we sent to ${email}, or open the link in the same e-mail.`}
-      />
+      <MailIntroduction title="Confirm it’s you" email={email} />
       <CodeForm
         submitLabel="Confirm"
         isSubmitting={confirmation.isPending}

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
+import { formatEmailAddress } from '../../../format/email-address.ts';
 import { Notice } from '../../../ui/notice.tsx';
 import { useProfile } from '../use-profile.ts';
 
@@ -24,7 +25,7 @@ export function EmailNotice() {
     <Notice
       icon={Mail}
       title="Is this address right?"
-      message={`${email}\nConfirm it, so you can always get back in.`}
+      message={`${formatEmailAddress(email)}\nConfirm it, so you can always get back in.`}
       actions={[
         { label: 'Enter code', onPress: () => router.push('/confirm-email') },
         { label: 'Correct it', onPress: openEmailForm },

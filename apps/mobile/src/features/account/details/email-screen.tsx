@@ -1,7 +1,7 @@
-import { emailChangeSchema, signInSchema } from '@food-journal/core';
+import { emailChangeSchema, normalizeEmail, signInSchema } from '@food-journal/core';
 import { useRouter } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../../ui/button.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { BackHeader } from '../../../ui/header.tsx';
@@ -9,7 +9,7 @@ import { Screen } from '../../../ui/screen.tsx';
 import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { EmailField } from '../../auth/fields/email-field.tsx';
 import { PasswordField } from '../../auth/fields/password-field.tsx';
-import { RequestFailure } from '../../auth/fields/request-failure.tsx';
+import { getRefusalMessage, RequestFailure } from '../../auth/fields/request-failure.tsx';
 import { useProfile } from '../use-profile.ts';
 import { useCredentialChange } from './queries.ts';
 
@@ -36,14 +36,17 @@ function EmailForm() {
   const router = useRouter();
   const { email, isEmailConfirmed } = useProfile();
   const change = useCredentialChange('changeEmail');
-  const { control, formState, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: createYupResolver(isEmailConfirmed ? signInSchema : emailChangeSchema),
     defaultValues: { email: email ?? '', password: '' },
   });
+  const typedEmail = useWatch({ control, name: 'email' });
+  // The server sends no code for the current address.
+  const isChanged = normalizeEmail(typedEmail) !== email;
 
-  const handleSave = handleSubmit((input) =>
-    change.mutate(input, { onSuccess: () => router.replace('/confirm-email') }),
-  );
+  const handleSave = handleSubmit((input) => {
+    if (isChanged) change.mutate(input, { onSuccess: () => router.replace('/confirm-email') });
+  });
 
   return (
     <>
@@ -52,7 +55,11 @@ function EmailForm() {
         name="email"
         label="E-mail"
         hint="We’ll send a code to confirm it."
+        refusalMessage={getRefusalMessage(change.error, 'email_taken')}
         autoFocus
+        returnKeyType={isEmailConfirmed ? 'next' : 'go'}
+        submitBehavior="submit"
+        onSubmitEditing={() => (isEmailConfirmed ? setFocus('password') : void handleSave())}
       />
       {isEmailConfirmed && (
         <PasswordField
@@ -63,10 +70,10 @@ function EmailForm() {
           onSubmitEditing={() => void handleSave()}
         />
       )}
-      <RequestFailure error={change.error} />
+      <RequestFailure error={change.error} fieldErrorCodes={['email_taken']} />
       <Button
         label="Save and send code"
-        isDisabled={!formState.dirtyFields.email}
+        isDisabled={!isChanged}
         isLoading={change.isPending}
         onPress={() => void handleSave()}
       />

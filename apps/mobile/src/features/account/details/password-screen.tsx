@@ -15,7 +15,7 @@ import { useShowToast } from '../../../ui/toast.tsx';
 import { useGoBack } from '../../../ui/use-go-back.ts';
 import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { PasswordField } from '../../auth/fields/password-field.tsx';
-import { RequestFailure } from '../../auth/fields/request-failure.tsx';
+import { getRefusalMessage, RequestFailure } from '../../auth/fields/request-failure.tsx';
 import { useCredentialChange, usePasswordStatus, useRequestConfirmationMail } from './queries.ts';
 
 const schemaWithCurrentPassword = passwordChangeSchema.shape({ currentPassword: passwordSchema.required() });
@@ -78,6 +78,7 @@ function PasswordForm({ isCurrentPasswordRequired }: { isCurrentPasswordRequired
           name="currentPassword"
           label="Current password"
           purpose="current"
+          refusalMessage={getRefusalMessage(change.error, 'incorrect_password')}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('newPassword')}
@@ -90,7 +91,10 @@ function PasswordForm({ isCurrentPasswordRequired }: { isCurrentPasswordRequired
         purpose="new"
         onSubmitEditing={() => void handleSave()}
       />
-      <RequestFailure error={change.error ?? mailRequest.error} />
+      <RequestFailure
+        error={change.error ?? mailRequest.error}
+        fieldErrorCodes={isCurrentPasswordRequired ? ['incorrect_password'] : []}
+      />
       <Button label="Save password" isLoading={change.isPending} onPress={() => void handleSave()} />
       <Text variant="caption" color="textSecondary" align="center">
         Saving signs you out on your other devices.

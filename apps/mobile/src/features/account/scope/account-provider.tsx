@@ -9,8 +9,8 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import { AppState } from 'react-native';
 import { useDependencies } from '../../../dependencies/app-dependencies.ts';
+import { subscribeToRetryTriggers } from '../../../dependencies/retry-triggers.ts';
 import type { Mutation } from '../../../outbox/mutation.ts';
 import { useSession } from '../../auth/session-provider.tsx';
 import { openAccountScope, type AccountScope } from './account-scope.ts';
@@ -44,18 +44,10 @@ function SessionScope({ session, children }: { session: Session; children: React
   const scope = useAccountScope(session);
   const { connectivity } = useDependencies();
 
-  useEffect(() => {
-    const unsubscribeConnectivity = connectivity.subscribe((isOnline) => {
-      if (isOnline) scope?.outbox.retryNow();
-    });
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') scope?.outbox.retryNow();
-    });
-    return () => {
-      unsubscribeConnectivity();
-      appStateSubscription.remove();
-    };
-  }, [connectivity, scope]);
+  useEffect(
+    () => subscribeToRetryTriggers(connectivity, () => scope?.outbox.retryNow()),
+    [connectivity, scope],
+  );
 
   if (scope === null) return null;
   return (

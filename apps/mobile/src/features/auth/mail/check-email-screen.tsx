@@ -1,11 +1,11 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { hasErrorCode } from '../../../api/request-error.ts';
 import { BackHeader } from '../../../ui/header.tsx';
-import { Introduction } from '../../../ui/introduction.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { LegalLinks } from '../../settings/legal-links.tsx';
 import { useMailSignIn, useRequestSignInMail } from '../queries.ts';
 import { CodeForm } from './code-form.tsx';
+import { MailIntroduction } from './mail-introduction.tsx';
 import { UnconfirmedAccountScreen } from './unconfirmed-account-screen.tsx';
 
 export function CheckEmailScreen() {
@@ -20,10 +20,7 @@ export function CheckEmailScreen() {
 
   return (
     <Screen header={<BackHeader />}>
-      <Introduction
-        title="Check your inbox"
-        message={`We’ve sent ${email} a link and a code. Open the link on this phone, or type the code here.`}
-      />
+      <MailIntroduction title="Check your inbox" email={email} />
       <CodeForm
         submitLabel="Continue"
         isSubmitting={signIn.isPending}

@@ -1,5 +1,5 @@
 import { signUpSchema } from '@food-journal/core';
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '../../../ui/button.tsx';
@@ -13,18 +13,23 @@ import { PendingInviteNotice } from '../../human-coaching/join/pending-invite-no
 import { LegalLinks } from '../../settings/legal-links.tsx';
 import { EmailField } from '../fields/email-field.tsx';
 import { PasswordField } from '../fields/password-field.tsx';
-import { RequestFailure } from '../fields/request-failure.tsx';
+import { getRefusalMessage, RequestFailure } from '../fields/request-failure.tsx';
 import { useRequestSignInMail, useSignUp } from '../queries.ts';
 
+// The password's hint, the role switch and the main button.
+const KEYBOARD_CLEARANCE = 210;
+
+/** The `email` route parameter is the text that the user had typed on Welcome. */
 export function CreateAccountScreen() {
   const router = useRouter();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   // A coach account cannot redeem a code, so the code's notice replaces the role switch.
   const { inviteCode } = usePendingInviteCode();
   const signUp = useSignUp();
   const mailRequest = useRequestSignInMail();
   const { control, clearErrors, getValues, handleSubmit, setFocus, trigger } = useForm({
     resolver: createYupResolver(signUpSchema),
-    defaultValues: { email: '', password: '', role: 'journaler' },
+    defaultValues: { email, password: '', role: 'journaler' },
   });
   const { field: roleField } = useController({ control, name: 'role' });
 
@@ -42,7 +47,7 @@ export function CreateAccountScreen() {
   }
 
   return (
-    <Screen header={<BackHeader />}>
+    <Screen header={<BackHeader />} keyboardClearance={KEYBOARD_CLEARANCE}>
       <Introduction
         title="Start your journal"
         message="It’s private to you, unless you choose to share it."
@@ -51,6 +56,7 @@ export function CreateAccountScreen() {
         control={control}
         name="email"
         label="E-mail"
+        refusalMessage={getRefusalMessage(signUp.error, 'email_taken')}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
@@ -76,7 +82,7 @@ export function CreateAccountScreen() {
       ) : (
         <PendingInviteNotice code={inviteCode} />
       )}
-      <RequestFailure error={signUp.error ?? mailRequest.error} />
+      <RequestFailure error={signUp.error ?? mailRequest.error} fieldErrorCodes={['email_taken']} />
       <Button label="Create account" isLoading={signUp.isPending} onPress={() => void handleSignUp()} />
       <Button
         label="Use an e-mailed link instead"

@@ -4,11 +4,13 @@ import bowlPhoto from '../../../../assets/welcome/avocado-chickpea-bowl.jpg';
 import pancakesPhoto from '../../../../assets/welcome/berry-pancakes.jpg';
 import soupPhoto from '../../../../assets/welcome/tomato-soup.jpg';
 import { radius, shadows, spacing, useColors } from '../../../ui/theme.ts';
+import { useIsCompactWindow } from '../../../ui/use-is-compact-window.ts';
 
 /** Three overlapping meal photos; decorative. */
 export function PhotoFan() {
+  const isCompact = useIsCompactWindow();
   return (
-    <View aria-hidden style={styles.fan}>
+    <View aria-hidden style={[styles.fan, isCompact ? styles.compactFan : styles.regularFan]}>
       <FramedPhoto source={pancakesPhoto} style={styles.left} />
       <FramedPhoto source={soupPhoto} style={styles.right} />
       <FramedPhoto source={bowlPhoto} style={styles.center} />
@@ -26,7 +28,9 @@ function FramedPhoto({ source, style }: { source: number; style: StyleProp<ViewS
 }
 
 const styles = StyleSheet.create({
-  fan: { alignSelf: 'center', width: '100%', maxWidth: 360, aspectRatio: 1.9 },
+  fan: { alignSelf: 'center', width: '100%', aspectRatio: 1.9 },
+  regularFan: { maxWidth: 360, marginTop: spacing.sm },
+  compactFan: { maxWidth: 190 },
   frame: {
     position: 'absolute',
     width: '37%',

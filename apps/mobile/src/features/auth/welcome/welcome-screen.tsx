@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../../api/request-error.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Introduction } from '../../../ui/introduction.tsx';
-import { Notice } from '../../../ui/notice.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { sizes, spacing } from '../../../ui/theme.ts';
@@ -18,6 +17,17 @@ import { RequestFailure } from '../fields/request-failure.tsx';
 import { useRequestSignInMail, useSignIn } from '../queries.ts';
 import { useSession } from '../session-provider.tsx';
 import { PhotoFan } from './photo-fan.tsx';
+
+const INTRODUCTION = {
+  title: 'Notice how food makes you feel',
+  message: 'One photo a meal. No rules, no guilt, no ads.',
+};
+const EXPIRED_SESSION_INTRODUCTION = {
+  title: 'Please sign in again',
+  message: 'Your session has ended. Anything waiting to sync is safe on this phone.',
+};
+// The password field and the two buttons that follow the e-mail field.
+const KEYBOARD_CLEARANCE = 3 * (spacing.md + sizes.control) + spacing.md;
 
 export function WelcomeScreen() {
   const router = useRouter();
@@ -42,21 +52,15 @@ export function WelcomeScreen() {
     mailRequest.mutate(params, { onSuccess: () => router.push({ pathname: '/check-email', params }) });
   }
 
+  function openCreateAccount() {
+    router.push({ pathname: '/create-account', params: { email: getValues('email') } });
+  }
+
   return (
-    <Screen contentStyle={styles.content}>
+    <Screen keyboardClearance={KEYBOARD_CLEARANCE}>
       <PhotoFan />
-      <Introduction
-        title="Notice how food makes you feel"
-        message="One photo a meal. No rules, no guilt, no ads."
-        align="center"
-      />
+      <Introduction {...(hasExpired ? EXPIRED_SESSION_INTRODUCTION : INTRODUCTION)} align="center" />
       <View style={styles.form}>
-        {hasExpired && (
-          <Notice
-            title="Please sign in again"
-            message="Your session has ended. Anything waiting to sync is safe on this phone."
-          />
-        )}
         <EmailField
           control={control}
           name="email"
@@ -87,7 +91,7 @@ export function WelcomeScreen() {
           isLoading={mailRequest.isPending}
           onPress={() => void handleMailRequest()}
         />
-        <Touchable onPress={() => router.push('/create-account')} style={styles.createAccount}>
+        <Touchable onPress={openCreateAccount} style={styles.createAccount}>
           <Text variant="label" color="textSecondary" align="center">
             New here?{' '}
             <Text variant="labelStrong" color="accent">
@@ -102,7 +106,12 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.lg },
   form: { flexGrow: 1, gap: spacing.md },
-  createAccount: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  // The touch target supplies the space around the text.
+  createAccount: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.lg,
+  },
 });

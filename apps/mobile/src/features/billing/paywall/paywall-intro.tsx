@@ -5,12 +5,15 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
 import { IconCircle } from '../../../ui/icon-circle.tsx';
+import { Icon } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { spacing, type Tone } from '../../../ui/theme.ts';
+import { getToneColors, spacing, type Tone } from '../../../ui/theme.ts';
+import { useIsCompactWindow } from '../../../ui/use-is-compact-window.ts';
 
 export function PaywallIntro({ hasFreeTrial }: { hasFreeTrial: boolean }) {
+  const isCompact = useIsCompactWindow();
   return (
-    <View style={styles.intro}>
+    <View style={isCompact ? styles.compactIntro : styles.intro}>
       <Text variant="display" role="heading">
         {hasFreeTrial
           ? `Try everything\nfree for ${TRIAL_DAY_COUNT} days`
@@ -34,16 +37,24 @@ export function PaywallIntro({ hasFreeTrial }: { hasFreeTrial: boolean }) {
 }
 
 function Benefit({ icon, tone, text }: { icon: LucideIcon; tone: Tone; text: string }) {
+  const isCompact = useIsCompactWindow();
   return (
     <View style={styles.benefit}>
-      <IconCircle icon={icon} tone={tone} size="sm" />
-      <Text style={styles.benefitText}>{text}</Text>
+      {isCompact ? (
+        <Icon icon={icon} size="sm" color={getToneColors(tone).foreground} />
+      ) : (
+        <IconCircle icon={icon} tone={tone} size="sm" />
+      )}
+      <Text variant={isCompact ? 'label' : 'body'} style={styles.benefitText}>
+        {text}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.lg, paddingBottom: spacing.sm },
+  compactIntro: { gap: spacing.sm },
   benefits: { gap: spacing.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   benefitText: { flex: 1 },

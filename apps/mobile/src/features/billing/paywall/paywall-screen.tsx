@@ -5,14 +5,22 @@ import Download from 'lucide-react-native/icons/download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../../format/text.ts';
 import { Button } from '../../../ui/button.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
+import { useIsCompactWindow } from '../../../ui/use-is-compact-window.ts';
 import { useCoachLinksQuery } from '../../human-coaching/link/queries.ts';
 import { PurchaseScreen } from '../purchase/purchase-screen.tsx';
-import { useEntitlement, useEntitlementQuery, usePlanAccess, useStoreProducts } from '../queries.ts';
+import {
+  MAX_CACHE_AGE_DAYS,
+  useEntitlement,
+  useEntitlementQuery,
+  usePlanAccess,
+  useStoreProducts,
+} from '../queries.ts';
 import { PaywallHeader } from './paywall-header.tsx';
 import { PaywallIntro } from './paywall-intro.tsx';
 
@@ -51,12 +59,13 @@ function PlanOfferScreen() {
 
 function LapsedIntro({ reason }: { reason: string }) {
   const router = useRouter();
+  const isCompact = useIsCompactWindow();
   return (
-    <View style={styles.intro}>
+    <View style={isCompact ? styles.compactIntro : styles.intro}>
       <Text variant="display" role="heading">
         {'Your journal\nis still here'}
       </Text>
-      <Text color="textSecondary">
+      <Text variant={isCompact ? 'label' : 'body'} color="textSecondary">
         {reason} Everything you logged stays yours, and a plan lets you add to it.
       </Text>
       <View style={styles.journalActions}>
@@ -88,7 +97,7 @@ function UnverifiedPlanScreen() {
         icon={WifiOff}
         tone="neutral"
         title="Confirm your plan"
-        message="We haven’t been able to check it for 3 days. Connect to the internet to carry on. Everything you logged is safe."
+        message={`We haven’t been able to check it for ${formatCount(MAX_CACHE_AGE_DAYS, 'day')}. Connect to the internet to carry on. Everything you logged is safe.`}
       >
         <View style={styles.actions}>
           <Button label="Try again" icon={RotateCw} isLoading={isFetching} onPress={() => void refetch()} />
@@ -101,6 +110,7 @@ function UnverifiedPlanScreen() {
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.md, paddingBottom: spacing.sm },
+  compactIntro: { gap: spacing.sm },
   journalActions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   actions: { gap: spacing.sm, minWidth: 230 },
 });

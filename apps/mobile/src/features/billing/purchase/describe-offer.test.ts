@@ -15,6 +15,10 @@ function getTerms(id: ProductId, overrides: Partial<Subscription> = {}): string 
   return describeOffer({ id, displayPrice: '£5', hasFreeTrial: false }, current, () => '3 February').terms;
 }
 
+test('dates the first payment of a trial', () => {
+  expect(getTerms('coach', { status: 'trial' })).toBe('Your first payment is on 3 February.');
+});
+
 test('says when a cancelled plan ends', () => {
   expect(getTerms('coach', { renewalProductId: null })).toBe('Otherwise it ends on 3 February.');
 });

@@ -32,10 +32,11 @@ export function describeOffer(
   const name = getProductName(id);
   const renewalDay = formatDay(current.expiresAt);
   if (id === current.renewalProductId) {
+    const nextPayment = `Your ${current.status === 'trial' ? 'first' : 'next'} payment is on ${renewalDay}.`;
     return {
       action: 'manage',
       label: 'Manage subscription',
-      terms: current.status === 'grace_period' ? RENEWAL_TERMS : `Your next payment is on ${renewalDay}.`,
+      terms: current.status === 'grace_period' ? RENEWAL_TERMS : nextPayment,
     };
   }
   if (id === current.productId) {

@@ -8,7 +8,7 @@ import { Icon } from '../../../ui/icon.tsx';
 import { Skeleton, SkeletonGroup } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { iconSizes, radius, spacing, useColors } from '../../../ui/theme.ts';
-import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
+import { useIsCompactWindow } from '../../../ui/use-is-compact-window.ts';
 import { describeProduct, getProductName } from '../labels.ts';
 import { useEntitlement } from '../queries.ts';
 
@@ -57,11 +57,31 @@ interface ProductCardProps {
 
 function ProductCard({ product, isSelected, isCurrent, onPress }: ProductCardProps) {
   const colors = useColors();
-  const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompactWindow();
   const { seats } = useEntitlement();
   const radioColors = isSelected
     ? { borderColor: colors.accent, backgroundColor: colors.accent }
     : { borderColor: colors.textSecondary };
+
+  const name = (
+    <View style={styles.name}>
+      <Text variant="bodyStrong">{getProductName(product.id)}</Text>
+      {isCurrent && <Badge label="Current" tone="accent" />}
+    </View>
+  );
+  const description = (
+    <Text variant="label" color="textSecondary">
+      {describeProduct(product.id, seats?.usedSeatCount ?? 0)}
+    </Text>
+  );
+  const price = (
+    <View style={isCompact ? styles.compactPrice : styles.price}>
+      <Text variant="bodyStrong">{product.displayPrice}</Text>
+      <Text variant="caption" color="textSecondary">
+        a month
+      </Text>
+    </View>
+  );
 
   return (
     <TouchableCard
@@ -75,23 +95,23 @@ function ProductCard({ product, isSelected, isCurrent, onPress }: ProductCardPro
       <View style={[styles.radio, radioColors]}>
         {isSelected && <Icon icon={Check} size="xs" color="onAccent" />}
       </View>
-      <View style={[styles.body, !hasLargeText && styles.inlineBody]}>
+      {isCompact ? (
         <View style={styles.texts}>
-          <View style={styles.name}>
-            <Text variant="bodyStrong">{getProductName(product.id)}</Text>
-            {isCurrent && <Badge label="Current" tone="accent" />}
+          <View style={styles.compactHeading}>
+            {name}
+            {price}
           </View>
-          <Text variant="label" color="textSecondary">
-            {describeProduct(product.id, seats?.usedSeatCount ?? 0)}
-          </Text>
+          {description}
         </View>
-        <View style={!hasLargeText && styles.inlinePrice}>
-          <Text variant="bodyStrong">{product.displayPrice}</Text>
-          <Text variant="caption" color="textSecondary">
-            a month
-          </Text>
-        </View>
-      </View>
+      ) : (
+        <>
+          <View style={styles.texts}>
+            {name}
+            {description}
+          </View>
+          {price}
+        </>
+      )}
     </TouchableCard>
   );
 }
@@ -115,9 +135,26 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.full,
   },
-  body: { flex: 1, gap: spacing.sm },
-  inlineBody: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  texts: { flexShrink: 1 },
-  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  inlinePrice: { alignItems: 'flex-end' },
+  texts: { flex: 1 },
+  name: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  price: { alignItems: 'flex-end' },
+  compactHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  compactPrice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+  },
 });

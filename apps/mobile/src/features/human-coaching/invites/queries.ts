@@ -3,7 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useAccount } from '../../account/scope/account-provider.tsx';
-import { entitlementQueryKey } from '../../billing/queries.ts';
+import { ENTITLEMENT_QUERY_KEY } from '../../billing/queries.ts';
 import { INVITES_KEY } from '../data/query-keys.ts';
 
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
@@ -21,7 +21,7 @@ export function useInvitesQuery() {
 
   // The seats change with the invites: the first starts the trial, and a redeemed one takes a seat.
   useEffect(() => {
-    if (query.data) void queryClient.invalidateQueries({ queryKey: entitlementQueryKey });
+    if (query.data) void queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY_KEY });
   }, [query.data, queryClient]);
 
   return query;

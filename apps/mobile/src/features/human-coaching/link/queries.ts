@@ -3,7 +3,7 @@ import { useMutation, useQuery, type QueryClient } from '@tanstack/react-query';
 import { PROFILE_QUERY_KEY } from '../../account/profile-cache.ts';
 import { useAccount } from '../../account/scope/account-provider.tsx';
 import { useProfile } from '../../account/use-profile.ts';
-import { entitlementQueryKey } from '../../billing/queries.ts';
+import { ENTITLEMENT_QUERY_KEY } from '../../billing/queries.ts';
 import { CLIENTS_KEY, COACH_LINKS_KEY, UNREAD_COUNT_KEY } from '../data/query-keys.ts';
 
 function findActiveLink(links: CoachLink[] = []): CoachLink | undefined {
@@ -12,7 +12,13 @@ function findActiveLink(links: CoachLink[] = []): CoachLink | undefined {
 
 /** The role and the plan derive from the link, so the layouts must not read them from before a change. */
 export async function refetchAfterLinkChange(queryClient: QueryClient): Promise<void> {
-  const queryKeys = [COACH_LINKS_KEY, PROFILE_QUERY_KEY, entitlementQueryKey, CLIENTS_KEY, UNREAD_COUNT_KEY];
+  const queryKeys = [
+    COACH_LINKS_KEY,
+    PROFILE_QUERY_KEY,
+    ENTITLEMENT_QUERY_KEY,
+    CLIENTS_KEY,
+    UNREAD_COUNT_KEY,
+  ];
   await Promise.all(
     queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey, refetchType: 'all' })),
   );

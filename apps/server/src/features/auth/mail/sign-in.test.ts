@@ -7,7 +7,7 @@ import {
   TEST_PASSWORD,
 } from '@food-journal/test/support/server/accounts.ts';
 import { setUpTestServer } from '@food-journal/test/support/server/test-server.ts';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 const server = setUpTestServer();
 
@@ -92,6 +92,17 @@ describe('a mailed link or code', () => {
     expect(Object.values(rows[0])).not.toContain(token);
     expect(Object.values(rows[0])).not.toContain(code);
   });
+});
+
+test('sends the mail before the jobs that were queued earlier', async () => {
+  const user = await server.createUser();
+  await user.createPhotoMeal({ recognize: true });
+  const recognizeMeal = vi.spyOn(server.dependencies.mealRecognizer, 'recognizeMeal');
+  const sendMail = vi.spyOn(server.dependencies.mailer, 'sendMail');
+
+  await requestSignInMail(server, generateEmail());
+
+  expect(sendMail).toHaveBeenCalledBefore(recognizeMeal);
 });
 
 describe('rate limits', () => {
