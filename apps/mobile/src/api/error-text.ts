@@ -10,7 +10,7 @@ const ERROR_TEXTS: Record<FailureCode, string> = {
   coach_busy: 'Coach is busy, try again',
   coach_cannot_join: 'A coach account can’t join another coach.',
   coach_only: 'This is only available to coach accounts.',
-  email_taken: 'There’s already an account with this e-mail. Try signing in.',
+  email_taken: 'There’s already an account with this e-mail. Sign in with it, or use another address.',
   entry_deleted: 'This entry has been deleted.',
   entry_in_future: 'That time is in the future. Choose an earlier one, or check your phone’s clock.',
   incorrect_password: 'That password isn’t right.',
@@ -32,7 +32,7 @@ const ERROR_TEXTS: Record<FailureCode, string> = {
   photo_missing: 'The photo is no longer on this phone.',
   plan_required: 'This needs an active plan.',
   purchase_taken: 'This purchase belongs to another Food Journal account.',
-  rate_limited: 'Too many attempts. Please wait a few minutes and try again.',
+  rate_limited: 'Too many attempts. Please try again later.',
   recognition_limit_reached:
     'That’s all the photos we can recognise today. You can still add items yourself.',
   reply_pending: 'The coach is still replying.',

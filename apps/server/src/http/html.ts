@@ -48,6 +48,7 @@ const PAGE_STYLE = html`<style>
     padding: 32px 20px;
     background: var(--background);
     color: var(--text);
+    overflow-wrap: break-word;
     font:
       1rem/1.5 system-ui,
       sans-serif;

@@ -61,6 +61,13 @@ describe('signing in', () => {
     const responses = await failSignIns(email, 14);
 
     expect(responses.filter(({ statusCode }) => statusCode === 401)).toHaveLength(10);
+  });
+
+  test('refuses the correct password after 10 failures', async () => {
+    const { email } = await signUp(server);
+
+    await failSignIns(email, 10);
+
     expect((await signIn(email)).statusCode).toBe(429);
   });
 
@@ -105,6 +112,16 @@ describe('a session', () => {
     server.clock.advanceTime(90 * DAY_MS);
 
     expect((await user.sendRequest('getProfile')).statusCode).toBe(401);
+  });
+
+  test('is extended by a request', async () => {
+    const user = await server.createUser();
+    server.clock.advanceTime(89 * DAY_MS);
+    await user.callEndpoint('getProfile');
+
+    server.clock.advanceTime(89 * DAY_MS);
+
+    expect((await user.sendRequest('getProfile')).statusCode).toBe(200);
   });
 });
 

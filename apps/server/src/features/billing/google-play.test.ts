@@ -1,5 +1,6 @@
 import { DAY_MS } from '@food-journal/core';
 import { startGooglePlayMock } from '@food-journal/test/mocks/stores/google-play.ts';
+import { retryFailedJobs } from '@food-journal/test/support/server/jobs.ts';
 import { setUpStore } from '@food-journal/test/support/server/stores.ts';
 import { setUpTestServer } from '@food-journal/test/support/server/test-server.ts';
 import { TEST_START_TIME } from '@food-journal/test/support/test-clock.ts';
@@ -35,9 +36,8 @@ test('retries the acknowledgement after an outage', async () => {
   store.mock.setFailure(503);
   await server.runJobs();
   store.mock.setFailure(null);
-  await server.pool.query('update graphile_worker._private_jobs set run_at = now()');
 
-  await server.runJobs();
+  await retryFailedJobs(server);
 
   expect(countAcknowledgements(subscription.id)).toBe(1);
 });

@@ -8,7 +8,7 @@ import { spacing } from '../../../ui/theme.ts';
 export function MailIntroduction({ title, email }: { title: string; email: string }) {
   return (
     <View style={styles.introduction}>
-      <Introduction title={title} message="Type the code or open the link we sent to" />
+      <Introduction title={title} message="We’ve sent a code and a link to" />
       <Text variant="bodyStrong">{formatEmailAddress(email)}</Text>
     </View>
   );

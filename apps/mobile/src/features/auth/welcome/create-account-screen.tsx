@@ -1,4 +1,4 @@
-import { signUpSchema } from '@food-journal/core';
+import { normalizeEmail, signUpSchema } from '@food-journal/core';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useController, useForm } from 'react-hook-form';
@@ -42,7 +42,7 @@ export function CreateAccountScreen() {
     signUp.reset();
     clearErrors('password');
     if (!(await trigger('email', { shouldFocus: true }))) return;
-    const params = { email: getValues('email').trim(), role: roleField.value };
+    const params = { email: normalizeEmail(getValues('email')), role: roleField.value };
     mailRequest.mutate(params, { onSuccess: () => router.push({ pathname: '/check-email', params }) });
   }
 

@@ -1,4 +1,4 @@
-import { signInSchema } from '@food-journal/core';
+import { normalizeEmail, signInSchema } from '@food-journal/core';
 import { useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -48,7 +48,7 @@ export function WelcomeScreen() {
     signIn.reset();
     clearErrors('password');
     if (!(await trigger('email', { shouldFocus: true }))) return;
-    const params = { email: getValues('email').trim() };
+    const params = { email: normalizeEmail(getValues('email')) };
     mailRequest.mutate(params, { onSuccess: () => router.push({ pathname: '/check-email', params }) });
   }
 

@@ -4,6 +4,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../../format/text.ts';
 import { IconCircle } from '../../../ui/icon-circle.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -16,7 +17,7 @@ export function PaywallIntro({ hasFreeTrial }: { hasFreeTrial: boolean }) {
     <View style={isCompact ? styles.compactIntro : styles.intro}>
       <Text variant="display" role="heading">
         {hasFreeTrial
-          ? `Try everything\nfree for ${TRIAL_DAY_COUNT} days`
+          ? `Try everything\nfree for ${formatCount(TRIAL_DAY_COUNT, 'day')}`
           : 'Choose the plan\nthat suits you'}
       </Text>
       <View style={styles.benefits}>

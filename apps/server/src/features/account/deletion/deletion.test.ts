@@ -8,6 +8,7 @@ import {
   TEST_PASSWORD,
 } from '@food-journal/test/support/server/accounts.ts';
 import { createLinkedUsers, sendMessage } from '@food-journal/test/support/server/coaching.ts';
+import { retryFailedJobs } from '@food-journal/test/support/server/jobs.ts';
 import { createStrapUser } from '@food-journal/test/support/server/strap.ts';
 import { setUpTestServer } from '@food-journal/test/support/server/test-server.ts';
 import { describe, expect, test, vi } from 'vitest';
@@ -23,11 +24,6 @@ async function findTablesContaining(pattern: string): Promise<string[]> {
   );
   const { rows } = await server.pool.query(queries.join(' union '), [pattern]);
   return rows.map(({ name }) => name);
-}
-
-async function retryFailedJobs(): Promise<void> {
-  await server.pool.query('update graphile_worker._private_jobs set run_at = now() where attempts > 0');
-  await server.runJobs();
 }
 
 function submitForm(url: string, fields: Record<string, string>) {
@@ -47,16 +43,21 @@ async function deleteThroughForm(email: string, fields = {}) {
 }
 
 describe('before the erasure job', () => {
-  test('the session and the password no longer work', async () => {
-    const user = await signUp(server);
+  test('the session no longer works', async () => {
+    const user = await server.createUser();
 
     await user.callEndpoint('deleteAccount');
 
-    const signIn = server
-      .createClient()
-      .sendRequest('createSession', { email: user.email, password: TEST_PASSWORD });
-    expect((await signIn).statusCode).toBe(401);
     expect((await user.sendRequest('getProfile')).statusCode).toBe(401);
+  });
+
+  test('the password no longer works', async () => {
+    const user = await signUp(server);
+    const credentials = { email: user.email, password: TEST_PASSWORD };
+
+    await user.callEndpoint('deleteAccount');
+
+    expect((await server.createClient().sendRequest('createSession', credentials)).statusCode).toBe(401);
   });
 
   test('the coach can no longer read the journal', async () => {
@@ -120,7 +121,7 @@ describe('the erasure job', () => {
     await user.callEndpoint('deleteAccount');
     await server.runJobs();
 
-    await retryFailedJobs();
+    await retryFailedJobs(server);
 
     expect(revokeAccess.mock.settledResults.map(({ type }) => type)).toEqual(['rejected', 'fulfilled']);
   });
@@ -133,7 +134,7 @@ describe('the erasure job', () => {
     await server.runJobs();
 
     server.clock.advanceTime(DAY_MS);
-    await retryFailedJobs();
+    await retryFailedJobs(server);
 
     expect(await findTablesContaining(user.id)).toEqual([]);
   });
@@ -155,6 +156,14 @@ describe('the web form', () => {
 
     expect(response.body).toContain('we need the account’s password');
     expect((await user.sendRequest('getProfile')).statusCode).toBe(200);
+  });
+
+  test('deletes an unconfirmed account with the code and its password', async () => {
+    const user = await signUp(server);
+
+    await deleteThroughForm(user.email, { password: TEST_PASSWORD });
+
+    expect((await user.sendRequest('getProfile')).statusCode).toBe(401);
   });
 
   test('keeps the account when the code is malformed', async () => {

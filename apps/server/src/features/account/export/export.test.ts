@@ -11,6 +11,10 @@ async function downloadJson(user) {
   return (await user.sendRaw({ url: '/v1/export' })).body;
 }
 
+async function downloadZip(user) {
+  return unzipSync((await user.sendRaw({ url: '/v1/export.zip' })).body);
+}
+
 test('requires a session', async () => {
   expect((await server.createClient().sendRaw({ url: '/v1/export' })).statusCode).toBe(401);
 });
@@ -98,14 +102,22 @@ test('gives a coach none of the entries of a client', async () => {
   expect((await downloadJson(coach)).entries).toEqual([]);
 });
 
-test('the ZIP has the JSON export and the stored image of a photo meal', async () => {
+test('the ZIP has the JSON export', async () => {
+  const user = await server.createUser();
+  await user.createEntry('meal');
+
+  const files = await downloadZip(user);
+
+  expect(JSON.parse(strFromU8(files['journal.json']))).toEqual(await downloadJson(user));
+});
+
+test('the ZIP has the stored image of a photo meal', async () => {
   const user = await server.createUser();
   const meal = await user.createPhotoMeal();
   const jpeg = await server.dependencies.photoStorage.readPhoto({ userId: user.id, mealId: meal.id }, 'full');
 
-  const files = unzipSync((await user.sendRaw({ url: '/v1/export.zip' })).body);
+  const files = await downloadZip(user);
 
-  expect(JSON.parse(strFromU8(files['journal.json']))).toEqual(await downloadJson(user));
   expect(jpeg.equals(files[`photos/${meal.id}.jpg`])).toBe(true);
 });
 

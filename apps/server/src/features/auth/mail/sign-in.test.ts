@@ -219,10 +219,15 @@ test('changing a confirmed address requires the password', async () => {
 });
 
 describe('the landing page', () => {
-  test('links to the app and is neither cached nor sent as a referrer', async () => {
+  test('links to the app', async () => {
     const response = await server.fastify.inject('/sign-in?token=abc');
 
     expect(response.body).toContain('href="foodjournal://sign-in?token=abc"');
+  });
+
+  test('keeps its token out of caches and referrers', async () => {
+    const response = await server.fastify.inject('/sign-in?token=abc');
+
     expect(response.headers).toMatchObject({ 'cache-control': 'no-store', 'referrer-policy': 'no-referrer' });
   });
 
