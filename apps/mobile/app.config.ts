@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
+// A placeholder, which a store build rejects. See docs/phone-builds.md.
 const APPLICATION_ID = 'com.example.foodjournal';
 const BRAND_COLOR = '#5C2D57';
 const LIGHT_BACKGROUND_COLOR = '#FAF7F2';
@@ -11,8 +12,19 @@ function getLinkHost(): string | undefined {
   return apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined;
 }
 
+/** EAS sets EAS_BUILD_PROFILE on its builder, before it reads this file. */
+function assertStoreBuildSettings(): void {
+  if (process.env.EAS_BUILD_PROFILE !== 'production') return;
+  const problems = [
+    APPLICATION_ID.startsWith('com.example.') && `APPLICATION_ID is the placeholder ${APPLICATION_ID}`,
+    getLinkHost() === undefined && 'EXPO_PUBLIC_API_URL is not an https URL',
+  ].filter(Boolean);
+  if (problems.length > 0) throw new Error(`Invalid store build: ${problems.join('; ')}`);
+}
+
 /** Builds the config for an Expo project from which `assetDirectory` leads to this app's assets. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
+  assertStoreBuildSettings();
   const linkHost = getLinkHost();
   return {
     name: 'Food Journal',
@@ -47,7 +59,11 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
             },
           ]
         : [],
-      adaptiveIcon: { foregroundImage: `${assetDirectory}/adaptive-icon.png`, backgroundColor: BRAND_COLOR },
+      adaptiveIcon: {
+        foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+        monochromeImage: `${assetDirectory}/monochrome-icon.png`,
+        backgroundColor: BRAND_COLOR,
+      },
       // A backup would copy the cached journal and the outbox to the user's cloud storage.
       allowBackup: false,
       permissions: [
@@ -75,7 +91,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ],
       ['react-native-permissions', { iosPermissions: ['Camera'] }],
       'expo-localization',
-      ['expo-notifications', { color: BRAND_COLOR }],
+      // Android draws only the alpha channel of a notification's icon.
+      ['expo-notifications', { icon: `${assetDirectory}/notification-icon.png`, color: BRAND_COLOR }],
       '@food-journal/mobile/plugins/time-zone-receiver.cjs',
       'expo-iap',
       [

@@ -17,6 +17,12 @@ const SAMPLE_MEALS = [
   { minuteOfDay: 13 * 60, riseMgDl: 27 },
   { minuteOfDay: 19 * 60, riseMgDl: 44 },
 ];
+const INSTALL_PROMPT = {
+  title: 'Google Play',
+  message: 'Install the simulated Health Connect?',
+  confirmLabel: 'Install',
+  cancelLabel: 'Cancel',
+};
 
 interface FakeHealthStoreOptions {
   clock: Clock;
@@ -43,9 +49,11 @@ export function createFakeHealthStore({
   dialogs,
   storage,
   provider = 'apple_health',
-  isAvailable = true,
+  isAvailable: isInitiallyAvailable = true,
   listSamples = () => listSimulatedSamples(clock.getCurrentTime().getTime()),
 }: FakeHealthStoreOptions): HealthStore {
+  let isAvailable = isInitiallyAvailable;
+
   async function requestPermission(title: string): Promise<void> {
     const isAllowed = await dialogs.requestConfirmation({
       title,
@@ -86,7 +94,10 @@ export function createFakeHealthStore({
         hasMore: pageSamples.length > 0,
       };
     },
-    openSettings: () => requestPermission('Health Settings'),
+    async openSettings() {
+      if (isAvailable) await requestPermission('Health Settings');
+      else isAvailable = await dialogs.requestConfirmation(INSTALL_PROMPT);
+    },
   };
 }
 

@@ -99,7 +99,8 @@ async function replaceSchedule(notifications: readonly LocalNotification[]): Pro
   for (const { id, title, body, path, trigger } of notifications) {
     await ExpoNotifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { path } },
+      // Without a sound, iOS does not vibrate either.
+      content: { title, body, sound: true, data: { path } },
       trigger: convertTrigger(trigger),
     });
   }

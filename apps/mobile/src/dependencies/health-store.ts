@@ -32,5 +32,6 @@ export interface HealthStore {
   getAccess(): Promise<HealthAccess>;
   /** Pages follow the order of writing, not of measurement, so a late sample is never skipped. */
   readChanges(query: HealthChangesQuery): Promise<HealthChangesPage>;
+  /** Opens the health store's settings, or its Google Play page while Health Connect is `unavailable`. */
   openSettings(): Promise<void>;
 }

@@ -12,6 +12,8 @@ export interface StrapIntegration {
   status: 'unavailable' | 'off' | 'connected' | 'error';
   lastSyncAt: string | null;
   isSyncing: boolean;
+  /** `true` when the strap is disconnected and the journal still has entries from it; otherwise absent. */
+  hasKeptEntries?: true;
 }
 
 const oauthParameterSchema = createNonBlankTextSchema(MAX_OAUTH_PARAMETER_LENGTH).required();

@@ -1,4 +1,5 @@
 import { convertGlucoseToMgDl, MAX_READINGS_PER_REQUEST, type GlucoseSample } from '@food-journal/core';
+import { openURL } from 'expo-linking';
 import {
   getChanges,
   getGrantedPermissions,
@@ -14,6 +15,7 @@ import type { HealthChangesPage, HealthStore } from '../../dependencies/health-s
 import { getUtcOffsetMinutes } from './get-utc-offset.ts';
 
 const GLUCOSE_TYPE = 'BloodGlucose';
+const GOOGLE_PLAY_URL = 'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
 
 /** A changes token returns no history, so the history is paged first, with the token already taken. */
 interface Cursor {
@@ -50,9 +52,9 @@ export const healthConnectStore: HealthStore = {
       : readHistoryPage(cursor, since);
   },
 
-  openSettings() {
-    openHealthConnectSettings();
-    return Promise.resolve();
+  async openSettings() {
+    if (await initializeClient()) openHealthConnectSettings();
+    else await openURL(GOOGLE_PLAY_URL);
   },
 };
 

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { openURL } from 'expo-linking';
 import { healthConnectStore } from './health-connect-store.ts';
 import { healthKitStore } from './health-kit-store.ts';
 
@@ -10,6 +11,7 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({
   queryQuantitySamples: jest.fn(),
   queryQuantitySamplesWithAnchor: jest.fn(),
 }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('react-native-health-connect', () => ({
   SdkAvailabilityStatus: {
     SDK_UNAVAILABLE: 1,
@@ -176,6 +178,14 @@ describe('Health Connect', () => {
     healthConnect.getSdkStatus.mockReturnValue(2);
 
     expect(await healthConnectStore.getAccess()).toBe('unavailable');
+  });
+
+  test('opens its Google Play page in place of settings while it is unavailable', async () => {
+    healthConnect.getSdkStatus.mockReturnValue(2);
+
+    await healthConnectStore.openSettings();
+
+    expect(openURL).toHaveBeenCalledWith(expect.stringContaining('id=com.google.android.apps.healthdata'));
   });
 
   test('maps a record to mg/dL at its own UTC offset', async () => {

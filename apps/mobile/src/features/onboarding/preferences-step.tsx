@@ -9,10 +9,15 @@ import { NameField } from '../account/details/name-field.tsx';
 import { useProfile } from '../account/use-profile.ts';
 import { useSaveProfile } from '../account/use-save-profile.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
-import { AI_CONSENT_TEXT, MACROS_ROW, SMART_FEATURES_ROW } from '../settings/preference-rows.ts';
+import { AI_CONSENT_TEXT, getSmartFeaturesRow, MACROS_ROW } from '../settings/preference-rows.ts';
 import { OnboardingStepScreen } from './onboarding-step.tsx';
 
 const preferencesSchema = profileChangesSchema.pick(['displayName', 'showMacros', 'smartFeaturesEnabled']);
+const NAME_PLACEHOLDERS = {
+  journaler: 'Optional',
+  client: 'As your coach knows you',
+  coach: 'As your clients know you',
+};
 
 export function PreferencesStep() {
   const router = useRouter();
@@ -42,14 +47,14 @@ export function PreferencesStep() {
         control={control}
         name="displayName"
         label="Your name"
-        placeholder={role === 'coach' ? 'As your clients know you' : 'Optional'}
+        placeholder={NAME_PLACEHOLDERS[role]}
       />
       <ListSection footer={`${AI_CONSENT_TEXT} By continuing with Smart Features on, you agree to this.`}>
         <Controller
           control={control}
           name="smartFeaturesEnabled"
           render={({ field }) => (
-            <SwitchRow {...SMART_FEATURES_ROW} isOn={field.value === true} onChange={field.onChange} />
+            <SwitchRow {...getSmartFeaturesRow(role)} isOn={field.value === true} onChange={field.onChange} />
           )}
         />
       </ListSection>

@@ -6,7 +6,7 @@ import { ListRow, ListSection, SwitchRow } from '../../ui/list.tsx';
 import { useProfile } from '../account/use-profile.ts';
 import { useSaveProfile } from '../account/use-save-profile.ts';
 import { RemindersRow } from '../reminders/reminders-row.tsx';
-import { AI_CONSENT_TEXT, MACROS_ROW, SMART_FEATURES_ROW } from './preference-rows.ts';
+import { AI_CONSENT_TEXT, getSmartFeaturesRow, MACROS_ROW } from './preference-rows.ts';
 
 export function JournalSection() {
   const router = useRouter();
@@ -31,8 +31,7 @@ export function JournalSection() {
   return (
     <ListSection title="Journal">
       <SwitchRow
-        {...SMART_FEATURES_ROW}
-        subtitle={profile.role === 'client' ? 'Photo recognition' : SMART_FEATURES_ROW.subtitle}
+        {...getSmartFeaturesRow(profile.role)}
         isOn={allowsAiProcessing(profile)}
         onChange={(isOn) => void handleSmartFeaturesChange(isOn)}
       />

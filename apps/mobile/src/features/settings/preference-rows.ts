@@ -1,11 +1,12 @@
+import type { Profile } from '@food-journal/core';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
-export const SMART_FEATURES_ROW = {
-  icon: Sparkles,
-  title: 'Smart Features',
-  subtitle: 'Photo recognition and AI coach',
-};
+/** Only a journaler has the AI coach. */
+export function getSmartFeaturesRow(role: Profile['role']) {
+  const subtitle = role === 'journaler' ? 'Photo recognition and AI coach' : 'Photo recognition';
+  return { icon: Sparkles, title: 'Smart Features', subtitle };
+}
 
 export const MACROS_ROW = { icon: Calculator, tone: 'movement', title: 'Calories and macros' } as const;
 

@@ -7,6 +7,7 @@ import { useAccount } from '../account/scope/account-provider.tsx';
 import type { AccountScope } from '../account/scope/account-scope.ts';
 import { storeResponse } from '../account/scope/store-response.ts';
 import { SYNC_TRIGGERS } from '../integrations/sync-triggers.ts';
+import { useShowError } from '../integrations/use-show-error.ts';
 
 const STRAP_QUERY_KEY = createPersistedKey('strap');
 const SYNC_POLL_INTERVAL_MS = 1.5 * SECOND_MS;
@@ -57,6 +58,7 @@ export function useConnectStrap() {
       }
       await storeIntegration(scope, await scope.api.callEndpoint('connectStrap', { code, state }));
     },
+    onError: useShowError(),
   });
 }
 
@@ -70,6 +72,7 @@ export function useDisconnectStrap() {
       await storeResponse(scope, STRAP_QUERY_KEY, integration);
       if (shouldRemoveData) void scope.journalCache.invalidate();
     },
+    onError: useShowError(),
   });
 }
 

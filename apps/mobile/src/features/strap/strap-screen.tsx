@@ -10,29 +10,33 @@ import { BackHeader } from '../../ui/header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton.tsx';
 import { spacing } from '../../ui/theme.ts';
-import { useShowToast } from '../../ui/toast.tsx';
-import { confirmDisconnection } from '../integrations/confirm-disconnection.ts';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
+import { confirmDataRemoval, confirmDisconnection } from '../integrations/confirm-disconnection.ts';
 import { DataUseSection } from '../integrations/data-use-section.tsx';
 import { IntegrationSummary } from '../integrations/integration-summary.tsx';
 import { useConnectStrap, useDisconnectStrap, useStrapIntegration } from './queries.ts';
 import { STRAP_NAME, useStrapText } from './use-strap-text.ts';
 
+const INTEGRATION_NAMES = { sourceName: STRAP_NAME, dataName: 'sleep and workouts' };
+
 export function StrapScreen() {
   const query = useStrapIntegration();
   const loadStatus = getLoadStatus(query);
   const integration = query.data;
-  const hasActions = integration !== undefined && integration.status !== 'unavailable';
+  const status = integration?.status;
+  // With large text the button follows the content, so that nobody agrees to text that is still off screen.
+  const hasLargeText = useHasLargeText();
+  const connectAction = (status === 'off' || status === 'error') && <ConnectAction status={status} />;
 
   function handleRetry() {
     void query.refetch();
   }
 
   return (
-    <Screen
-      header={<BackHeader title={`${STRAP_NAME} strap`} />}
-      footer={hasActions && <StrapActions status={integration.status} />}
-    >
+    <Screen header={<BackHeader title={`${STRAP_NAME} strap`} />} footer={!hasLargeText && connectAction}>
       {integration && <StrapDetails integration={integration} />}
+      {hasLargeText && connectAction}
+      {integration && <DisconnectAction integration={integration} />}
       {loadStatus === 'loading' && (
         <SkeletonGroup style={styles.skeletons}>
           <Skeleton height={220} />
@@ -64,40 +68,38 @@ function StrapDetails({ integration }: { integration: StrapIntegration }) {
   );
 }
 
-function StrapActions({ status }: Pick<StrapIntegration, 'status'>) {
-  const { dialogs } = useDependencies();
-  const showToast = useShowToast();
+function ConnectAction({ status }: Pick<StrapIntegration, 'status'>) {
   const connection = useConnectStrap();
+  return (
+    <Button
+      label={status === 'error' ? 'Reconnect' : 'Agree and connect'}
+      isLoading={connection.isPending}
+      onPress={() => connection.mutate()}
+    />
+  );
+}
+
+/** Disconnects the strap or, once it is disconnected, removes the entries that were kept. */
+function DisconnectAction({ integration: { status, hasKeptEntries } }: { integration: StrapIntegration }) {
+  const { dialogs } = useDependencies();
   const disconnection = useDisconnectStrap();
-  const reportFailure = { onError: (error: Error) => showToast({ message: getErrorText(error) }) };
+  const buttonProps = { variant: 'plain', isLoading: disconnection.isPending } as const;
 
   async function handleDisconnect() {
-    const choice = await confirmDisconnection(dialogs, {
-      sourceName: STRAP_NAME,
-      dataName: 'sleep and workouts',
-    });
-    if (choice !== null) disconnection.mutate(choice, reportFailure);
+    const choice = await confirmDisconnection(dialogs, INTEGRATION_NAMES);
+    if (choice !== null) disconnection.mutate(choice);
   }
 
-  return (
-    <>
-      {status !== 'connected' && (
-        <Button
-          label={status === 'error' ? 'Reconnect' : 'Agree and connect'}
-          isLoading={connection.isPending}
-          onPress={() => connection.mutate(undefined, reportFailure)}
-        />
-      )}
-      {status !== 'off' && (
-        <Button
-          label="Disconnect"
-          variant="plain"
-          isLoading={disconnection.isPending}
-          onPress={() => void handleDisconnect()}
-        />
-      )}
-    </>
-  );
+  async function handleRemove() {
+    if (await confirmDataRemoval(dialogs, INTEGRATION_NAMES))
+      disconnection.mutate({ shouldRemoveData: true });
+  }
+
+  if (status === 'connected' || status === 'error') {
+    return <Button {...buttonProps} label="Disconnect" onPress={() => void handleDisconnect()} />;
+  }
+  if (!hasKeptEntries) return null;
+  return <Button {...buttonProps} label="Remove imported entries" onPress={() => void handleRemove()} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { runInTransaction } from '../../database/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import type { RequestContext } from '../../http/request-context.ts';
-import { deleteStrapEntries, detachStrapEntries } from './import-entries.ts';
+import { deleteStrapEntries, detachStrapEntries, hasStrapEntries } from './import-entries.ts';
 import { enqueueStrapJob, revokeStrapAccessJob, syncStrapJob } from './jobs.ts';
 import {
   claimAuthorization,
@@ -35,6 +35,7 @@ export async function getStrapIntegration(context: RequestContext): Promise<Stra
       status: context.strapSource === null ? 'unavailable' : 'off',
       lastSyncAt: null,
       isSyncing: false,
+      ...((await hasStrapEntries(context.database, context.userId)) && { hasKeptEntries: true }),
     };
   }
   return {

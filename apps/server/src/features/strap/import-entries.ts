@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { addDays, getLocalDate, type Entry } from '@food-journal/core';
-import { and, eq, gte, inArray, notInArray, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNotNull, notInArray, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { getOwnerAccess } from '../journal/access.ts';
@@ -25,6 +25,16 @@ export async function importStrapEntries(
   await deleteMissingEntries(dependencies.database, userId, externalIds, since);
   await updateChangedEntries(dependencies, userId, strapEntries);
   await insertNewEntries(dependencies, userId, strapEntries);
+}
+
+export async function hasStrapEntries(database: Database, userId: string): Promise<boolean> {
+  const rows = await database
+    .select({ id: entries.id })
+    .from(entries)
+    // The externalId condition lets the query use the partial index on the source.
+    .where(and(buildStrapCondition(userId), isNotNull(entries.externalId)))
+    .limit(1);
+  return rows.length > 0;
 }
 
 /** Leaves no tombstones, so a later connection imports the records again. */
@@ -103,11 +113,9 @@ async function insertNewEntries(
   userId: string,
   strapEntries: StrapEntry[],
 ) {
-  const { database } = dependencies;
-
   const insertedEntries = await insertEntries(dependencies, userId, strapEntries);
   if (insertedEntries.length === 0) return;
-  await database
+  await dependencies.database
     .insert(strapImports)
     .values(insertedEntries.map(({ id, revision }) => ({ entryId: id, importedRevision: revision })));
 }

@@ -3,7 +3,7 @@ import { createWhoopRecord } from '@food-journal/test/mocks/whoop.ts';
 import { linkClient, sendMessage } from '@food-journal/test/support/server/coaching.ts';
 import { createStrapUser } from '@food-journal/test/support/server/strap.ts';
 import { setUpTestServer } from '@food-journal/test/support/server/test-server.ts';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { syncStrap } from './sync-strap.ts';
 
 const RUN = { start: '2027-01-13T18:02:00Z', end: '2027-01-13T18:45:00Z', sport_name: 'running' };
@@ -62,7 +62,8 @@ describe('the first sync', () => {
     await connectStrap();
 
     const entries = await user.listEntries();
-    expect([entries.length, computeDayTotals(entries).sleepMinutes]).toEqual([1, 7 * 60 + 5]);
+    expect(entries).toHaveLength(1);
+    expect(computeDayTotals(entries).sleepMinutes).toBe(7 * 60 + 5);
   });
 
   test('counts a workout that was also logged manually once', async () => {
@@ -189,7 +190,40 @@ test('reconnecting to another strap account after a revoked grant keeps the entr
   expect(await user.listEntries()).toEqual([entry]);
 });
 
+test('a sync that overlaps a reconnection does not shorten the new connection’s first import', async () => {
+  const { whoop, user, authorizeStrap, connectStrap } = await createStrapUser(server);
+  await connectStrap();
+  whoop.sleeps = [createWhoopRecord({ start: '2026-12-01T23:00:00Z', end: '2026-12-02T07:00:00Z' })];
+  vi.spyOn(server.dependencies.strapSource, 'listRecords').mockImplementationOnce(async () => {
+    await user.callEndpoint('connectStrap', await authorizeStrap());
+    return [];
+  });
+  await syncStrap(server.dependencies, user.id);
+
+  await server.runJobs();
+
+  expect(await user.listEntries({ from: '2026-12-02', to: '2026-12-02' })).toHaveLength(1);
+});
+
 describe('disconnecting', () => {
+  test('reports the entries that it kept', async () => {
+    const { user } = await importRun();
+
+    const integration = await user.callEndpoint('disconnectStrap', { shouldRemoveEntries: false });
+
+    expect(integration).toMatchObject({ status: 'off', hasKeptEntries: true });
+  });
+
+  test('removes the kept entries when repeated', async () => {
+    const { user } = await importRun();
+    await user.callEndpoint('disconnectStrap', { shouldRemoveEntries: false });
+    await server.runJobs();
+
+    await user.callEndpoint('disconnectStrap', { shouldRemoveEntries: true });
+
+    expect(await user.listEntries()).toEqual([]);
+  });
+
   test('removes only the imported entries when asked to', async () => {
     const { user } = await importRun();
     const manualEntry = await user.createEntry('movement');

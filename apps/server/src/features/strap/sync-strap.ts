@@ -30,9 +30,10 @@ export async function syncStrap(dependencies: ServerDependencies, userId: string
   const strapEntries = convertRecordsToEntries(records, syncTime);
 
   await runInTransaction(dependencies, async (context) => {
-    // The user can disconnect while the records are being listed.
+    // While the records were listed, the user can have disconnected, or reconnected, which resets lastSyncAt.
     const lockedConnection = await lockConnection(context.database, userId);
-    if (!isConnectionActive(lockedConnection)) return;
+    if (!isConnectionActive(lockedConnection) || lockedConnection.lastSyncAt !== connection.lastSyncAt)
+      return;
     await importStrapEntries(context, userId, strapEntries, since);
     await saveConnection(context.database, {
       ...lockedConnection,

@@ -5,6 +5,7 @@ import { parseStoredJson } from '../../../storage/parse-stored-json.ts';
 import { useAccount } from '../../account/scope/account-provider.tsx';
 import type { AccountScope } from '../../account/scope/account-scope.ts';
 import { SYNC_TRIGGERS } from '../../integrations/sync-triggers.ts';
+import { useShowError } from '../../integrations/use-show-error.ts';
 import { DERIVED_FROM_JOURNAL_KEY } from '../../journal/data/journal-cache.ts';
 import { syncGlucose, type GlucoseSyncContext } from './sync-glucose.ts';
 import {
@@ -138,6 +139,7 @@ export function useConnectHealthStore() {
       await storeState(scope, createInitialSyncState(clock.getCurrentTime()));
       void scope.queryClient.refetchQueries({ queryKey: SYNC_QUERY_KEY });
     },
+    onError: useShowError(),
   });
 }
 
@@ -147,6 +149,7 @@ export function useOpenHealthSettings() {
   return useMutation({
     mutationFn: () => healthStore.openSettings(),
     onSuccess: () => void queryClient.refetchQueries({ queryKey: SYNC_QUERY_KEY }),
+    onError: useShowError(),
   });
 }
 
@@ -163,5 +166,6 @@ export function useDisconnectHealthStore() {
       }
       await storeState(scope, null);
     },
+    onError: useShowError(),
   });
 }

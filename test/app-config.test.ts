@@ -1,5 +1,6 @@
 import { json } from 'node:stream/consumers';
-import { beforeAll, expect, test } from 'vitest';
+import { createAppConfig } from '@food-journal/mobile/app.config.ts';
+import { afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { spawnExpo } from '../scripts/expo-cli.ts';
 
 let nativeConfig;
@@ -8,6 +9,10 @@ beforeAll(async () => {
   const command = { projectDirectory: 'apps/mobile', args: ['config', '--type', 'introspect', '--json'] };
   const appConfig = await json(spawnExpo(command, ['ignore', 'pipe', 'inherit']).stdout);
   nativeConfig = appConfig._internal.modResults;
+});
+
+afterEach(() => {
+  vi.unstubAllEnvs();
 });
 
 function listNames(elements): string[] {
@@ -49,4 +54,18 @@ test('Android handles the rationale intents that Health Connect requires', () =>
       'android.intent.action.VIEW_PERMISSION_USAGE',
     ]),
   );
+});
+
+test('a store build rejects the placeholder application id', ({ skip }) => {
+  skip(createAppConfig('.').android.package !== 'com.example.foodjournal', 'APPLICATION_ID is set');
+  vi.stubEnv('EAS_BUILD_PROFILE', 'production');
+
+  expect(() => createAppConfig('.')).toThrow('APPLICATION_ID is the placeholder');
+});
+
+test('a store build rejects an API address without https', () => {
+  vi.stubEnv('EAS_BUILD_PROFILE', 'production');
+  vi.stubEnv('EXPO_PUBLIC_API_URL', 'http://192.168.1.2:3000');
+
+  expect(() => createAppConfig('.')).toThrow('EXPO_PUBLIC_API_URL is not an https URL');
 });
