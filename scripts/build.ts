@@ -1,7 +1,6 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { build } from 'esbuild';
-import serverPackage from '../apps/server/package.json' with { type: 'json' };
+import { bundleServer } from './bundle-server.ts';
 import { runExpo } from './expo-cli.ts';
 
 const SERVER_BUNDLE_PATH = 'apps/server/dist/main.js';
@@ -23,17 +22,7 @@ function printBundleSize(bundlePath: string, sizeBytes: number): void {
 }
 
 async function buildServer(): Promise<void> {
-  const { metafile } = await build({
-    entryPoints: ['apps/server/src/main.ts'],
-    outfile: SERVER_BUNDLE_PATH,
-    bundle: true,
-    platform: 'node',
-    target: 'node20',
-    format: 'esm',
-    sourcemap: true,
-    metafile: true,
-    external: Object.keys(serverPackage.dependencies).filter((name) => !name.startsWith('@food-journal/')),
-  });
+  const metafile = await bundleServer(SERVER_BUNDLE_PATH);
   assertProductionSources(SERVER_BUNDLE_PATH, Object.keys(metafile.inputs));
   printBundleSize(SERVER_BUNDLE_PATH, (await stat(SERVER_BUNDLE_PATH)).size);
 }
@@ -49,8 +38,9 @@ async function checkHermesBundle(platform: string): Promise<void> {
 
   const { size } = await stat(bundlePath);
   printBundleSize(bundlePath, size);
-  if (size >= MAX_HERMES_BUNDLE_BYTES)
+  if (size >= MAX_HERMES_BUNDLE_BYTES) {
     throw new Error(`${bundlePath} exceeds ${MAX_HERMES_BUNDLE_BYTES} bytes`);
+  }
 }
 
 async function buildApp(): Promise<void> {

@@ -2,11 +2,18 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { findFreePort } from '@food-journal/dev-server/find-free-port.ts';
+import { bundleServer } from '../../../scripts/bundle-server.ts';
 
 export const PROCESS_APPLICATION_NAME = 'server-process';
 
-/** Runs the production entry point on the test server's database and photo directory, with a mock model provider. */
+const BUNDLE_PATH = 'apps/server/.cache/main.js';
+
+// Built once, so that no call rewrites the file while another call's process reads it.
+let bundling: Promise<unknown> | undefined;
+
+/** Runs the release's server bundle on the test server's database and photo directory, with a mock model provider. */
 export async function startProductionProcess(server, anthropicMock) {
+  await (bundling ??= bundleServer(BUNDLE_PATH));
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const databaseUrl = new URL(server.dependencies.database.$client.options.connectionString);
@@ -38,7 +45,7 @@ export async function startProductionProcess(server, anthropicMock) {
   }
 
   async function start() {
-    child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts'], {
+    child = spawn(process.execPath, [BUNDLE_PATH], {
       env,
       stdio: ['ignore', 'pipe', 'inherit'],
     });
