@@ -10,6 +10,7 @@ import { Icon } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { createYupResolver } from '../../../ui/yup-resolver.ts';
+import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { useProfile } from '../../account/use-profile.ts';
 import { EntryFormLoader, type EntryFormProps } from './entry-form-loader.tsx';
 import { EntrySheet } from './entry-sheet.tsx';
@@ -31,6 +32,7 @@ export function WaterScreen() {
 function WaterForm({ entry, pastDate }: EntryFormProps<'water'>) {
   const { volumeUnit } = useProfile();
   const formatter = useFormatter();
+  const hasLargeText = useHasLargeText();
   const { time, setTime, resolveTime, isTimeEdited } = useEntryTime(entry, pastDate);
   const { control, handleSubmit, formState } = useForm({
     resolver: createYupResolver(waterFieldsSchema),
@@ -53,7 +55,7 @@ function WaterForm({ entry, pastDate }: EntryFormProps<'water'>) {
       canSave={formState.isValid}
       onSave={() => void submitForm()}
     >
-      <View style={styles.presets}>
+      <View style={[styles.presets, !hasLargeText && styles.row]}>
         {PRESETS.map(({ icon, amounts }) => {
           const volumeMl = convertVolumeToMl(amounts[volumeUnit], volumeUnit);
           return (
@@ -63,7 +65,7 @@ function WaterForm({ entry, pastDate }: EntryFormProps<'water'>) {
               accessibilityHint="Saves this amount"
               isDisabled={editor.isWriting}
               onPress={() => saveVolume(volumeMl)}
-              style={styles.preset}
+              style={hasLargeText ? styles.presetRow : styles.presetTile}
             >
               <Icon icon={icon} size="xl" color="water" />
               <Text variant="bodyStrong" color="water" align="center">
@@ -92,6 +94,8 @@ function WaterForm({ entry, pastDate }: EntryFormProps<'water'>) {
 }
 
 const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', gap: spacing.sm },
-  preset: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
+  presets: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  presetRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  presetTile: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
 });

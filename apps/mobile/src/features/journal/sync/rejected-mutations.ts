@@ -1,4 +1,4 @@
-import type { Entry } from '@food-journal/core';
+import { applyEntryChanges, buildEntry, type Entry } from '@food-journal/core';
 import type { FailureCode } from '../../../api/request-error.ts';
 import type { Mutation } from '../../../outbox/mutation.ts';
 import { useQueuedMutations } from '../../account/scope/account-provider.tsx';
@@ -39,6 +39,14 @@ export function describeMutation(mutation: Mutation): string {
     default:
       return 'A change';
   }
+}
+
+/** Returns the entry as `mutation` would store it, or `null` when the mutation holds no entry. */
+export function getRejectedEntry(mutation: Mutation): Entry | null {
+  if (mutation.name === 'createEntry') return buildEntry(mutation.input.newEntry);
+  if (mutation.name === 'updateEntry')
+    return applyEntryChanges(mutation.input.baseEntry, mutation.input.changes);
+  return null;
 }
 
 /** Returns the entry whose form can correct `mutation`, or `null` when there is none. */

@@ -2,11 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { getFailureText } from '../../../api/error-text.ts';
 import { useDependencies } from '../../../dependencies/app-dependencies.ts';
+import { useFormatter } from '../../../format/use-formatter.ts';
 import type { Action } from '../../../ui/button.tsx';
 import { Notice } from '../../../ui/notice.tsx';
 import { useAccount } from '../../account/scope/account-provider.tsx';
+import { formatJournalTime } from '../describe-entry.ts';
 import { STORAGE_ERROR_MESSAGE } from '../use-undo-toasts.ts';
-import { describeMutation, type RejectedMutation } from './rejected-mutations.ts';
+import { describeMutation, getRejectedEntry, type RejectedMutation } from './rejected-mutations.ts';
 
 interface RejectionNoticeProps {
   mutation: RejectedMutation;
@@ -18,6 +20,7 @@ interface RejectionNoticeProps {
 export function RejectionNotice({ mutation, onEdit, onDiscarded }: RejectionNoticeProps) {
   const { outbox } = useAccount();
   const { dialogs } = useDependencies();
+  const formatter = useFormatter();
   const [hasStorageError, setHasStorageError] = useState(false);
 
   async function discardMutation() {
@@ -37,6 +40,14 @@ export function RejectionNotice({ mutation, onEdit, onDiscarded }: RejectionNoti
     setHasStorageError(true);
   }
 
+  function getTitle(): string {
+    const title = `${describeMutation(mutation)} wasn’t saved`;
+    const entry = getRejectedEntry(mutation);
+    if (entry === null) return title;
+    // The time tells several entries of one type apart.
+    return `${title} (${formatter.formatDate(entry.localDate, 'shortDayMonth')}, ${formatJournalTime(entry, formatter)})`;
+  }
+
   const actions: Action[] = [];
   if (onEdit) actions.push({ label: 'Edit', onPress: onEdit });
   if (mutation.name !== 'unreadableRecord') {
@@ -50,7 +61,7 @@ export function RejectionNotice({ mutation, onEdit, onDiscarded }: RejectionNoti
   return (
     <Notice
       icon={CircleAlert}
-      title={`${describeMutation(mutation)} wasn’t saved`}
+      title={getTitle()}
       message={hasStorageError ? STORAGE_ERROR_MESSAGE : getFailureText(mutation.rejectionCode)}
       actions={actions}
     />
