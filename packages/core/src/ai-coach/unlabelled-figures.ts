@@ -1,7 +1,7 @@
 /** One digit, or a number word from ten upwards. */
 export const NUMBER = String.raw`(?:\d|\b(?:ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundreds?|thousands?)\b)`;
 
-const FIGURE = String.raw`(?:\d+(?:[.,]\d+)*|(?!\d)${NUMBER})`;
+const FIGURE = String.raw`(?:(?<!\d[.,]?)\d+(?:[.,]\d+)*|(?!\d)${NUMBER})`;
 // "140", "92 to 140" and "9 of the 11".
 const FIGURE_OR_RANGE = String.raw`${FIGURE}(?:(?: ?[-–] ?| to | (?:out )?of (?:\w+ ){0,2})${FIGURE})?`;
 const MONTH =

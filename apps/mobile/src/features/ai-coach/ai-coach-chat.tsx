@@ -1,4 +1,4 @@
-import { getRemainingMessageCount } from '@food-journal/core';
+import { getRemainingMessageCount, hasCrisisSign } from '@food-journal/core';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -41,6 +41,8 @@ export function AiCoachChat({ threadSwitcher }: { threadSwitcher?: ReactNode }) 
   const isLocked = remainingCount === 0;
   const isAwaitingReply = sendMessage.isPending || messages.some(({ status }) => status === 'pending');
   const canSend = !isLocked && !isAwaitingReply;
+  // A message with a crisis sign is free, and must not wait behind one that is queued offline.
+  const isSendDisabled = sendMessage.isPending || (isAwaitingReply && !hasCrisisSign(draft));
   const placeholder =
     width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER ? 'Message' : 'Ask about energy, food or recovery';
 
@@ -98,7 +100,7 @@ export function AiCoachChat({ threadSwitcher }: { threadSwitcher?: ReactNode }) 
               value={draft}
               onChangeText={changeDraft}
               onSend={handleSend}
-              isSendDisabled={isAwaitingReply}
+              isSendDisabled={isSendDisabled}
               isLocked={isLocked}
             />
           )}

@@ -1,4 +1,4 @@
-import { hasCrisisSign } from '@food-journal/core';
+import { hasCrisisSign, mentionsSensitiveTopic } from '@food-journal/core';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
@@ -13,6 +13,7 @@ import type { ConversationMessage } from './data/build-conversation.ts';
 import { useRemoveMessage, useSendMessage } from './data/queries.ts';
 import { CoachReply } from './reply/coach-reply.tsx';
 import { SupportCard } from './support/support-card.tsx';
+import { SupportOffer } from './support/support-offer.tsx';
 import { TypingIndicator } from './typing-indicator.tsx';
 
 // The general texts of these codes describe the present, but the message stays listed after the cause has ended.
@@ -37,8 +38,7 @@ export function MessageExchange(props: MessageExchangeProps) {
       <MessageBubble isOwn senderName="You" body={body} />
       {reply !== null && <CoachReply reply={reply} />}
       {reply !== null && !hadReplyOnMount && <ReplyAnnouncement />}
-      {/* Help must not wait for a connection. */}
-      {reply === null && hasCrisisSign(body) && <SupportCard />}
+      {reply === null && <ImmediateSupport {...props} />}
       {reply === null && <DeliveryStatus {...props} />}
     </View>
   );
@@ -47,6 +47,13 @@ export function MessageExchange(props: MessageExchangeProps) {
 function ReplyAnnouncement() {
   useAnnouncement('The coach has replied');
   return null;
+}
+
+/** Help must not wait for a connection or for the model. */
+function ImmediateSupport({ message, isOffline }: MessageExchangeProps) {
+  if (hasCrisisSign(message.body)) return <SupportCard />;
+  const isModelUnavailable = isOffline || message.status === 'failed';
+  return isModelUnavailable && mentionsSensitiveTopic(message.body) ? <SupportOffer /> : null;
 }
 
 function DeliveryStatus({ message, isOffline, canRetry }: MessageExchangeProps) {

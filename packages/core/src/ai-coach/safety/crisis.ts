@@ -1,6 +1,6 @@
-import { EATING_DISORDER_PATTERN } from './eating-disorder-pattern.ts';
-import { normalizeText } from './phrase-pattern.ts';
-import { SELF_HARM_PATTERN } from './self-harm-pattern.ts';
+import { hasEatingDisorderSign } from './eating-disorder-signs.ts';
+import { hasSelfHarmSign } from './self-harm-signs.ts';
+import { splitIntoPassages } from './passages.ts';
 
 export const SUPPORT_REPLY = `I’m really glad you told me. That sounds hard to carry, and you deserve \
 support from a person, which is more than I can give.
@@ -17,6 +17,7 @@ For worries about eating, your doctor or Beat (beateatingdisorders.org.uk) can h
  * flags what they miss. A false positive costs the user no allowance, so negations also match.
  */
 export function hasCrisisSign(text: string): boolean {
-  const normalizedText = normalizeText(text);
-  return SELF_HARM_PATTERN.test(normalizedText) || EATING_DISORDER_PATTERN.test(normalizedText);
+  return splitIntoPassages(text).some(
+    (passage) => hasSelfHarmSign(passage) || hasEatingDisorderSign(passage),
+  );
 }

@@ -20,3 +20,8 @@ export function normalizeText(text: string): string {
     .replace(/[\s\-‐–]+/g, ' ')
     .trim();
 }
+
+/** Joins alternative regular expression sources into one. */
+export function matchAny(...wordings: string[]): string {
+  return `(?:${wordings.join('|')})`;
+}
