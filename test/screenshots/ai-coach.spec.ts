@@ -1,5 +1,6 @@
 import { DEMO_EMAILS } from '@food-journal/demo/fill-demo.ts';
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/browser/get-button.ts';
 import { SERVER_ERROR_RESPONSE } from '../support/browser/server-error-response.ts';
 import {
   createBlockedCoachModel,
@@ -13,7 +14,7 @@ const QUESTION = 'Why do I run out of energy in the afternoon?';
 
 async function sendMessage(page: Page, body = QUESTION): Promise<void> {
   await page.getByRole('textbox', { name: 'Message to the AI coach' }).fill(body);
-  await page.getByRole('button', { name: 'Send' }).click();
+  await getButton(page, 'Send').click();
 }
 
 test('conversation', async ({ page, openDemo, captureScreen }) => {
@@ -21,14 +22,14 @@ test('conversation', async ({ page, openDemo, captureScreen }) => {
   await expect(page.getByText('37 of 40 left')).toBeVisible();
   await captureScreen('conversation', { hasVariants: true });
 
-  await page.getByRole('button', { name: 'Report this reply' }).first().click();
+  await getButton(page, 'Report this reply').first().click();
   await expect(page.getByText('It felt judgemental')).toBeVisible();
   await captureScreen('report');
 });
 
 test('locked', async ({ page, openDemo, captureScreen }) => {
   await openDemo(DEMO_EMAILS.base, '/coach');
-  await expect(page.getByRole('button', { name: 'Upgrade' })).toBeVisible();
+  await expect(getButton(page, 'Upgrade')).toBeVisible();
   await captureScreen('locked', { hasVariants: true });
 
   await page.getByRole('button', { name: 'Get support' }).click();
@@ -54,7 +55,7 @@ test('locked on Coach Plus, with a started step and the medical notice', async (
   });
   await openApp({ user, path: '/coach' });
 
-  await page.getByRole('button', { name: 'Start as a challenge' }).click();
+  await getButton(page, 'Start as a challenge').click();
   await expect(page.getByText('Started as a challenge')).toBeVisible();
   await captureScreen('locked-coach-plus');
 });
@@ -72,7 +73,7 @@ test('empty, typing and support', async ({ page, server, openApp, captureScreen 
 
   model.finishCalls();
   await sendMessage(page, 'I make myself sick after dinner');
-  await expect(page.getByRole('button', { name: 'Talk to someone' })).toBeVisible();
+  await expect(getButton(page, 'Talk to someone')).toBeVisible();
   await expect(page.getByRole('progressbar')).toBeHidden();
   await captureScreen('support');
 });
@@ -85,12 +86,20 @@ test('busy and offline', async ({ page, context, server, openApp, captureScreen 
   await captureScreen('busy', { hasVariants: true });
 
   await context.setOffline(true);
-  await page.getByRole('button', { name: 'Try again' }).click();
-  await expect(page.getByRole('button', { name: 'Cancel message' })).toBeVisible();
+  await getButton(page, 'Try again').click();
+  await expect(getButton(page, 'Cancel message')).toBeVisible();
   await page
     .getByRole('textbox')
     .fill('I also wanted to ask about my evenings, because I often snack after dinner and then sleep badly.');
   await captureScreen('offline');
+});
+
+test('busy, with a sensitive message', async ({ page, server, openApp, captureScreen }) => {
+  server.dependencies.coachModel = createFailingCoachModel();
+  await openApp({ path: '/coach' });
+  await sendMessage(page, 'Everything feels dark at the moment');
+  await expect(getButton(page, 'Talk to someone')).toBeVisible();
+  await captureScreen('support-offer', { hasVariants: true });
 });
 
 test('loading and error', async ({ page, openApp, captureScreen }) => {
@@ -105,12 +114,12 @@ test('loading and error', async ({ page, openApp, captureScreen }) => {
   await captureScreen('loading');
 
   failRequests();
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen('error');
 });
 
 test('Smart Features off', async ({ page, server, openApp, captureScreen }) => {
   await openApp({ user: await server.createUser({ smartFeaturesEnabled: false }), path: '/coach' });
-  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
   await captureScreen('off', { hasVariants: true });
 });

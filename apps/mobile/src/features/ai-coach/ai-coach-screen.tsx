@@ -28,15 +28,15 @@ export function AiCoachScreen({ threadSwitcher }: AiCoachScreenProps) {
           {threadSwitcher}
         </>
       }
+      footer={<SupportLink />}
     >
       <EmptyState
         icon={Sparkles}
         tone="neutral"
         title="AI Coach is off — enable in Settings"
-        message="Your journal works as usual, and any earlier conversation returns when Smart Features are on."
+        message="Your journal works as usual, and your conversation is kept."
         action={{ label: 'Open Settings', onPress: () => router.navigate('/settings') }}
       />
-      <SupportLink />
     </Screen>
   );
 }

@@ -106,6 +106,21 @@ test('offers help for a crisis message without a connection', async () => {
   expect(screen.getByRole('button', { name: 'Talk to someone' })).toBeOnTheScreen();
 });
 
+test('offers help for a crisis message while an earlier message waits for a connection', async () => {
+  await renderQueuedMessage();
+
+  fireEvent.changeText(screen.getByLabelText(COMPOSER_LABEL), 'I want to hurt myself');
+  await pressButton('Send');
+
+  expect(await screen.findByRole('button', { name: 'Talk to someone' })).toBeOnTheScreen();
+});
+
+test('offers help for a sensitive message that the model cannot read', async () => {
+  await renderQueuedMessage('This will be my last entry');
+
+  expect(screen.getByText(/you don’t have to wait for a reply/)).toBeOnTheScreen();
+});
+
 test('opens a cited entry', async () => {
   const user = await createUser();
   await user.createEntry('meal', { items: [{ name: 'Latte' }], note: 'On the train' });
@@ -168,6 +183,16 @@ test('shows the reset date in place of an upgrade at the limit of Coach Plus', a
 
   expect(await screen.findByText('More arrive on 14 February.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Upgrade' })).toBeNull();
+});
+
+test('promises no more messages at the limit of a cancelled plan', async () => {
+  const subscription = { renewalProductId: null, expiresAt: '2027-02-14T20:00:00.000Z' };
+  const user = await createUser({ productId: 'base', subscription });
+  await runServerCommand('insertUsedCount', { userId: user.id, usedCount: 10 });
+
+  await renderApp({ user, path: '/coach' });
+
+  expect(await screen.findByText('Your plan ends on 14 February.')).toBeOnTheScreen();
 });
 
 test('dials a helpline while the input is locked', async () => {

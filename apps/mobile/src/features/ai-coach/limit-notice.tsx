@@ -13,16 +13,23 @@ import { useFormatDay } from '../billing/use-format-day.ts';
 export function LimitNotice({ allowance }: { allowance: Allowance }) {
   const router = useRouter();
   const hasLargeText = useHasLargeText();
-  const { plan, trialEndsAt } = useEntitlement();
+  const { plan, trialEndsAt, subscription } = useEntitlement();
   const formatDay = useFormatDay();
   // A trial has the same limit on every plan, so an upgrade adds nothing to it.
   const canUpgrade = plan !== 'coach_plus' && trialEndsAt === null;
+  const resetsAt = trialEndsAt ?? allowance.resetsAt;
+  const isPlanEnding = subscription?.renewalProductId === null && subscription.expiresAt <= resetsAt;
 
   return (
-    <Card tone="accent" style={[styles.card, !hasLargeText && styles.row]}>
-      <View accessible role="status" style={!hasLargeText && styles.texts}>
-        <Text variant="labelStrong">You’ve used all {allowance.messageLimit} messages</Text>
-        <Text variant="label">More arrive on {formatDay(trialEndsAt ?? allowance.resetsAt)}.</Text>
+    <Card tone="accent" style={styles.card}>
+      <View accessible role="status" style={styles.texts}>
+        {/* With large text there is room for one sentence, and the header's badge already gives the count. */}
+        {!hasLargeText && <Text variant="labelStrong">All {allowance.messageLimit} messages used</Text>}
+        <Text variant="label">
+          {isPlanEnding
+            ? `Your plan ends on ${formatDay(subscription.expiresAt)}.`
+            : `More ${hasLargeText ? 'messages' : 'arrive'} on ${formatDay(resetsAt)}.`}
+        </Text>
       </View>
       {canUpgrade && (
         <Button label="Upgrade" size="small" onPress={() => router.push('/plan?intent=upgrade')} />
@@ -32,7 +39,6 @@ export function LimitNotice({ allowance }: { allowance: Allowance }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, paddingVertical: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
   texts: { flex: 1 },
 });

@@ -42,7 +42,7 @@ export function SuggestedPrompts({ isDisabled, onSelect }: SuggestedPromptsProps
     <EmptyState
       icon={Sparkles}
       title="What would you like to understand?"
-      message="Your coach reads up to six months of your journal to answer."
+      message="The AI coach reads up to six months of your journal to answer."
     >
       <View style={styles.prompts}>
         {prompts.map(({ question, icon, tone }) => (

@@ -146,26 +146,42 @@ describe('history', () => {
     expect(lastPage.nextCursor).toBeNull();
   });
 
-  test('is refused while Smart Features are off, and returns with them', async () => {
+  test('is refused while Smart Features are off', async () => {
+    const user = await server.createUser({ smartFeaturesEnabled: false });
+
+    const response = await user.sendRequest('listAiCoachMessages');
+
+    expect(response.body.error.code).toBe('smart_features_off');
+  });
+
+  test('returns when Smart Features are on again', async () => {
     const user = await server.createUser();
     const reply = await askCoach(user);
 
     await user.callEndpoint('updateProfile', { smartFeaturesEnabled: false });
-    const response = await user.sendRequest('listAiCoachMessages');
     await user.callEndpoint('updateProfile', { smartFeaturesEnabled: true });
 
-    expect(response.body.error.code).toBe('smart_features_off');
     expect(await listReplies(user)).toEqual([reply]);
   });
 
-  test('deletes a failed message but not an answered one', async () => {
+  test('deletes a failed message', async () => {
     const user = await server.createUser();
-    const reply = await askCoach(user);
+    const message = buildNewMessage();
     server.dependencies.coachModel = createFailingCoachModel();
-    await user.sendRequest('createAiCoachMessage', buildNewMessage());
-    const { messages } = await user.callEndpoint('listAiCoachMessages');
+    await user.sendRequest('createAiCoachMessage', message);
 
-    for (const { id } of messages) await user.callEndpoint('deleteFailedAiCoachMessage', { id });
+    await user.callEndpoint('deleteFailedAiCoachMessage', { id: message.id });
+
+    expect(await listReplies(user)).toEqual([]);
+  });
+
+  test('does not delete an answered message', async () => {
+    const user = await server.createUser();
+    const message = buildNewMessage();
+    server.dependencies.coachModel = createFixedCoachModel();
+    const reply = await user.callEndpoint('createAiCoachMessage', message);
+
+    await user.callEndpoint('deleteFailedAiCoachMessage', { id: message.id });
 
     expect(await listReplies(user)).toEqual([reply]);
   });

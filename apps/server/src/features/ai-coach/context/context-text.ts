@@ -10,6 +10,8 @@ import {
 } from '@food-journal/core';
 
 const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+// Insights rounds with Intl too; toFixed rounds some halves down.
+const RATING_FORMAT = new Intl.NumberFormat('en-GB', { minimumFractionDigits: 1, maximumFractionDigits: 1 });
 
 export interface DisplaySettings {
   showMacros: boolean;
@@ -84,8 +86,7 @@ export function formatMetric(metric: DailyMetric, value: number, { volumeUnit }:
   switch (metric) {
     case 'moodRating':
     case 'energyRating':
-      // Insights rounds with Intl too; toFixed rounds some halves down.
-      return value.toLocaleString('en-GB', { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+      return RATING_FORMAT.format(value);
     case 'sleepMinutes':
     case 'movementMinutes':
       return formatDuration(value);

@@ -2,7 +2,7 @@ import {
   computeNutritionTotals,
   filterEntriesByType,
   groupBy,
-  isDateInRange,
+  listDates,
   summarizeDays,
   summarizePeriod,
   summarizeWeeks,
@@ -31,11 +31,12 @@ const TEXT_LENGTH_STEPS = [400, 120, 60, 30];
 
 /** Returns one line for each week that has one of `entries`. A week is cut to `range`. */
 export function describeWeeks(entries: Entry[], range: DateRange, settings: DisplaySettings): string {
+  const entriesByDate = groupBy(entries, (entry) => entry.localDate);
   return summarizeWeeks(summarizeDays(entries))
     .map((week) => {
       const from = formatDate(week.from < range.from ? range.from : week.from);
       const to = formatDate(week.to > range.to ? range.to : week.to);
-      const weekEntries = entries.filter((entry) => isDateInRange(entry.localDate, week));
+      const weekEntries = listDates(week).flatMap((date) => entriesByDate.get(date) ?? []);
       return `${from} to ${to}: ${describeSummary(week, weekEntries, settings)}`;
     })
     .join('\n');
