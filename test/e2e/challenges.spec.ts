@@ -9,7 +9,7 @@ async function logMarkedMeal(page: Page, mark: 'On track' | 'Off track'): Promis
   await getButton(page, 'Meal without photo').click();
   await page.getByRole('radio', { name: mark }).click();
   await getButton(page, 'Save').click();
-  await expect(page.getByLabel(`Home cooking: ${mark}`)).toBeVisible();
+  await expect(getButton(page, new RegExp(`Home cooking: ${mark}`))).toBeVisible();
 }
 
 async function openTab(page: Page, name: 'Today' | 'Insights'): Promise<void> {

@@ -19,7 +19,7 @@ test('an active and a past challenge', async ({ page, openDemo, captureScreen })
 
 test('marks on meals', async ({ page, openDemo, captureScreen }) => {
   await openDemo(DEMO_EMAILS.journaler);
-  const badge = page.getByLabel('Home cooking: On track').first();
+  const badge = page.getByLabel('Home cooking: On track').filter({ visible: true }).first();
   await badge.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen('mark-on-card');
 

@@ -31,14 +31,16 @@ function PastChallengeRow({ challenge, today, onOpenDay }: ChallengeHistoryProps
   const subtitle = useChallengeSubtitle(challenge);
   return (
     <>
-      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-        <ListRow
-          icon={TEMPLATE_APPEARANCES[challenge.template].icon}
-          tone="neutral"
-          title={challenge.title}
-          subtitle={subtitle}
-          trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />}
-        />
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.header}>
+        <View style={styles.titles}>
+          <ListRow
+            icon={TEMPLATE_APPEARANCES[challenge.template].icon}
+            tone="neutral"
+            title={challenge.title}
+            subtitle={subtitle}
+          />
+        </View>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />
       </Touchable>
       {isExpanded && (
         <View style={styles.details}>
@@ -50,5 +52,7 @@ function PastChallengeRow({ challenge, today, onOpenDay }: ChallengeHistoryProps
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
   details: { gap: spacing.md, paddingBottom: spacing.lg },
 });

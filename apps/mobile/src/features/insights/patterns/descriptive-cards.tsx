@@ -30,7 +30,7 @@ const REASON_PHRASES: Record<MealReason, string> = {
   other: 'Meals have reasons of their own',
 };
 
-export const DESCRIPTIVE_SECTION_TITLE = `From the last ${DESCRIPTIVE_WINDOW_DAY_COUNT} days`;
+export const DESCRIPTIVE_SECTION_TITLE = `From the last ${formatCount(DESCRIPTIVE_WINDOW_DAY_COUNT, 'day')}`;
 
 export function DescriptiveCardView({ card, reader }: { card: DescriptiveCard; reader: Reader }) {
   switch (card.type) {

@@ -53,7 +53,7 @@ function describeEvidence({ sleep, meal, water, movement }: LoggingGuideProps['d
   if (Math.max(sleep, meal, water, movement) < MIN_COMPARABLE_DAY_COUNT) {
     return {
       title: 'Patterns take a few weeks',
-      message: `To see what goes with mood and energy, we need at least ${MIN_COMPARABLE_DAY_COUNT} days with a mood and something else, such as sleep. Most patterns take longer.`,
+      message: `To see what goes with mood and energy, we need at least ${formatCount(MIN_COMPARABLE_DAY_COUNT, 'day')} with a mood and something else, such as sleep. Most patterns take longer.`,
     };
   }
   return {

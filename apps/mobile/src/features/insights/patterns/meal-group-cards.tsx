@@ -1,8 +1,14 @@
-import type { FavouriteMealsCard, GlucoseRiseCard, MealEntry, MealLocation } from '@food-journal/core';
+import {
+  RESPONSE_WINDOW_MINUTES,
+  type FavouriteMealsCard,
+  type GlucoseRiseCard,
+  type MealEntry,
+  type MealLocation,
+} from '@food-journal/core';
 import Activity from 'lucide-react-native/icons/activity';
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../../format/text.ts';
+import { formatCount, formatDuration } from '../../../format/text.ts';
 import { ListRow } from '../../../ui/list.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { radius, sizes, spacing } from '../../../ui/theme.ts';
@@ -78,6 +84,7 @@ function describeFavourites(
 
 export function GlucoseRise({ card, reader }: { card: GlucoseRiseCard; reader: Reader }) {
   const openEntry = useOpenEntry();
+  const hasLargeText = useHasLargeText();
   const { formatValueWithUnit } = useGlucoseFormatter();
   return (
     <PatternCard
@@ -85,13 +92,13 @@ export function GlucoseRise({ card, reader }: { card: GlucoseRiseCard; reader: R
       tone="glucose"
       topic="Glucose"
       title="The usual rise after familiar meals"
-      note="The median from before the meal to its peak, when no other meal followed within 3 hours"
+      note={`The median from before the meal to its peak, when no other meal followed within ${formatDuration(RESPONSE_WINDOW_MINUTES)}`}
     >
       <View style={styles.rows}>
         {card.groups.map(({ meal, mealCount, medianRiseMgDl }) => (
           <ListRow
             key={meal.id}
-            leading={<MealPhoto meal={meal} size="thumbnail" style={styles.rowPhoto} />}
+            leading={!hasLargeText && <MealPhoto meal={meal} size="thumbnail" style={styles.rowPhoto} />}
             title={getMealTitle(meal)}
             subtitle={`${medianRiseMgDl < 0 ? '−' : '+'}${formatValueWithUnit(Math.abs(medianRiseMgDl))} · ${formatCount(mealCount, 'meal')}`}
             onPress={reader === 'owner' ? () => openEntry(meal) : undefined}
