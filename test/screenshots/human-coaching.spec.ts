@@ -72,6 +72,26 @@ test('a review of several pages', async ({ page, server, openApp, captureScreen 
   await captureScreen('client-week-empty');
 });
 
+test('feedback on a row of drinks', async ({ page, server, openApp, captureScreen }) => {
+  const coach = await server.createUser({ isCoach: true, displayName: 'Dana Whitfield' });
+  const client = await server.createUser({ displayName: 'Sam L.' });
+  const link = await linkClient(coach, client);
+  const drink = await client.createEntry('water', { occurredAt: '2027-01-14T09:00:00.000Z' });
+  await client.createEntry('water', { occurredAt: '2027-01-14T10:00:00.000Z' });
+  await client.createEntry('mood', { occurredAt: '2027-01-14T11:00:00.000Z', isPrivate: true });
+  await coach.callEndpoint('addReaction', { linkId: link.id, entryId: drink.id });
+  await sendMessage(coach, link.id, { entryId: drink.id, body: 'A good start to the day.' });
+
+  await openApp({ user: coach, path: `/clients/${link.id}` });
+  await getButton(page, /^500/).click();
+  await expect(page.getByText('A good start')).toBeVisible();
+  await captureScreen('client-water', { hasVariants: true });
+
+  await openApp({ user: client });
+  await expect(page.getByText('A good start')).toBeVisible();
+  await captureScreen('today-with-water-comment', { hasVariants: true });
+});
+
 test('a new coach', async ({ page, server, openApp, captureScreen }) => {
   await openApp({ user: await server.createUser({ isCoach: true, productId: null }), path: '/coach' });
   await expect(page.getByText('No clients yet')).toBeVisible();
@@ -83,6 +103,9 @@ test('a new coach', async ({ page, server, openApp, captureScreen }) => {
   await page.getByRole('textbox', { name: /Client’s name/ }).fill('Maya');
   await getButton(page, 'Create code').click();
   await expect(getButton(page, /^Copy/)).toBeVisible();
+  await captureScreen('invite-created', { hasVariants: true });
+
+  await getButton(page, 'Invite someone else').click();
   await captureScreen('invites', { hasVariants: true });
 });
 
@@ -142,6 +165,10 @@ test('joining', async ({ page, server, openApp, captureScreen }) => {
   await getButton(page, 'Continue').click();
   await page.getByText('to connect with Dana Whitfield').scrollIntoViewIfNeeded();
   await captureScreen('welcome-with-code');
+
+  await getButton(page, /Create an account/).click();
+  await expect(page.getByRole('heading', { name: 'Start your journal' })).toBeVisible();
+  await captureScreen('create-account-with-code');
 
   await openApp({ user: await server.createUser({ productId: null }), path: '/join-coach' });
   await codeField.fill(code);

@@ -15,7 +15,14 @@ import { useShowToast } from '../../../ui/toast.tsx';
 import { useFormatDay } from '../../billing/use-format-day.ts';
 import { useCancelInvite } from './queries.ts';
 
-export function InviteCard({ invite: { id, code, label, coversBilling, expiresAt } }: { invite: Invite }) {
+interface InviteCardProps {
+  invite: Invite;
+  /** Makes Share the screen's primary button. */
+  isNew?: boolean;
+}
+
+export function InviteCard({ invite, isNew = false }: InviteCardProps) {
+  const { id, code, label, coversBilling, expiresAt } = invite;
   const { dialogs, textSharing } = useDependencies();
   const formatDay = useFormatDay();
   const showToast = useShowToast();
@@ -90,6 +97,7 @@ export function InviteCard({ invite: { id, code, label, coversBilling, expiresAt
           label="Share"
           aria-label={`Share ${code}`}
           icon={Share}
+          variant={isNew ? 'primary' : 'secondary'}
           size="small"
           onPress={handleShare}
           style={styles.action}

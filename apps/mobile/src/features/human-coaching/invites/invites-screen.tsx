@@ -40,7 +40,7 @@ export function InvitesScreen() {
 function CreatedInvite({ invite, onDismiss }: { invite: Invite; onDismiss: () => void }) {
   return (
     <>
-      <InviteCard invite={invite} />
+      <InviteCard invite={invite} isNew />
       <Text color="textSecondary">
         Send this code to your client. In Food Journal they tap “I have a code from my coach”, or “Connect a
         coach” in Settings. Once they agree, they appear under Clients.

@@ -7,6 +7,7 @@ import {
   type MealEntry,
 } from '@food-journal/core';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
+import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { useProfile } from '../../account/use-profile.ts';
 import { ChallengeMarkBadges } from '../../challenges/challenge-mark-badges.tsx';
@@ -20,6 +21,10 @@ import { TimelineSkeleton } from '../../journal/timeline/timeline-skeleton.tsx';
 import { Timeline } from '../../journal/timeline/timeline.tsx';
 import { QueryFallback } from '../query-fallback.tsx';
 import { FeedbackControls } from './feedback-controls.tsx';
+import { OwnComments } from './own-comments.tsx';
+
+// At the default font scale; a narrower card has no room for two buttons beside its title.
+const MIN_ACCESSORY_WINDOW_WIDTH = 375;
 
 interface ClientDayProps {
   client: ClientSummary;
@@ -30,6 +35,8 @@ interface ClientDayProps {
 /** One read-only day of a client's journal, in the coach's own units and macros setting. */
 export function ClientDay({ client, date, newEntryIds }: ClientDayProps) {
   const { volumeUnit, showMacros } = useProfile();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForAccessory = width / fontScale >= MIN_ACCESSORY_WINDOW_WIDTH;
   const week = useJournalWeek(date, client.userId);
   if (week.status !== 'ready') {
     return (
@@ -55,9 +62,18 @@ export function ClientDay({ client, date, newEntryIds }: ClientDayProps) {
     );
   }
 
+  function renderAccessory(row: TimelineRow<Entry>) {
+    return hasRoomForAccessory && <FeedbackControls client={client} entries={row} isCompact />;
+  }
+
   function renderFooter(row: TimelineRow<Entry>) {
-    const isNew = row.some(({ id }) => newEntryIds.includes(id));
-    return <FeedbackControls client={client} entries={row} isNew={isNew} />;
+    const hasAccessory = hasRoomForAccessory && row[0].type !== 'meal';
+    return (
+      <>
+        <OwnComments clientId={client.userId} entries={row} />
+        {!hasAccessory && <FeedbackControls client={client} entries={row} />}
+      </>
+    );
   }
 
   return (
@@ -76,7 +92,9 @@ export function ClientDay({ client, date, newEntryIds }: ClientDayProps) {
           entries={entries}
           volumeUnit={volumeUnit}
           showMacros={showMacros}
+          newEntryIds={newEntryIds}
           renderMealBadges={renderMealBadges}
+          renderAccessory={renderAccessory}
           renderFooter={renderFooter}
         />
       )}

@@ -23,12 +23,14 @@ export interface EntryCardOptions {
   onOpenEntry?: (entry: Entry) => void;
   /** Renders `Badge`s before a meal's own. */
   renderMealBadges?: (meal: MealEntry) => ReactNode;
+  /** Renders controls beside the title of a read-only card that is not a meal's. */
+  renderAccessory?: (entries: TimelineRow<Entry>) => ReactNode;
   /** Renders content at the bottom of a row's card, outside its touch target and without padding. */
   renderFooter?: (entries: TimelineRow<Entry>) => ReactNode;
 }
 
 export function EntryCard({ entry, ...options }: EntryCardOptions & { entry: JournalEntry }) {
-  const { volumeUnit, showMacros, onOpenEntry, renderMealBadges, renderFooter } = options;
+  const { volumeUnit, showMacros, onOpenEntry, renderMealBadges, renderAccessory, renderFooter } = options;
   const content =
     entry.type === 'meal' ? (
       <MealCardContent
@@ -38,7 +40,12 @@ export function EntryCard({ entry, ...options }: EntryCardOptions & { entry: Jou
         badges={renderMealBadges?.(entry)}
       />
     ) : (
-      <EntrySummary entry={entry} volumeUnit={volumeUnit} isReadOnly={onOpenEntry === undefined} />
+      <EntrySummary
+        entry={entry}
+        volumeUnit={volumeUnit}
+        isReadOnly={onOpenEntry === undefined}
+        accessory={renderAccessory?.([entry])}
+      />
     );
   return (
     <Card hasPadding={false}>
@@ -52,13 +59,18 @@ interface EntrySummaryProps {
   entry: JournalEntry;
   volumeUnit: VolumeUnit;
   isReadOnly: boolean;
+  accessory: ReactNode;
 }
 
-function EntrySummary({ entry, volumeUnit, isReadOnly }: EntrySummaryProps) {
+function EntrySummary({ entry, volumeUnit, isReadOnly, accessory }: EntrySummaryProps) {
   const formatter = useFormatter();
   return (
     <View style={styles.summary}>
-      <SummaryRow icon={<EntryIcon entry={entry} />} {...describeEntry(entry, formatter, volumeUnit)}>
+      <SummaryRow
+        icon={<EntryIcon entry={entry} />}
+        accessory={accessory}
+        {...describeEntry(entry, formatter, volumeUnit)}
+      >
         {entry.type === 'mood' && entry.isPrivate && <Badge icon={Lock} label="Private" />}
         <SyncBadge entries={[entry]} />
       </SummaryRow>

@@ -8,9 +8,10 @@ interface SummaryRowProps extends EntryDescription {
   icon: ReactNode;
   /** Badges; they move below the text when the row is too narrow. */
   children?: ReactNode;
+  accessory?: ReactNode;
 }
 
-export function SummaryRow({ icon, title, subtitle, children }: SummaryRowProps) {
+export function SummaryRow({ icon, title, subtitle, accessory, children }: SummaryRowProps) {
   return (
     <View style={styles.row}>
       {icon}
@@ -27,6 +28,7 @@ export function SummaryRow({ icon, title, subtitle, children }: SummaryRowProps)
         </View>
         {children}
       </View>
+      {accessory}
     </View>
   );
 }

@@ -26,22 +26,25 @@ interface TimelineProps extends EntryCardOptions {
   entries: readonly JournalEntry[];
   /** A hidden timeline keeps only its first rows, so that showing it lays out one screenful. */
   isHidden?: boolean;
+  /** The row of each of these entries is labelled "New". */
+  newEntryIds?: readonly string[];
 }
 
 /** When it appears, it renders the first rows at once and the others in an interruptible render. */
-export function Timeline({ entries, isHidden = false, ...cardOptions }: TimelineProps) {
+export function Timeline({ entries, isHidden = false, newEntryIds, ...cardOptions }: TimelineProps) {
   const maxRowCount = useDeferredValue(isHidden ? INITIAL_ROW_COUNT : Infinity, INITIAL_ROW_COUNT);
   const rows = groupTimelineRows(entries).slice(0, maxRowCount);
+  const hasNewEntry = (row: readonly JournalEntry[]) => row.some(({ id }) => newEntryIds?.includes(id));
   return (
     <View role="list" aria-label="Timeline" style={styles.timeline}>
       {rows.map((row) =>
         // The oldest entry is the key, so that a group stays mounted and expanded when water is added to it.
         row.length > 1 ? (
-          <Row key={row.at(-1)?.id} newestEntry={row[0]}>
+          <Row key={row.at(-1)?.id} newestEntry={row[0]} isNew={hasNewEntry(row)}>
             <WaterGroupCard entries={row} {...cardOptions} />
           </Row>
         ) : (
-          <EntryRow key={row[0].id} entry={row[0]} {...cardOptions} />
+          <EntryRow key={row[0].id} entry={row[0]} isNew={hasNewEntry(row)} {...cardOptions} />
         ),
       )}
     </View>
@@ -49,15 +52,24 @@ export function Timeline({ entries, isHidden = false, ...cardOptions }: Timeline
 }
 
 // React Compiler does not memoise the elements of a list one by one.
-const EntryRow = memo(function EntryRow(props: EntryCardOptions & { entry: JournalEntry }) {
+const EntryRow = memo(function EntryRow({
+  isNew,
+  ...props
+}: EntryCardOptions & { entry: JournalEntry; isNew: boolean }) {
   return (
-    <Row newestEntry={props.entry}>
+    <Row newestEntry={props.entry} isNew={isNew}>
       <EntryCard {...props} />
     </Row>
   );
 });
 
-function Row({ newestEntry, children }: { newestEntry: JournalEntry; children: ReactNode }) {
+interface RowProps {
+  newestEntry: JournalEntry;
+  isNew: boolean;
+  children: ReactNode;
+}
+
+function Row({ newestEntry, isNew, children }: RowProps) {
   const colors = useColors();
   const formatter = useFormatter();
   const hasLargeText = useHasLargeText();
@@ -67,6 +79,11 @@ function Row({ newestEntry, children }: { newestEntry: JournalEntry; children: R
       <View style={!hasLargeText && [styles.timeColumn, { width: timeColumnWidth }]}>
         <Text variant="captionStrong" color="textSecondary">
           {formatJournalTime(newestEntry, formatter)}
+          {isNew && (
+            <Text variant="captionStrong" color="accent">
+              {hasLargeText ? ' · New' : '\nNew'}
+            </Text>
+          )}
         </Text>
         {!hasLargeText && <View style={[styles.line, { backgroundColor: colors.border }]} />}
       </View>

@@ -22,7 +22,8 @@ interface WaterGroupCardProps extends EntryCardOptions {
 }
 
 /** The total of consecutive water entries, which expands to list them. */
-export function WaterGroupCard({ entries, volumeUnit, onOpenEntry, renderFooter }: WaterGroupCardProps) {
+export function WaterGroupCard({ entries, ...options }: WaterGroupCardProps) {
+  const { volumeUnit, onOpenEntry, renderAccessory, renderFooter } = options;
   const colors = useColors();
   const formatter = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -30,18 +31,25 @@ export function WaterGroupCard({ entries, volumeUnit, onOpenEntry, renderFooter 
 
   return (
     <Card hasPadding={false}>
-      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.header}>
-        <View style={styles.summary}>
-          <SummaryRow
-            icon={<EntryIcon entry={entries[0]} />}
-            title={formatter.formatVolumeTotal(totalMl, volumeUnit)}
-            subtitle={`${entries.length} drinks`}
-          >
-            {!isExpanded && <SyncBadge entries={entries} />}
-          </SummaryRow>
-        </View>
-        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />
-      </Touchable>
+      <View style={styles.header}>
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        >
+          <View style={styles.summary}>
+            <SummaryRow
+              icon={<EntryIcon entry={entries[0]} />}
+              title={formatter.formatVolumeTotal(totalMl, volumeUnit)}
+              subtitle={`${entries.length} drinks`}
+            >
+              {!isExpanded && <SyncBadge entries={entries} />}
+            </SummaryRow>
+          </View>
+          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />
+        </Touchable>
+        {renderAccessory?.(entries)}
+      </View>
       {isExpanded &&
         entries.map((entry) => (
           <View key={entry.id} style={[styles.entry, { borderColor: colors.border }]}>
@@ -59,7 +67,15 @@ export function WaterGroupCard({ entries, volumeUnit, onOpenEntry, renderFooter 
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: spacing.md },
+  toggle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.md,
+    paddingRight: 0,
+  },
   summary: { flex: 1 },
   entry: { marginHorizontal: spacing.lg, borderTopWidth: 1 },
 });
