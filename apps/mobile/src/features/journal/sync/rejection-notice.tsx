@@ -45,7 +45,7 @@ export function RejectionNotice({ mutation, onEdit, onDiscarded }: RejectionNoti
     const entry = getRejectedEntry(mutation);
     if (entry === null) return title;
     // The time tells several entries of one type apart.
-    return `${title} (${formatter.formatDate(entry.localDate, 'shortDayMonth')}, ${formatJournalTime(entry, formatter)})`;
+    return `${title}\n${formatter.formatDate(entry.localDate, 'shortDayMonth')}, ${formatJournalTime(entry, formatter)}`;
   }
 
   const actions: Action[] = [];
