@@ -39,6 +39,13 @@ export class JournalCache {
       .sort((first, second) => second.revision - first.revision)[0];
   }
 
+  /** The entries of every cached week, newest first. */
+  listEntries(): Entry[] {
+    return this.listWeeks()
+      .flatMap(({ journal }) => journal.entries)
+      .sort(compareEntries);
+  }
+
   /** Ignores `entry` when a later revision is cached or the entry was deleted. */
   storeEntry(entry: Entry): Promise<void> {
     return this.runWithoutReads(entry.id, () => {

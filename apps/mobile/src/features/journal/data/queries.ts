@@ -30,26 +30,32 @@ export interface JournalWeek {
 }
 
 /** Reads the week that contains `localDate`, of the signed-in user or of the client `clientId`. */
-export function useJournalWeek(localDate: LocalDate, clientId?: string): JournalWeek {
+export function useWeekQuery(localDate: LocalDate, clientId?: string): JournalWeek {
   const scope = useAccount();
   const ownerId = clientId ?? scope.userId;
-  const isOwnJournal = ownerId === scope.userId;
   const query = useQuery(createWeekQuery(scope, ownerId, getWeekRange(localDate)));
   const mutations = useQueuedMutations();
   const journal = query.data ?? EMPTY_JOURNAL;
 
-  useAdjacentWeekPrefetch(getWeekRange(localDate).from, isOwnJournal && query.isSuccess);
-  useRecognitionPolling(isOwnJournal ? journal.entries : []);
-
   // Declared after the hooks, because React Compiler cannot memoise a computation that spans one.
   const week = getWeekRange(localDate);
-  const entries = applyPendingMutations(journal.entries, isOwnJournal ? mutations : []);
+  const entries = applyPendingMutations(journal.entries, ownerId === scope.userId ? mutations : []);
   return {
     entries: entries.filter((entry) => isDateInRange(entry.localDate, week)),
     glucoseReadings: journal.glucoseReadings,
     status: getLoadStatus(query),
     refetch: query.refetch,
   };
+}
+
+/** `useWeekQuery` for a visible week. An own week also prefetches its neighbours and follows recognition. */
+export function useJournalWeek(localDate: LocalDate, clientId?: string): JournalWeek {
+  const { userId } = useAccount();
+  const isOwnJournal = (clientId ?? userId) === userId;
+  const week = useWeekQuery(localDate, clientId);
+  useAdjacentWeekPrefetch(getWeekRange(localDate).from, isOwnJournal && week.status === 'ready');
+  useRecognitionPolling(isOwnJournal ? week.entries : []);
+  return week;
 }
 
 /** The user's entries of this week and the previous one, newest first. */

@@ -34,31 +34,34 @@ interface TimelineProps extends EntryCardOptions {
 export function Timeline({ entries, isHidden = false, newEntryIds, ...cardOptions }: TimelineProps) {
   const maxRowCount = useDeferredValue(isHidden ? INITIAL_ROW_COUNT : Infinity, INITIAL_ROW_COUNT);
   const rows = groupTimelineRows(entries).slice(0, maxRowCount);
-  const hasNewEntry = (row: readonly JournalEntry[]) => row.some(({ id }) => newEntryIds?.includes(id));
   return (
     <View role="list" aria-label="Timeline" style={styles.timeline}>
-      {rows.map((row) =>
+      {rows.map((row, rowIndex) => {
+        const isNew = row.some(({ id }) => newEntryIds?.includes(id));
+        const isLast = rowIndex === rows.length - 1;
+        if (row.length === 1) {
+          return <EntryRow key={row[0].id} entry={row[0]} isNew={isNew} isLast={isLast} {...cardOptions} />;
+        }
         // The oldest entry is the key, so that a group stays mounted and expanded when water is added to it.
-        row.length > 1 ? (
-          <Row key={row.at(-1)?.id} newestEntry={row[0]} isNew={hasNewEntry(row)}>
+        return (
+          <Row key={row.at(-1)?.id} newestEntry={row[0]} isNew={isNew} isLast={isLast}>
             <WaterGroupCard entries={row} {...cardOptions} />
           </Row>
-        ) : (
-          <EntryRow key={row[0].id} entry={row[0]} isNew={hasNewEntry(row)} {...cardOptions} />
-        ),
-      )}
+        );
+      })}
     </View>
   );
 }
 
+interface EntryRowProps extends EntryCardOptions, Pick<RowProps, 'isNew' | 'isLast'> {
+  entry: JournalEntry;
+}
+
 // React Compiler does not memoise the elements of a list one by one.
-const EntryRow = memo(function EntryRow({
-  isNew,
-  ...props
-}: EntryCardOptions & { entry: JournalEntry; isNew: boolean }) {
+const EntryRow = memo(function EntryRow({ isNew, isLast, ...cardProps }: EntryRowProps) {
   return (
-    <Row newestEntry={props.entry} isNew={isNew}>
-      <EntryCard {...props} />
+    <Row newestEntry={cardProps.entry} isNew={isNew} isLast={isLast}>
+      <EntryCard {...cardProps} />
     </Row>
   );
 });
@@ -66,10 +69,11 @@ const EntryRow = memo(function EntryRow({
 interface RowProps {
   newestEntry: JournalEntry;
   isNew: boolean;
+  isLast: boolean;
   children: ReactNode;
 }
 
-function Row({ newestEntry, isNew, children }: RowProps) {
+function Row({ newestEntry, isNew, isLast, children }: RowProps) {
   const colors = useColors();
   const formatter = useFormatter();
   const hasLargeText = useHasLargeText();
@@ -85,7 +89,7 @@ function Row({ newestEntry, isNew, children }: RowProps) {
             </Text>
           )}
         </Text>
-        {!hasLargeText && <View style={[styles.line, { backgroundColor: colors.border }]} />}
+        {!hasLargeText && !isLast && <View style={[styles.line, { backgroundColor: colors.border }]} />}
       </View>
       <View style={!hasLargeText && styles.card}>{children}</View>
     </View>

@@ -1,5 +1,4 @@
-import { getWeekRange, isNap, listDates, type LocalDate } from '@food-journal/core';
-import { Activity } from 'react';
+import { isNap, type LocalDate } from '@food-journal/core';
 import { useProfile } from '../../account/use-profile.ts';
 import { HealthAccessNotice } from '../../glucose/health-access-notice.tsx';
 import { StrapReconnectNotice } from '../../strap/strap-reconnect-notice.tsx';
@@ -8,8 +7,8 @@ import { UnsavedChangesNotice } from '../sync/unsaved-changes-notice.tsx';
 import { DayTiles, type TileType } from '../timeline/day-tiles.tsx';
 import { useOpenEntry } from '../use-open-entry.ts';
 import { ConnectionNotice } from './connection-notice.tsx';
-import { DayJournal } from './day-journal.tsx';
 import { DayPlaceholder } from './day-placeholder.tsx';
+import { PrerenderedDays } from './prerendered-days.tsx';
 import { useAddWaterAction } from './use-add-water-action.ts';
 import { useOpenForDate } from './use-open-for-date.ts';
 import { WeekStrip } from './week-strip.tsx';
@@ -54,19 +53,7 @@ export function TodayContent({ date, pastDate, currentDate, onSelectDate }: Toda
       <HealthAccessNotice />
       <StrapReconnectNotice />
       {entries.length > 0 && <ConnectionNotice status={week.status} onRetry={retry} />}
-      {/* React renders the hidden days while idle, so that a day change only has to show one. */}
-      {listDates(getWeekRange(date))
-        .reverse()
-        .map((weekDate) => (
-          <Activity key={weekDate} mode={weekDate === date ? 'visible' : 'hidden'}>
-            <DayJournal
-              date={weekDate}
-              weekEntries={week.entries}
-              glucoseReadings={week.glucoseReadings}
-              isHidden={weekDate !== date}
-            />
-          </Activity>
-        ))}
+      <PrerenderedDays selectedDate={date} currentDate={currentDate} week={week} />
       {entries.length === 0 && <DayPlaceholder status={week.status} pastDate={pastDate} onRetry={retry} />}
     </>
   );

@@ -75,6 +75,20 @@ test('pressing the Today tab selects the current date', async () => {
   expect(screen.getByRole('tab', { name: /Thursday 14 January/ })).toBeSelected();
 });
 
+test('offers the last amount of water after a break of three weeks', async () => {
+  const clock = createTestClock('2026-12-21T12:00:00.000Z');
+  const user = await createUser();
+  await user.createEntry('water', { occurredAt: '2026-12-21T09:00:00.000Z', volumeMl: 330 });
+  await renderApp({ user, dependencies: { ...createTestDependencies(), clock } });
+  await screen.findByRole('button', { name: 'Water: 330 ml' });
+
+  clock.setTime('2027-01-14T20:00:00.000Z');
+  resumeApp();
+
+  await screen.findByRole('tab', { name: 'Thursday 14 January', selected: true });
+  expect(screen.getByRole('button', { name: 'Add 330 ml of water' })).toBeOnTheScreen();
+});
+
 test('stores 16,9 fl oz as 500 ml', async () => {
   const { user } = await renderApp({ user: await createUser({ volumeUnit: 'fl_oz' }), path: '/water' });
 

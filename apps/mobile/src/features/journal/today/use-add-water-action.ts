@@ -20,7 +20,9 @@ export function useAddWaterAction(pastDate: LocalDate | undefined): Action {
   const { formatVolume } = useFormatter();
   const showToast = useShowToast();
   const { showAddedToast } = useUndoToasts();
-  const [latestWater] = filterEntriesByType(useRecentEntries(), 'water');
+  const [recentWater] = filterEntriesByType(useRecentEntries(), 'water');
+  // After a break of two weeks, the latest one is in an older cached week.
+  const latestWater = recentWater ?? filterEntriesByType(scope.journalCache.listEntries(), 'water')[0];
   const volumeMl = latestWater?.volumeMl ?? DEFAULT_VOLUME_ML;
   const description = `${formatVolume(volumeMl, volumeUnit)} of water`;
 
