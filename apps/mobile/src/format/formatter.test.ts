@@ -21,6 +21,12 @@ test('orders the day and month by locale', () => {
   expect(normalizeSpaces(americanFormatter.formatDate('2027-01-14', 'dayMonth'))).toBe('January 14');
 });
 
+test('uses the Gregorian calendar of the month grid in a locale that defaults to another', () => {
+  const thaiFormatter = createFormatter({ languageTag: 'th-TH', uses24HourClock: true });
+
+  expect(thaiFormatter.formatDate('2027-01-14', 'monthYear')).toContain('2027');
+});
+
 test.each([
   ['2027-01-14', 'Today'],
   ['2027-01-13', 'Yesterday'],

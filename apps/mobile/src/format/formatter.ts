@@ -57,7 +57,8 @@ function formatDecimal(value: number, languageTag: string, options: Intl.NumberF
 function formatUtcFields(time: Date, languageTag: string, options: Intl.DateTimeFormatOptions): string {
   const cacheKey = JSON.stringify([languageTag, options]);
   const format =
-    dateTimeFormats.get(cacheKey) ?? new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
+    dateTimeFormats.get(cacheKey) ??
+    new Intl.DateTimeFormat(languageTag, { ...options, calendar: 'gregory', timeZone: 'UTC' });
   dateTimeFormats.set(cacheKey, format);
   return format.format(time);
 }
