@@ -39,11 +39,11 @@ function describePlan({ plan, seats, subscription }: Entitlement, formatDay: For
   if (seats === null) return { name: 'No plan' };
   if (seats.status === 'expired') return { name: 'No seats' };
   return {
-    name: `${TRIAL_SEAT_COUNT} free seats`,
+    name: `${TRIAL_SEAT_COUNT} trial seats`,
     detail:
       seats.endsAt === null
-        ? `for ${TRIAL_DAY_COUNT} days from your first invite`
-        : `until ${formatDay(seats.endsAt)}`,
+        ? `free for ${TRIAL_DAY_COUNT} days from your first invite`
+        : `free until ${formatDay(seats.endsAt)}`,
   };
 }
 

@@ -19,7 +19,7 @@ export function SeatExpiryNotice() {
   function getTitle(): string | null {
     if (status === 'expired') return 'Your seats have ended';
     if (isEndingSoon && endsAt !== null)
-      return `Your ${status === 'trial' ? 'free seats' : 'seats'} end on ${formatDay(endsAt)}`;
+      return `Your ${status === 'trial' ? 'trial seats' : 'seats'} end on ${formatDay(endsAt)}`;
     if (usedSeatCount > seatCount)
       return `${formatCount(usedSeatCount - seatCount, 'client is', 'clients are')} without a seat`;
     return null;
