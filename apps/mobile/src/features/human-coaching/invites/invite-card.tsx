@@ -12,6 +12,7 @@ import { IconButton } from '../../../ui/icon-button.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { useShowToast } from '../../../ui/toast.tsx';
+import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { useFormatDay } from '../../billing/use-format-day.ts';
 import { useCancelInvite } from './queries.ts';
 
@@ -25,6 +26,7 @@ export function InviteCard({ invite, isNew = false }: InviteCardProps) {
   const { id, code, label, coversBilling, expiresAt } = invite;
   const { dialogs, textSharing } = useDependencies();
   const formatDay = useFormatDay();
+  const hasLargeText = useHasLargeText();
   const showToast = useShowToast();
   const cancellation = useCancelInvite();
 
@@ -55,19 +57,9 @@ export function InviteCard({ invite, isNew = false }: InviteCardProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <View style={styles.texts}>
-          {label !== '' && <Text variant="bodyStrong">{label}</Text>}
-          <Text
-            variant="display"
-            color="accent"
-            selectable
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.code}
-          >
-            {code}
-          </Text>
-        </View>
+        <Text variant="bodyStrong" style={styles.label}>
+          {label || 'Invite code'}
+        </Text>
         <IconButton
           icon={X}
           label={`Cancel invite ${code}`}
@@ -77,6 +69,9 @@ export function InviteCard({ invite, isNew = false }: InviteCardProps) {
           style={styles.cancelButton}
         />
       </View>
+      <Text variant={hasLargeText ? 'title' : 'display'} color="accent" selectable style={styles.code}>
+        {code}
+      </Text>
       <Text variant="label" color="textSecondary">
         {joinDetails([
           coversBilling ? 'You cover their plan' : 'They pay for their plan',
@@ -109,10 +104,10 @@ export function InviteCard({ invite, isNew = false }: InviteCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  heading: { flexDirection: 'row' },
-  texts: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1 },
   code: { letterSpacing: spacing.xs },
-  cancelButton: { marginTop: -spacing.sm, marginRight: -spacing.sm },
+  cancelButton: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
   action: { flexGrow: 1 },
 });
