@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/browser/get-button.ts';
 import { MEAL_RESPONSE_SAMPLES } from '../support/glucose.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -10,13 +11,13 @@ async function answerDialog(page: Page, buttonName: string): Promise<void> {
 }
 
 async function requestHealthAccess(page: Page, answer: 'Allow' | 'Don’t Allow'): Promise<void> {
-  await page.getByRole('button', { name: /^Apple Health/ }).click();
-  await page.getByRole('button', { name: 'Connect Apple Health' }).click();
+  await getButton(page, /^Apple Health/).click();
+  await getButton(page, 'Connect Apple Health').click();
   await answerDialog(page, answer);
 }
 
 async function returnToToday(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Back' }).click();
+  await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Today' }).click();
 }
 
@@ -31,12 +32,12 @@ test('acceptance 8: a glucose line appears beside meals, and reopening does not 
   const glucoseLine = page.getByRole('img', { name: /^Glucose line: .* beside 1 meal$/ });
 
   await requestHealthAccess(page, 'Allow');
-  await expect(page.getByRole('button', { name: 'Sync now' })).toBeEnabled();
+  await expect(getButton(page, 'Sync now')).toBeEnabled();
   await returnToToday(page);
   await expect(glucoseLine).toBeVisible();
 
   await page.goto('/health-store');
-  await expect(page.getByRole('button', { name: 'Sync now' })).toBeEnabled();
+  await expect(getButton(page, 'Sync now')).toBeEnabled();
   await page.goto('/');
 
   await expect(glucoseLine).toHaveCount(1);
@@ -50,7 +51,7 @@ test('acceptance 9: a denied permission shows off, with a settings link', async 
   await requestHealthAccess(page, 'Don’t Allow');
 
   await expect(page.getByText('Off · no readings found').filter({ visible: true })).toBeVisible();
-  await page.getByRole('button', { name: 'Open settings' }).click();
+  await getButton(page, 'Open settings').click();
   await expect(page.getByRole('alertdialog', { name: 'Health Settings' })).toBeVisible();
 });
 
@@ -67,8 +68,8 @@ test('touching the glucose line shows the value at that time', async ({ page, se
 test('a connected strap adds sleep to Today with its source', async ({ page, openApp }) => {
   await openApp({ path: '/settings' });
 
-  await page.getByRole('button', { name: /^WHOOP strap/ }).click();
-  await page.getByRole('button', { name: 'Agree and connect' }).click();
+  await getButton(page, /^WHOOP strap/).click();
+  await getButton(page, 'Agree and connect').click();
   await answerDialog(page, 'Allow');
   await returnToToday(page);
 

@@ -161,6 +161,12 @@ test('the strap', async ({ page, server, openApp, captureScreen }) => {
   await page.goto('/strap');
   await waitForText(page, 'Needs reconnecting');
   await captureScreen('strap-error');
+
+  await getButton(page, 'Disconnect').click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Disconnect' }).click();
+  await getButton(page, 'Keep').click();
+  await waitForText(page, 'Remove imported entries');
+  await captureScreen('strap-entries-kept');
 });
 
 test('the strap in a deployment without credentials', async ({ page, server, openApp, captureScreen }) => {

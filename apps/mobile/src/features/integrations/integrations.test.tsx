@@ -128,6 +128,17 @@ describe('the health store', () => {
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });
 
+  test('a denied connection is switched off without a confirmation', async () => {
+    const dependencies = createPhone();
+    dependencies.dialogs.shouldConfirm = false;
+    await renderApp({ dependencies, path: '/health-store' });
+    await pressButton('Connect Apple Health');
+
+    await pressButton('Stop checking');
+
+    expect(await screen.findByRole('button', { name: 'Connect Apple Health' })).toBeOnTheScreen();
+  });
+
   test('resuming the app imports the first readings of an empty store', async () => {
     const samples = [];
     const { user } = await renderApp({ dependencies: createPhone(samples), path: '/health-store' });

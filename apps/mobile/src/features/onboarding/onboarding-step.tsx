@@ -21,6 +21,8 @@ interface OnboardingStepScreenProps {
   step: Exclude<OnboardingStep, 'complete'>;
   title: string;
   message: string;
+  /** Whether continuing agrees to text in `children`. */
+  recordsConsent?: boolean;
   onContinue: () => void;
   children: ReactNode;
 }
@@ -29,6 +31,7 @@ export function OnboardingStepScreen({
   step,
   title,
   message,
+  recordsConsent = false,
   onContinue,
   children,
 }: OnboardingStepScreenProps) {
@@ -46,13 +49,14 @@ export function OnboardingStepScreen({
   );
 
   // With large text the button follows the content, so that nobody consents to text that is still off screen.
+  const isButtonInline = recordsConsent && hasLargeText;
   const continueButton = <Button label="Continue" onPress={onContinue} />;
 
   return (
-    <Screen header={header} footer={hasLargeText ? undefined : continueButton}>
+    <Screen header={header} footer={isButtonInline ? undefined : continueButton}>
       <Introduction title={title} message={message} />
       {children}
-      {hasLargeText && continueButton}
+      {isButtonInline && continueButton}
     </Screen>
   );
 }

@@ -41,6 +41,7 @@ export function PreferencesStep() {
       step="preferences"
       title="Make it yours"
       message="You can change any of this later in Settings."
+      recordsConsent
       onContinue={() => void handleContinue()}
     >
       <NameField
