@@ -69,6 +69,13 @@ describe('Paywall', () => {
     expect(screen.queryByText(/free|trial/)).toBeNull();
   });
 
+  test('promises no trial before the store has answered', async () => {
+    await renderPaywall('loading');
+
+    await screen.findByText('The full photo journal, on every plan');
+    expect(screen.queryByText(/free|trial/)).toBeNull();
+  });
+
   test('says when purchases are unavailable', async () => {
     await renderPaywall('unavailable');
 

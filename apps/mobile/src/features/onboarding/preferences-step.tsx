@@ -9,7 +9,7 @@ import { NameField } from '../account/details/name-field.tsx';
 import { useProfile } from '../account/use-profile.ts';
 import { useSaveProfile } from '../account/use-save-profile.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
-import { AI_CONSENT_TEXT, getSmartFeaturesRow, MACROS_ROW } from '../settings/preference-rows.ts';
+import { AI_CONSENT_TEXTS, getSmartFeaturesRow, MACROS_ROW } from '../settings/preference-rows.ts';
 import { OnboardingStepScreen } from './onboarding-step.tsx';
 
 const preferencesSchema = profileChangesSchema.pick(['displayName', 'showMacros', 'smartFeaturesEnabled']);
@@ -50,7 +50,9 @@ export function PreferencesStep() {
         label="Your name"
         placeholder={NAME_PLACEHOLDERS[role]}
       />
-      <ListSection footer={`${AI_CONSENT_TEXT} By continuing with Smart Features on, you agree to this.`}>
+      <ListSection
+        footer={`${AI_CONSENT_TEXTS[role]} By continuing with Smart Features on, you agree to this.`}
+      >
         <Controller
           control={control}
           name="smartFeaturesEnabled"

@@ -6,7 +6,7 @@ import { ListRow, ListSection, SwitchRow } from '../../ui/list.tsx';
 import { useProfile } from '../account/use-profile.ts';
 import { useSaveProfile } from '../account/use-save-profile.ts';
 import { RemindersRow } from '../reminders/reminders-row.tsx';
-import { AI_CONSENT_TEXT, getSmartFeaturesRow, MACROS_ROW } from './preference-rows.ts';
+import { AI_CONSENT_TEXTS, getSmartFeaturesRow, MACROS_ROW } from './preference-rows.ts';
 
 export function JournalSection() {
   const router = useRouter();
@@ -21,7 +21,7 @@ export function JournalSection() {
     }
     const hasAiConsent = await dialogs.requestConfirmation({
       title: 'Turn on Smart Features?',
-      message: AI_CONSENT_TEXT,
+      message: AI_CONSENT_TEXTS[profile.role],
       confirmLabel: 'Agree',
       cancelLabel: 'Not now',
     });

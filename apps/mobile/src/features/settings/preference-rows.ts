@@ -10,5 +10,14 @@ export function getSmartFeaturesRow(role: Profile['role']) {
 
 export const MACROS_ROW = { icon: Calculator, tone: 'movement', title: 'Calories and macros' } as const;
 
-export const AI_CONSENT_TEXT =
-  'With Smart Features on, your meal photos are sent to Anthropic to recognise the food. When you write to the AI coach, Anthropic also receives your messages, your goals and up to 180 days of your journal, including glucose and strap data.';
+const PHOTO_DISCLOSURE =
+  'With Smart Features on, your meal photos are sent to Anthropic to recognise the food.';
+const JOURNAL_DISCLOSURE =
+  'Anthropic also receives your messages, your goals and up to 180 days of your journal, including glucose and strap data.';
+
+/** A client's consent also covers the AI coach, because it still applies after the coach link ends. */
+export const AI_CONSENT_TEXTS: Record<Profile['role'], string> = {
+  journaler: `${PHOTO_DISCLOSURE} When you write to the AI coach, ${JOURNAL_DISCLOSURE}`,
+  client: `${PHOTO_DISCLOSURE} If you later buy your own plan and write to its AI coach, ${JOURNAL_DISCLOSURE}`,
+  coach: PHOTO_DISCLOSURE,
+};

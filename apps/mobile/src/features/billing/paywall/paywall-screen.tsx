@@ -14,13 +14,7 @@ import { spacing } from '../../../ui/theme.ts';
 import { useIsCompactWindow } from '../../../ui/use-is-compact-window.ts';
 import { useCoachLinksQuery } from '../../human-coaching/link/queries.ts';
 import { PurchaseScreen } from '../purchase/purchase-screen.tsx';
-import {
-  MAX_CACHE_AGE_DAYS,
-  useEntitlement,
-  useEntitlementQuery,
-  usePlanAccess,
-  useStoreProducts,
-} from '../queries.ts';
+import { MAX_CACHE_AGE_DAYS, useEntitlement, useEntitlementQuery, usePlanAccess } from '../queries.ts';
 import { PaywallHeader } from './paywall-header.tsx';
 import { PaywallIntro } from './paywall-intro.tsx';
 
@@ -40,7 +34,6 @@ function describeLapse(subscription: Subscription | null, latestLink: CoachLink 
 
 function PlanOfferScreen() {
   const { subscription } = useEntitlement();
-  const { data: products = [] } = useStoreProducts(STORE_PLANS);
   const lapseReason = describeLapse(subscription, useCoachLinksQuery().data?.[0]);
   return (
     <PurchaseScreen
@@ -48,11 +41,7 @@ function PlanOfferScreen() {
       initialProductId={subscription?.productId ?? 'coach'}
       renderHeader={(restoreButton) => <PaywallHeader>{restoreButton}</PaywallHeader>}
     >
-      {lapseReason === null ? (
-        <PaywallIntro hasFreeTrial={products.every((product) => product.hasFreeTrial)} />
-      ) : (
-        <LapsedIntro reason={lapseReason} />
-      )}
+      {lapseReason === null ? <PaywallIntro /> : <LapsedIntro reason={lapseReason} />}
     </PurchaseScreen>
   );
 }
