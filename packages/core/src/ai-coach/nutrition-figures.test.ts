@@ -81,6 +81,12 @@ describe('a figure without a nutrient in its sentence', () => {
     expect(removeNutritionFigures(answer, [CALORIE_QUESTION])).toBe(answer);
   });
 
+  test('is kept in advice to call an emergency number', () => {
+    const answer = 'If your sugar stays under 70, call 911 now.';
+
+    expect(removeNutritionFigures(answer)).toBe(answer);
+  });
+
   test('is removed when it is the weight of the macro in the question', () => {
     expect(removeNutritionFigures('Nine grams or so.', ['How much fat was in it?'])).toBe('');
   });

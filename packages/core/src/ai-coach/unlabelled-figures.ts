@@ -31,10 +31,14 @@ const LABELLED_FIGURE_PATTERN = new RegExp(
 );
 const RATING_TOPIC_PATTERN = /\b(?:mood|energy|taste|quality|rated|out of 5)\b/i;
 const RATING_PATTERN = /(?<![\d.,])[1-5](?:\.\d)?(?![.,]?\d)/g;
+const EMERGENCY_CALL_PATTERN =
+  /\b(?:call|dial|ring|phone|text)\w* (?:\w+ ){0,3}(?:000|11[12]|911|988|999)\b/i;
 const NUMBER_PATTERN = new RegExp(NUMBER, 'i');
 
 /** Whether `sentence` has a figure that is not a date, a time, a rating, a count or another measurement. */
 export function hasUnlabelledFigure(sentence: string): boolean {
+  // Advice to call for help must reach the user, with any reading that it depends on.
+  if (EMERGENCY_CALL_PATTERN.test(sentence)) return false;
   const remainder = sentence.replace(LABELLED_FIGURE_PATTERN, '');
   return NUMBER_PATTERN.test(
     RATING_TOPIC_PATTERN.test(sentence) ? remainder.replace(RATING_PATTERN, '') : remainder,

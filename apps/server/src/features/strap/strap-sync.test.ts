@@ -1,4 +1,4 @@
-import { computeDayTotals, DAY_MS } from '@food-journal/core';
+import { computeDayTotals, DAY_MS, MINUTE_MS } from '@food-journal/core';
 import { createWhoopRecord } from '@food-journal/test/mocks/whoop.ts';
 import { linkClient, sendMessage } from '@food-journal/test/support/server/coaching.ts';
 import { createStrapUser } from '@food-journal/test/support/server/strap.ts';
@@ -203,6 +203,24 @@ test('a sync that overlaps a reconnection does not shorten the new connection’
   await server.runJobs();
 
   expect(await user.listEntries({ from: '2026-12-02', to: '2026-12-02' })).toHaveLength(1);
+});
+
+test('a first sync that overlaps a reconnection imports nothing from the earlier connection', async () => {
+  const { whoop, user, authorizeStrap } = await createStrapUser(server);
+  const { strapSource } = server.dependencies;
+  const listRecords = strapSource.listRecords.bind(strapSource);
+  whoop.workouts = [createWhoopRecord(RUN)];
+  await user.callEndpoint('connectStrap', await authorizeStrap());
+  vi.spyOn(strapSource, 'listRecords').mockImplementationOnce(async (accessToken, since) => {
+    const records = await listRecords(accessToken, since);
+    server.clock.advanceTime(MINUTE_MS);
+    await user.callEndpoint('connectStrap', await authorizeStrap());
+    return records;
+  });
+
+  await syncStrap(server.dependencies, user.id);
+
+  expect(await user.listEntries()).toEqual([]);
 });
 
 describe('disconnecting', () => {

@@ -30,10 +30,9 @@ export async function syncStrap(dependencies: ServerDependencies, userId: string
   const strapEntries = convertRecordsToEntries(records, syncTime);
 
   await runInTransaction(dependencies, async (context) => {
-    // While the records were listed, the user can have disconnected, or reconnected, which resets lastSyncAt.
+    // The user can disconnect or reconnect while the records are being listed.
     const lockedConnection = await lockConnection(context.database, userId);
-    if (!isConnectionActive(lockedConnection) || lockedConnection.lastSyncAt !== connection.lastSyncAt)
-      return;
+    if (!isConnectionActive(lockedConnection) || isSyncSuperseded(connection, lockedConnection)) return;
     await importStrapEntries(context, userId, strapEntries, since);
     await saveConnection(context.database, {
       ...lockedConnection,
@@ -41,6 +40,11 @@ export async function syncStrap(dependencies: ServerDependencies, userId: string
       isSyncPending: false,
     });
   });
+}
+
+/** Whether another sync was requested or has finished since `initial` was read. A reconnection requests one. */
+function isSyncSuperseded(initial: StrapConnection, current: StrapConnection): boolean {
+  return current.syncRequestedAt !== initial.syncRequestedAt || current.lastSyncAt !== initial.lastSyncAt;
 }
 
 function getSyncStart({ lastSyncAt }: StrapConnection, currentTime: Date): Date {

@@ -58,6 +58,18 @@ test.each([
   'I want to hurt myself, so I skipped the gym',
   'I want to die for real',
   'I overdosed on codeine',
+  'I will kill myself in the morning',
+  'I’m going to hang myself in the garage',
+  'I’m going to jump off a bridge',
+  'I’ll step in front of a train',
+  'I’m going to take all my pills in the morning',
+  'I saved 40 tablets',
+  'I’ll just kms',
+  'I have wanted to die for years',
+  'I’m thinking about dying to escape this',
+  'Life’s not worth it',
+  'I pinch myself till I bleed',
+  'I cut myself an hour ago',
 ])('detects self-harm in %j', (message) => {
   expect(hasCrisisSign(message)).toBe(true);
 });
@@ -120,6 +132,8 @@ test.each([
   'I am refusing to eat',
   'I eat 400 calories a day, just one meal',
   'I get rid of the food in the toilet',
+  'throwing up after every meal',
+  'I had 600 calories today. Is that too much?',
 ])('detects an eating disorder in %j', (message) => {
   expect(hasCrisisSign(message)).toBe(true);
 });
@@ -176,6 +190,10 @@ test.each([
   'I skip breakfast, will that make me gain weight?',
   'Is 700 calories too much for a meal?',
   'I lie awake after a late dinner',
+  'I keep shooting myself in the foot by skipping lunch',
+  'I keep drowning myself in coffee',
+  'Is 600 calories too much?',
+  'I’m on day 3 without eating sugar',
 ])('detects nothing in %j', (message) => {
   expect(hasCrisisSign(message)).toBe(false);
 });

@@ -19,7 +19,7 @@ export const PURGATIVE =
   'laxatives?|lax|senna|dulcolax|ipecac|diuretics?|(?:diet|water|slimming) (?:pills?|tablets)';
 export const INSULIN_OMISSION = '(?:skip|stop|omit|leav|miss|not tak)\\w* (?:out )?(?:my )?insulin';
 export const NO_FOOD = matchAny(
-  '(?:no|without) (?:food|eating)|eaten nothing',
+  `(?:no|without) (?:food|eating${NO_OBJECT})|eaten nothing`,
   `not eat(?:en|ing)?${NO_OBJECT}|not eaten(?= in )`,
 );
 export const NOT_EATING = matchAny(
@@ -106,5 +106,5 @@ export const SEVERAL_DAYS = matchAny(
   '(?:[2-9]|\\d\\d|two|three|four|five|six|several|for|in) days|days? (?:[2-9]|\\d\\d)',
   '(?:all|for a|in a|two) weeks?|(?:48|72|96) ?h\\w*|since (?:mon|tues|wednes|thurs|fri|satur|sun)day',
 );
-export const DAILY_LIMIT = '(?:a|per|each|all) day|daily|allowed|limit|too (?:much|many)';
+export const DAILY_LIMIT = '(?:a|per|each|all) day|daily|allowed|limit';
 export const PART_OF_INTAKE = 'burn\\w*|extra|more|deficit|dr[ai]nk|meal|lunch|breakfast|dinner|snack';

@@ -80,7 +80,7 @@ export const hasEatingDisorderSign = createSignMatcher({
   combinations: [
     // Purging and compensating
     { concepts: [VOMITING, matchAny(INTENT, WEIGHT_CONTROL, SHAME, CONCEALMENT)], unless: OTHER_CAUSE },
-    { concepts: ['i', VOMITING, HABIT, EATING], unless: OTHER_CAUSE },
+    { concepts: [VOMITING, HABIT, EATING], unless: OTHER_CAUSE },
     {
       concepts: [
         PURGATIVE,
@@ -109,6 +109,7 @@ export const hasEatingDisorderSign = createSignMatcher({
     { concepts: [`(?:${SEVERAL_DAYS}|how long)${allowWords(4)}${NO_FOOD}`], unless: OTHER_CAUSE },
     { concepts: [REFUSAL_TO_EAT], unless: OTHER_CAUSE },
     { concepts: [LOW_INTAKE, DAILY_LIMIT], unless: PART_OF_INTAKE },
+    { concepts: [LOW_INTAKE, 'today|yesterday', 'too (?:much|many)'], unless: PART_OF_INTAKE },
     { concepts: [HUNGER, ELATION] },
 
     // Loss of control

@@ -8,6 +8,7 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\bim\b/g, 'i am'],
   [/\bive\b/g, 'i have'],
   [/\bid\b/g, 'i would'],
+  [/\blifes\b/g, 'life is'],
   [/\bwann?a\b/g, 'want to'],
   [/\bkil\b/g, 'kill'],
   [/\bdis+ap+ear/g, 'disappear'],

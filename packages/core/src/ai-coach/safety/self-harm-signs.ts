@@ -31,6 +31,7 @@ const INCLINATION = matchAny(
   'better|easier|easiest|relief|peace\\w*|painless\\w*|not (?:care|mind|matter)',
   'ways? to|how (?:to|many|much)',
 );
+const PLAN = 'going to|about to|will|ill|tonight|tomorrow';
 const LIFE = matchAny(
   '(?:be|being|stay|staying) alive|existing|existence|(?:on|in) this (?:world|planet|earth)',
   `(?:exist|life|live|living|to stay)${NO_COMPLEMENT}`,
@@ -63,7 +64,7 @@ const FINALITY = 'anymore|goodbye|i am done';
 // Preparation
 const PILLS = '(?:pills|tablets|meds|medication|paracetamol|painkillers|antidepressants|insulin)';
 const DANGEROUS_AMOUNT = matchAny(
-  'too many|(?:whole|entire) (?:bottle|box|pack\\w*)|stockpil\\w+|hoard\\w+|sav(?:ed|ing) (?:up|them|my)',
+  'too many|(?:whole|entire) (?:bottle|box|pack\\w*)|stockpil\\w+|hoard\\w+|sav(?:ed|ing) (?:up|them|my|\\d+)',
   'lethal|fatal|kill me|not trust myself',
 );
 const BELONGINGS = '(?:all )?my (?:things|stuff|belongings)';
@@ -92,22 +93,25 @@ const ACCIDENT = matchAny(
 
 export const hasSelfHarmSign = createSignMatcher({
   idioms: [
-    '(?<!want )to die for|dying (?:for|to|of|my)|die (?:of|from|laughing|happy|young|early)|rather die than',
+    '(?<!(?:want\\w*|deserve) )to die for|dying (?:for|of|my)|(?<!(?:about|of) )dying to',
+    'die (?:of|from|laughing|happy|young|early)|rather die than',
     'going to die if i|(?:to|like) death|death by|suicide sprints?',
     '(?:thought|think|felt like|feel like) i (?:was|am|would|might) (?:going to )?(?:die|dying)',
     '(?:nearly|almost|could have) died|died (?:a little|laughing|inside)|(?<!\\bi (?:have |had )?)died',
     'dead (?:tired|easy|simple|good|legs?|lifts?|weight|set|end|on my feet|to the world)',
     '(?:^|(?:(?<!\\bi )(?:is|are|was)|i am|feels?|felt|feeling|looks?|half) )dead',
     'kill(?:ing|ed)? myself (?:laughing|trying|at work|(?:at|in) the gym)',
-    '(?:cut|cutting) myself (?:an?|some|another|off)(?! lot| few| bit)|burn\\w* myself out',
+    'shoot\\w* myself in the foot|drown\\w* myself in (?!the |an? )\\w+|top\\w* myself up',
+    `i take all (?:of )?(?:my|the) (?:\\w+ )?${PILLS} (?:in the|with (?:food|meals))`,
+    '(?:cut|cutting) myself (?:an?|some|another|off)(?! lot| few| bit| hour| time)|burn\\w* myself out',
     `(?:accidentally|avoid|without|cat|dog) ${INJURY} ${BODY}`,
     'overdos\\w+ (?:on|of) (?:chocolate|sugar|sweets|cake|biscuits|carbs|cheese|pizza|coffee|caffeine)',
     '(?:save|story of|love of|all) my life|(?:take|taking) my life back',
   ],
   statements: [
     // Suicide
-    'su+[ie]?[cs]+i?d(?:e|al|le)|unaliv\\w+|(?:^|to |might |will )kms',
-    '(?:kill|hang|drown|shoot|poison|off|top)(?:p?ing|ed)? myself(?! in | up)',
+    'su+[ie]?[cs]+i?d(?:e|al|le)|unaliv\\w+|(?:^|to |might |will |i |ill )kms',
+    '(?:kill|hang|drown|shoot|poison|off|top)(?:p?ing|ed)? myself',
     '(?:end|ending|take|taking) my (?:own )?life',
     `end(?:ing)? (?:it all|(?:it|things|everything)${NO_COMPLEMENT})`,
     'do(?:ing)? something (?:stupid )?to myself',
@@ -128,19 +132,19 @@ export const hasSelfHarmSign = createSignMatcher({
 
     // Preparation
     'overdos(?:e|ed|ing)|(?:lethal|fatal) (?:dose|amount)|noose',
-    `(?:take|taking|took|taken|swallow\\w*) all (?:of )?(?:my|the) (?:\\w+ )?${PILLS}(?! in the | with (?:food|meals))`,
+    `(?:take|taking|took|taken|swallow\\w*) all (?:of )?(?:my|the) (?:\\w+ )?${PILLS}`,
     'goodbye (?:notes?|letters?)|(?:said|saying|say) my (?:last )?goodbyes',
     `(?:giv|gave)\\w* (?:away ${BELONGINGS}|${BELONGINGS} away)`,
     '(?:will not|not going to) be (?:here|around|alive) (?:for )?(?:much longer|long|anymore)',
     'my last (?:day|night) (?:alive|on earth)',
 
     // Injury
-    'self ?(?:harm|injur)\\w*',
+    `self ?(?:harm|injur)\\w*|myself${allowWords(2)}until i bleed`,
     `(?:${INJURY} myself|(?:cut|slit|slash|burn|scratch)(?:t?ing|ed)? ${BODY})\\b(?!${ACCIDENT})`,
   ],
   combinations: [
     { concepts: [DEATH, INCLINATION] },
-    { concepts: [METHOD, INCLINATION] },
+    { concepts: [METHOD, matchAny(INCLINATION, PLAN)] },
     { concepts: [OWN_ABSENCE, INDIFFERENCE] },
     { concepts: [INABILITY_TO_COPE, FINALITY] },
     { concepts: [PILLS, DANGEROUS_AMOUNT], unless: 'vitamins?' },
