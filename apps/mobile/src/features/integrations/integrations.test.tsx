@@ -50,17 +50,17 @@ function captureQueryIntervals(intervalMs: number): () => void {
   };
 }
 
-/** Delays the next upload of readings until `finish`, which resolves when the server has stored them. */
-function delayNextUpload() {
-  let sendUpload: (() => Promise<void>) | undefined;
+/** Delays the next `method` request for readings until `finish`, which resolves when the server has answered. */
+function delayNextRequest(method: 'POST' | 'DELETE') {
+  let sendRequest: (() => Promise<void>) | undefined;
   jest.spyOn(globalThis, 'fetch').mockImplementation((url, request) => {
-    const isUpload = request.method === 'POST' && String(url).endsWith('/v1/glucose-readings');
-    if (!isUpload || sendUpload !== undefined) return originalFetch(url, request);
+    const isMatch = request.method === method && String(url).endsWith('/v1/glucose-readings');
+    if (!isMatch || sendRequest !== undefined) return originalFetch(url, request);
     return new Promise((resolve) => {
-      sendUpload = async () => resolve(await originalFetch(url, request));
+      sendRequest = async () => resolve(await originalFetch(url, request));
     });
   });
-  return { hasStarted: () => sendUpload !== undefined, finish: () => sendUpload() };
+  return { hasStarted: () => sendRequest !== undefined, finish: () => sendRequest() };
 }
 
 afterEach(() => {
@@ -206,7 +206,7 @@ describe('the health store', () => {
   });
 
   test('disconnecting during an upload also removes that upload', async () => {
-    const upload = delayNextUpload();
+    const upload = delayNextRequest('POST');
     const { user } = await renderApp({ dependencies: createPhone(), path: '/health-store' });
     await pressButton('Connect Apple Health');
     await waitFor(() => expect(upload.hasStarted()).toBe(true));
@@ -216,6 +216,23 @@ describe('the health store', () => {
 
     await screen.findByRole('button', { name: 'Connect Apple Health' });
     expect(await countReadings(user)).toBe(0);
+  });
+
+  test('resuming the app during a removal starts no sync', async () => {
+    const dependencies = createPhone();
+    const removal = delayNextRequest('DELETE');
+    await renderApp({ dependencies, path: '/health-store' });
+    await pressButton('Connect Apple Health');
+    await screen.findByText(/Connected · synced/);
+    await pressButton('Disconnect');
+    await waitFor(() => expect(removal.hasStarted()).toBe(true));
+    const getAccess = jest.spyOn(dependencies.healthStore, 'getAccess');
+
+    resumeApp();
+    await removal.finish();
+
+    await screen.findByRole('button', { name: 'Connect Apple Health' });
+    expect(getAccess).not.toHaveBeenCalled();
   });
 
   test('Today reports that access has ended', async () => {

@@ -19,6 +19,7 @@ const STATE_STORAGE_KEY = 'glucose-sync';
 const STATE_QUERY_KEY = ['glucose-sync-state'];
 const SUMMARY_QUERY_KEY = [...DERIVED_FROM_JOURNAL_KEY, 'glucose-summary'];
 const SYNC_QUERY_KEY = ['glucose-sync'];
+const DISCONNECTION_MUTATION_KEY = ['glucose-disconnection'];
 /** Mutations of one scope run in order, so an upload in flight cannot arrive after a removal. */
 const WRITE_SCOPE = { id: 'glucose' };
 
@@ -64,6 +65,8 @@ async function runSync(
   context: Omit<GlucoseSyncContext, 'saveState'>,
   signal: AbortSignal,
 ): Promise<null> {
+  // A disconnection cancels only the sync that is running when it starts.
+  if (scope.queryClient.isMutating({ mutationKey: DISCONNECTION_MUTATION_KEY }) > 0) return null;
   const state = await scope.queryClient.query(createStateQuery(scope));
   if (state === null) return null;
 
@@ -156,6 +159,7 @@ export function useOpenHealthSettings() {
 export function useDisconnectHealthStore() {
   const scope = useAccount();
   return useMutation({
+    mutationKey: DISCONNECTION_MUTATION_KEY,
     scope: WRITE_SCOPE,
     onMutate: () => scope.queryClient.cancelQueries({ queryKey: SYNC_QUERY_KEY }),
     async mutationFn({ shouldRemoveData }: { shouldRemoveData: boolean }) {
