@@ -2,13 +2,21 @@ import type { Profile } from '@food-journal/core';
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { filterMutationsByName, type Mutation } from '../../outbox/mutation.ts';
+import { clearPendingDeletion } from './data/pending-deletion.ts';
 import { applyPendingProfileChanges, PROFILE_QUERY_KEY } from './profile-cache.ts';
 import { useAccount } from './scope/account-provider.tsx';
 
 /** The server's profile. The signed-in layout waits for it, so screens use `useProfile`. */
 export function useProfileQuery() {
-  const { api } = useAccount();
-  return useQuery({ queryKey: PROFILE_QUERY_KEY, queryFn: () => api.callEndpoint('getProfile', {}) });
+  const scope = useAccount();
+  return useQuery({
+    queryKey: PROFILE_QUERY_KEY,
+    async queryFn() {
+      const profile = await scope.api.callEndpoint('getProfile', {});
+      await clearPendingDeletion(scope);
+      return profile;
+    },
+  });
 }
 
 /** The profile with the user's unsent changes applied. */

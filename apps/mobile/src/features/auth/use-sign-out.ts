@@ -1,26 +1,14 @@
 import { useDependencies } from '../../dependencies/app-dependencies.ts';
 import { formatCount } from '../../format/text.ts';
 import { useAccount } from '../account/scope/account-provider.tsx';
+import { useEraseLocalAccount } from '../account/scope/use-erase-local-account.ts';
 import { useProfile } from '../account/use-profile.ts';
 import { useSession } from './session-provider.tsx';
 import { revokeSession } from './session-revocation.ts';
 
-/** Returns a function that removes the account's data and token from this phone. */
-export function useEraseLocalAccount(): () => Promise<void> {
-  const { eraseData } = useAccount();
-  const { endSession } = useSession();
-  const { clearImageCache, fileSharing } = useDependencies();
-
-  return async function eraseLocalAccount() {
-    await eraseData().finally(() => endSession({ hasExpired: false }));
-    // After endSession, because a mounted journal would cache its photos again.
-    await Promise.all([clearImageCache(), fileSharing.deleteSharedFiles()]);
-  };
-}
-
 /** Returns a function that signs out, after a warning when that would lose the account or unsent changes. */
 export function useSignOut(): () => Promise<void> {
-  const { outbox } = useAccount();
+  const scope = useAccount();
   const { email } = useProfile();
   const { session } = useSession();
   const dependencies = useDependencies();
@@ -50,9 +38,9 @@ export function useSignOut(): () => Promise<void> {
   return async function signOut() {
     if (session === null) return;
     if (email === null && !(await confirmLockout())) return;
-    const mutationCount = outbox.getMutations().length;
+    const mutationCount = scope.outbox.getMutations().length;
     if (mutationCount > 0 && !(await confirmDiscard(mutationCount))) return;
     // In this order, because a request that met the revoked session would report it as expired.
-    await eraseLocalAccount().finally(() => revokeSession(dependencies, session.token));
+    await eraseLocalAccount(scope).finally(() => revokeSession(dependencies, session.token));
   };
 }

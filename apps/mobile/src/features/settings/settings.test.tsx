@@ -7,6 +7,8 @@ import { createUser } from '@food-journal/test/support/phone/test-api.ts';
 import { waitForProfile } from '@food-journal/test/support/phone/wait-for-profile.ts';
 import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getFailureText } from '../../api/error-text.ts';
+import { listStoredUserIds } from '../../storage/account-storage.ts';
 
 async function turnOnSwitch(name: string) {
   fireEvent(await screen.findByRole('switch', { name }), 'valueChange', true);
@@ -22,6 +24,16 @@ async function createDependenciesWithReminder() {
 }
 
 const realFetch = globalThis.fetch;
+
+/** Fails the next deletion request with a network error, before or after the server has handled it. */
+function failNextDeletion(failure: 'request_lost' | 'response_lost') {
+  globalThis.fetch = async (url, request) => {
+    if (request.method !== 'DELETE') return realFetch(url, request);
+    globalThis.fetch = realFetch;
+    if (failure === 'response_lost') await realFetch(url, request);
+    throw new TypeError('Network request failed');
+  };
+}
 
 afterEach(() => {
   globalThis.fetch = realFetch;
@@ -157,6 +169,32 @@ describe('leaving', () => {
 
     await waitFor(async () => expect(await dependencies.signedOutTokenStore.readToken()).toBeNull());
     expect((await user.sendRequest('getProfile')).statusCode).toBe(401);
+  });
+
+  test('a deletion whose response is lost erases the account from the phone', async () => {
+    const { user, dependencies } = await renderApp({ path: '/delete-account' });
+    failNextDeletion('response_lost');
+
+    await pressButton('Delete my account');
+
+    await screen.findByText('Your account has been deleted.');
+    expect(await listStoredUserIds(dependencies.storage)).not.toContain(user.id);
+  });
+
+  test('a session that expires after a failed deletion keeps the account on the phone', async () => {
+    const { user, dependencies } = await renderApp({ path: '/delete-account' });
+    failNextDeletion('request_lost');
+    await pressButton('Delete my account');
+    await screen.findByText(getFailureText('network_error'));
+    await waitFor(async () =>
+      expect(await dependencies.storage.getItem(`account/${user.id}/pending-deletion`)).toBeNull(),
+    );
+    await user.callEndpoint('deleteSession', {});
+
+    await pressButton('Delete my account');
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(await listStoredUserIds(dependencies.storage)).toContain(user.id);
   });
 
   test('signing out with a pending entry warns first', async () => {

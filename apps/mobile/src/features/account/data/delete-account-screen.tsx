@@ -8,7 +8,6 @@ import { Button } from '../../../ui/button.tsx';
 import { BackHeader } from '../../../ui/header.tsx';
 import { ListRow, ListSection } from '../../../ui/list.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import { useShowToast } from '../../../ui/toast.tsx';
 import { RequestFailure } from '../../auth/fields/request-failure.tsx';
 import { StoreBillingNotice } from '../../billing/store-billing-notice.tsx';
 import { useProfile } from '../use-profile.ts';
@@ -16,10 +15,9 @@ import { useAccountDeletion } from './queries.ts';
 
 export function DeleteAccountScreen() {
   const router = useRouter();
-  const showToast = useShowToast();
   const { dialogs } = useDependencies();
   const { role } = useProfile();
-  const deletion = useAccountDeletion(() => showToast({ message: 'Your account has been deleted.' }));
+  const deletion = useAccountDeletion();
 
   async function handleDelete() {
     const isConfirmed = await dialogs.requestConfirmation({

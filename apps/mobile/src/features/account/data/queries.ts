@@ -2,10 +2,11 @@ import { EXPORT_PATHS, type ExportFormat } from '@food-journal/core';
 import { useMutation } from '@tanstack/react-query';
 import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import { useSession } from '../../auth/session-provider.tsx';
-import { useEraseLocalAccount } from '../../auth/use-sign-out.ts';
 import { useCurrentDate } from '../../journal/data/use-current-date.ts';
 import { PROFILE_QUERY_KEY } from '../profile-cache.ts';
 import { useAccount } from '../scope/account-provider.tsx';
+import { useCompleteDeletion } from '../scope/use-erase-local-account.ts';
+import { requestAccountDeletion } from './pending-deletion.ts';
 
 export function useExport() {
   const { apiUrl, fileSharing } = useDependencies();
@@ -25,11 +26,13 @@ export function useExport() {
   });
 }
 
-export function useAccountDeletion(onDeleted: () => void) {
-  const { api } = useAccount();
-  const eraseLocalAccount = useEraseLocalAccount();
+export function useAccountDeletion() {
+  const scope = useAccount();
+  const completeDeletion = useCompleteDeletion();
   return useMutation({
-    mutationFn: () => api.callEndpoint('deleteAccount', {}),
-    onSuccess: () => eraseLocalAccount().then(onDeleted),
+    mutationFn: () => requestAccountDeletion(scope),
+    onSuccess: () => completeDeletion(scope),
+    // The response can have been lost. This request shows whether the account still exists.
+    onError: () => void scope.queryClient.invalidateQueries({ queryKey: PROFILE_QUERY_KEY }),
   });
 }

@@ -13,7 +13,9 @@ import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import { subscribeToRetryTriggers } from '../../../dependencies/retry-triggers.ts';
 import type { Mutation } from '../../../outbox/mutation.ts';
 import { useSession } from '../../auth/session-provider.tsx';
+import { hasPendingDeletion } from '../data/pending-deletion.ts';
 import { openAccountScope, type AccountScope } from './account-scope.ts';
+import { useCompleteDeletion } from './use-erase-local-account.ts';
 
 const AccountContext = createContext<AccountScope | null>(null);
 
@@ -60,21 +62,28 @@ function SessionScope({ session, children }: { session: Session; children: React
 function useAccountScope(session: Session): AccountScope | null {
   const dependencies = useDependencies();
   const { endSession } = useSession();
+  const completeDeletion = useCompleteDeletion();
   const [scope, setScope] = useState<AccountScope | null>(null);
   const [openError, setOpenError] = useState<Error | null>(null);
-  const expireSession = useEffectEvent(() => endSession({ hasExpired: true }));
+
+  const handleUnauthenticated = useEffectEvent(async (openedScope: AccountScope) => {
+    if (await hasPendingDeletion(openedScope)) await completeDeletion(openedScope);
+    else await endSession({ hasExpired: true });
+  });
 
   useEffect(() => {
-    let isMounted = true;
-    // A late 401 for this session must not end the session that replaced it.
+    let hasSessionEnded = false;
+    // Only the first 401 counts, and a late one must not end the session that replaced this one.
     const opening = openAccountScope(dependencies, session, () => {
-      if (isMounted) void expireSession();
+      if (hasSessionEnded) return;
+      hasSessionEnded = true;
+      void opening.then((openedScope) => handleUnauthenticated(openedScope));
     });
     opening.then(setScope, (cause: unknown) =>
       setOpenError(new Error('Cannot read the account storage', { cause })),
     );
     return () => {
-      isMounted = false;
+      hasSessionEnded = true;
       opening.then((openedScope) => openedScope.close(), setOpenError);
     };
   }, [dependencies, session]);
