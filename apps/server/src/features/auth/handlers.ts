@@ -1,11 +1,10 @@
 import type { EndpointInput, EndpointOutput, Session } from '@food-journal/core';
-import { hash } from '@node-rs/argon2';
 import { runInTransaction } from '../../database/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { recordAttempt } from '../../http/rate-limit.ts';
 import type { PublicRequestContext, RequestContext } from '../../http/request-context.ts';
 import { enqueueSignInMail } from './jobs.ts';
-import { requirePassword, verifyPassword } from './passwords.ts';
+import { hashPassword, requirePassword, verifyPassword } from './passwords.ts';
 import { enforceClientIpLimit, enforceMailLimits, MAIL_LIMIT } from './rate-limits.ts';
 import { endOtherSessions, endSession, isSessionRecentlyVerified, startSession } from './sessions.ts';
 import {
@@ -22,7 +21,7 @@ export async function createAccount(
   { email, password, role }: EndpointInput<'createAccount'>,
 ): Promise<Session> {
   await enforceClientIpLimit(requestContext);
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
 
   return runInTransaction(requestContext, async (context) => {
     const userId = await insertUser(context, { email, passwordHash, isCoach: role === 'coach' });
@@ -80,7 +79,7 @@ export async function changePassword(
 ): Promise<void> {
   const user = await readUser(context.database, context.userId);
   if (await isCurrentPasswordRequired(context, user)) await requirePassword(context, user, currentPassword);
-  const passwordHash = await hash(newPassword);
+  const passwordHash = await hashPassword(newPassword);
 
   await runInTransaction(context, async (transaction) => {
     await updatePasswordHash(transaction.database, user.id, passwordHash);

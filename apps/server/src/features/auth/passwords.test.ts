@@ -6,9 +6,13 @@ import {
   TEST_PASSWORD,
 } from '@food-journal/test/support/server/accounts.ts';
 import { setUpTestServer } from '@food-journal/test/support/server/test-server.ts';
+import { hash } from '@node-rs/argon2';
+import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { users } from './tables.ts';
 
 const NEW_PASSWORD = 'another long password';
+const ACCENTED_PASSWORD = 'crème brûlée';
 
 const server = setUpTestServer();
 
@@ -45,6 +49,27 @@ describe('signing in', () => {
     const user = await signUp(server, 'ada@example.com');
 
     expect((await signIn(' Ada@Example.com ')).body.userId).toBe(user.id);
+  });
+
+  test.each([
+    ['NFC', 'NFD'],
+    ['NFD', 'NFC'],
+  ])('accepts a password that was set in %s and is sent in %s', async (storedForm, sentForm) => {
+    const input = { email: generateEmail(), password: ACCENTED_PASSWORD.normalize(storedForm) };
+    const { userId } = await server.createClient().callEndpoint('createAccount', input);
+
+    const response = await signIn(input.email, ACCENTED_PASSWORD.normalize(sentForm));
+
+    expect(response.body.userId).toBe(userId);
+  });
+
+  test('accepts a password whose hash was stored without normalisation', async () => {
+    const user = await signUp(server);
+    const password = ACCENTED_PASSWORD.normalize('NFD');
+    const passwordHash = await hash(password);
+    await server.dependencies.database.update(users).set({ passwordHash }).where(eq(users.id, user.id));
+
+    expect((await signIn(user.email, password)).body.userId).toBe(user.id);
   });
 
   test('answers an unknown address like an incorrect password', async () => {

@@ -12,6 +12,11 @@ interface PasswordAttempt {
   password: string;
 }
 
+/** Hashes the NFC form, because keyboards differ in how they encode an accented letter. */
+export function hashPassword(password: string): Promise<string> {
+  return hash(password.normalize('NFC'));
+}
+
 /** Returns whether `password` matches, or throws `rate_limited` after too many mismatches. */
 export async function verifyPassword(
   dependencies: ServerDependencies,
@@ -19,12 +24,15 @@ export async function verifyPassword(
 ): Promise<boolean> {
   // Counting before the check keeps concurrent guesses within the limit.
   await enforceRateLimit(dependencies, PASSWORD_FAILURE_LIMIT, subject);
+  // An older hash can be of the password as it was sent.
+  const forms = [...new Set([password.normalize('NFC'), password])];
   if (passwordHash === null) {
     // Hashing takes as long as verifying, so the response time does not reveal which addresses have an account.
-    await hash(password);
+    await Promise.all(forms.map((form) => hash(form)));
     return false;
   }
-  const isMatch = await verify(passwordHash, password);
+  const results = await Promise.all(forms.map((form) => verify(passwordHash, form)));
+  const isMatch = results.includes(true);
   if (isMatch) await refundAttempt(dependencies, PASSWORD_FAILURE_LIMIT, subject);
   return isMatch;
 }
