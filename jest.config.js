@@ -56,7 +56,7 @@ function createProject(platform) {
 export default {
   projects: [createProject('ios'), createProject('android')],
   maxWorkers: WORKER_COUNT,
-  // A worker's heap grows with each file, and a large one exits so slowly that jest reports a leak.
+  // A worker's heap grows with each file. A lower limit would restart it, and lose its caches, too often.
   workerIdleMemoryLimit: '1500MB',
   globalSetup: '<rootDir>/test/support/phone/global-setup.cjs',
   globalTeardown: '<rootDir>/test/support/phone/global-teardown.cjs',

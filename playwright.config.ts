@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { CHROMIUM_ARGS } from './test/support/browser/chromium-args.ts';
 import { findChromium } from './test/support/browser/find-chromium.ts';
 import { PHONE_VIEWPORT } from './test/support/browser/phone.ts';
 import { WORKER_COUNT } from './test/support/worker-count.js';
@@ -14,7 +15,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
     viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
     timezoneId: 'UTC',

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { generateDatabaseName } from './local-database.ts';
 
 const DATA_DIRECTORY = fileURLToPath(new URL('../../.data', import.meta.url));
 
@@ -13,7 +13,7 @@ export function prepareDevData(): { databaseName: string; photoDirectory: string
   const nameFilePath = path.join(DATA_DIRECTORY, 'database-name');
   if (!existsSync(nameFilePath)) {
     mkdirSync(DATA_DIRECTORY, { recursive: true });
-    writeFileSync(nameFilePath, `food_journal_dev_${randomUUID().slice(0, 8)}`);
+    writeFileSync(nameFilePath, generateDatabaseName('dev'));
   }
   return {
     databaseName: readFileSync(nameFilePath, 'utf8').trim(),

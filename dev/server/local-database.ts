@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
@@ -15,6 +16,11 @@ export function exitIfDatabaseIsUnreachable(error: unknown): never {
 function getServerUrl(): URL {
   const defaultUrl = `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/postgres`;
   return new URL(process.env.DATABASE_URL ?? defaultUrl);
+}
+
+/** The random suffix lets several checkouts and test runs share one PostgreSQL server. */
+export function generateDatabaseName(purpose: 'dev' | 'template' | 'test'): string {
+  return `food_journal_${purpose}_${randomUUID().slice(0, 8)}`;
 }
 
 /** Returns the address of `databaseName` on the PostgreSQL server of `DATABASE_URL`, or on the local one. */

@@ -1,23 +1,19 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { findFreePort } from '@food-journal/dev-server/find-free-port.ts';
-import { dropDatabase } from '@food-journal/dev-server/local-database.ts';
+import { dropDatabase, generateDatabaseName } from '@food-journal/dev-server/local-database.ts';
 import { startDevServer } from '@food-journal/dev-server/start-dev-server.ts';
 import { createLogger } from '@food-journal/server/logger.ts';
 import { insertTestUser } from '../server/test-user.ts';
 import { createOffsetClock, TEST_START_TIME } from '../test-clock.ts';
 import { createHttpClient } from './http-client.ts';
 
-// Long enough for a screen to show its waiting state.
-const MODEL_DELAY_MS = 700;
-
 export type LiveServer = Awaited<ReturnType<typeof startLiveServer>>;
 
 /** Starts the API and the worker on a free port and a new database, with a clock that runs from `TEST_START_TIME`. */
 export async function startLiveServer() {
-  const databaseName = `food_journal_test_${randomUUID().slice(0, 8)}`;
+  const databaseName = generateDatabaseName('test');
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'food-journal-photos-'));
   const clockOffsetMs = Date.parse(TEST_START_TIME) - Date.now();
   const mails = [];
@@ -29,7 +25,7 @@ export async function startLiveServer() {
     port: await findFreePort(),
     logger: createLogger('error'),
     clock: createOffsetClock(clockOffsetMs),
-    modelDelayMs: MODEL_DELAY_MS,
+    modelDelayMs: 0,
     onMail: (mail) => mails.push(mail),
   });
 

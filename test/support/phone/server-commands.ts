@@ -1,5 +1,6 @@
 import { generateJournal, storeJournal } from '@food-journal/demo/journal.ts';
 import type { LiveServer } from '../live/live-server.ts';
+import { resetInviteCodeLimit } from '../live/reset-invite-code-limit.ts';
 import { insertAnsweredMessage, insertUsedCount } from '../server/ai-coach.ts';
 import { insertRevokedStrapConnection } from '../server/strap-connection.ts';
 import { insertTestUser } from '../server/test-user.ts';
@@ -12,6 +13,9 @@ export const serverCommands = {
   insertUsedCount: (server: LiveServer, input) => insertUsedCount(server.dependencies, input),
   insertGeneratedJournal: ({ dependencies }: LiveServer, { userId, dayCount }) =>
     storeJournal(dependencies, userId, generateJournal(dependencies.clock, userId, dayCount), new Map()),
-  insertUser: (server: LiveServer, options) => insertTestUser(server.dependencies, options),
+  async insertUser({ dependencies }: LiveServer, options) {
+    await resetInviteCodeLimit(dependencies);
+    return insertTestUser(dependencies, options);
+  },
   listMails: (server: LiveServer, { to }) => server.mails.filter((mail) => mail.to === to),
 };

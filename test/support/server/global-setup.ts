@@ -2,6 +2,7 @@ import {
   createDatabaseIfMissing,
   dropDatabase,
   exitIfDatabaseIsUnreachable,
+  generateDatabaseName,
   getDatabaseUrl,
 } from '@food-journal/dev-server/local-database.ts';
 import { createPool } from '@food-journal/server/database/database.ts';
@@ -10,7 +11,7 @@ import { createLogger } from '@food-journal/server/logger.ts';
 
 /** Migrates the template from which each test file clones its database. */
 export default async function createTemplateDatabase(project) {
-  const templateName = `food_journal_template_${process.pid}`;
+  const templateName = generateDatabaseName('template');
   // Vitest reports an error thrown here as "No test files found".
   await createDatabaseIfMissing(templateName).catch(exitIfDatabaseIsUnreachable);
   const pool = createPool(getDatabaseUrl(templateName), createLogger('silent'));

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -6,6 +5,7 @@ import { createDevDependencies } from '@food-journal/dev-server/create-dev-depen
 import {
   createDatabaseIfMissing,
   dropDatabase,
+  generateDatabaseName,
   getDatabaseUrl,
 } from '@food-journal/dev-server/local-database.ts';
 import { createServer } from '@food-journal/server/create-server.ts';
@@ -22,7 +22,7 @@ import { insertTestUser } from './test-user.ts';
  * photo directory, a stopped clock and new fakes. To replace a dependency, assign to `server.dependencies`.
  */
 export function setUpTestServer() {
-  const databaseName = `food_journal_test_${randomUUID().slice(0, 8)}`;
+  const databaseName = generateDatabaseName('test');
   const server = {
     /** Takes the options of `insertTestUser` and returns a signed-in client. */
     async createUser(options) {
