@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useExternalStore } from '../../../ui/use-external-store.ts';
 
 /** Whether the phone has a network. The API can still be unreachable. */
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
+  return useExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
 }
 
 function subscribeToOnlineState(listener: () => void): () => void {

@@ -8,9 +8,10 @@ import {
   type LocalDate,
 } from '@food-journal/core';
 import { noop, useQueries, useQuery } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { getLoadStatus, type LoadStatus } from '../../../api/query-client.ts';
 import { hasErrorCode } from '../../../api/request-error.ts';
+import { useExternalStore } from '../../../ui/use-external-store.ts';
 import { useAccount, useQueuedMutations } from '../../account/scope/account-provider.tsx';
 import { applyPendingMutations, getMutationEntryId, type JournalEntry } from './apply-pending-mutations.ts';
 import { getEntryQueryKey } from './journal-cache.ts';
@@ -79,7 +80,7 @@ export interface EntryResult {
 export function useEntry(entryId: string): EntryResult {
   const { api, journalCache } = useAccount();
   const mutations = useQueuedMutations();
-  const weekEntry = useSyncExternalStore(journalCache.subscribe, () => journalCache.findEntry(entryId));
+  const weekEntry = useExternalStore(journalCache.subscribe, () => journalCache.findEntry(entryId));
   const query = useQuery({
     queryKey: getEntryQueryKey(entryId),
     queryFn: () => api.callEndpoint('getEntry', { id: entryId }).catch(ignoreNotFound),
@@ -97,7 +98,7 @@ export function useEntry(entryId: string): EntryResult {
 /** Whether a mutation of the entry has failed temporarily, as it does while the API is unreachable. */
 export function useHasFailedAttempt(entryId: string): boolean {
   const { outbox } = useAccount();
-  return useSyncExternalStore(outbox.subscribeToFailures, () =>
+  return useExternalStore(outbox.subscribeToFailures, () =>
     outbox
       .getMutations()
       .some((mutation) => getMutationEntryId(mutation) === entryId && outbox.hasFailedAttempt(mutation.id)),
