@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
-import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
-import { radius, useColors } from './theme.ts';
+import { radius, spacing, useColors } from './theme.ts';
 
 const PULSE_DURATION_MS = 900;
 const MIN_OPACITY = 0.55;
@@ -43,3 +43,18 @@ export function SkeletonGroup({ children, style }: SkeletonGroupProps) {
     </View>
   );
 }
+
+/** A column of skeletons, one for each card's usual height. */
+export function CardSkeletons({ heights }: { heights: number[] }) {
+  return (
+    <SkeletonGroup style={styles.cards}>
+      {heights.map((height, index) => (
+        <Skeleton key={index} height={height} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.lg },
+});

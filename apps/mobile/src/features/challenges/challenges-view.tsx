@@ -2,8 +2,9 @@ import { isChallengeActive, type LocalDate } from '@food-journal/core';
 import Flag from 'lucide-react-native/icons/flag';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { QueryFallback } from '../../ui/query-fallback.tsx';
+import { CardSkeletons } from '../../ui/skeleton.tsx';
 import { IntroductionCard } from '../insights/introduction-card.tsx';
-import { SectionPlaceholder } from '../insights/section-placeholder.tsx';
 import { useRejectedMutations } from '../journal/sync/rejected-mutations.ts';
 import { RejectionNotice } from '../journal/sync/rejection-notice.tsx';
 import { ChallengeCard } from './challenge-card.tsx';
@@ -23,10 +24,10 @@ export function ChallengesView({ onOpenDay }: ChallengesViewProps) {
   // Offline, a challenge can be started even though the list has never loaded.
   if (status === 'loading' || status === 'error') {
     return (
-      <SectionPlaceholder
+      <QueryFallback
         status={status}
-        subject="Challenges"
-        skeletonHeights={SKELETON_HEIGHTS}
+        subject="the challenges"
+        skeleton={<CardSkeletons heights={SKELETON_HEIGHTS} />}
         onRetry={refetch}
       />
     );
@@ -67,10 +68,10 @@ export function ClientChallengesView({ clientId, onOpenDay }: ChallengesViewProp
   const { challenges, today, status, refetch } = useChallenges(clientId);
   if (status !== 'ready') {
     return (
-      <SectionPlaceholder
+      <QueryFallback
         status={status}
-        subject="Challenges"
-        skeletonHeights={SKELETON_HEIGHTS}
+        subject="the challenges"
+        skeleton={<CardSkeletons heights={SKELETON_HEIGHTS} />}
         onRetry={refetch}
       />
     );

@@ -1,15 +1,12 @@
 import type { StrapIntegration } from '@food-journal/core';
 import Watch from 'lucide-react-native/icons/watch';
-import { StyleSheet } from 'react-native';
-import { getErrorText } from '../../api/error-text.ts';
 import { getLoadStatus } from '../../api/query-client.ts';
 import { useDependencies } from '../../dependencies/app-dependencies.ts';
 import { Button } from '../../ui/button.tsx';
-import { ErrorState, OfflineState } from '../../ui/error-state.tsx';
 import { BackHeader } from '../../ui/header.tsx';
+import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { Skeleton, SkeletonGroup } from '../../ui/skeleton.tsx';
-import { spacing } from '../../ui/theme.ts';
+import { CardSkeletons } from '../../ui/skeleton.tsx';
 import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 import { confirmDataRemoval, confirmDisconnection } from '../integrations/confirm-disconnection.ts';
 import { DataUseSection } from '../integrations/data-use-section.tsx';
@@ -21,32 +18,25 @@ const INTEGRATION_NAMES = { sourceName: STRAP_NAME, dataName: 'sleep and workout
 
 export function StrapScreen() {
   const query = useStrapIntegration();
-  const loadStatus = getLoadStatus(query);
   const integration = query.data;
   const status = integration?.status;
   // With large text the button follows the content, so that nobody agrees to text that is still off screen.
   const hasLargeText = useHasLargeText();
   const connectAction = (status === 'off' || status === 'error') && <ConnectAction status={status} />;
 
-  function handleRetry() {
-    void query.refetch();
-  }
-
   return (
     <Screen header={<BackHeader title={`${STRAP_NAME} strap`} />} footer={!hasLargeText && connectAction}>
       {integration && <StrapDetails integration={integration} />}
       {hasLargeText && connectAction}
       {integration && <DisconnectAction integration={integration} />}
-      {loadStatus === 'loading' && (
-        <SkeletonGroup style={styles.skeletons}>
-          <Skeleton height={220} />
-          <Skeleton height={220} />
-        </SkeletonGroup>
+      {!integration && (
+        <QueryFallback
+          status={getLoadStatus(query)}
+          subject="your strap’s status"
+          skeleton={<CardSkeletons heights={[220, 220]} />}
+          onRetry={query.refetch}
+        />
       )}
-      {loadStatus === 'offline' && (
-        <OfflineState message="Your strap’s status needs a connection." onRetry={handleRetry} />
-      )}
-      {loadStatus === 'error' && <ErrorState message={getErrorText(query.error)} onRetry={handleRetry} />}
     </Screen>
   );
 }
@@ -101,7 +91,3 @@ function DisconnectAction({ integration: { status, hasKeptEntries } }: { integra
   if (!hasKeptEntries) return null;
   return <Button {...buttonProps} label="Remove imported entries" onPress={() => void handleRemove()} />;
 }
-
-const styles = StyleSheet.create({
-  skeletons: { gap: spacing.lg },
-});

@@ -8,9 +8,9 @@ import { joinDetails } from '../../../format/text.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import type { Option } from '../../../ui/chip-group.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
-import { ErrorState, OfflineState } from '../../../ui/error-state.tsx';
 import { BackHeader } from '../../../ui/header.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
+import { QueryFallback } from '../../../ui/query-fallback.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { spacing } from '../../../ui/theme.ts';
@@ -114,28 +114,19 @@ function Day({ date, week, onOpenMonth }: DayProps) {
 }
 
 function DayStatus({ week: { status, refetch }, onOpenMonth }: Omit<DayProps, 'date'>) {
-  switch (status) {
-    case 'loading':
-      return <TimelineSkeleton />;
-    case 'offline':
-      return <OfflineState message="This week needs a connection." onRetry={() => void refetch()} />;
-    case 'error':
-      return (
-        <ErrorState
-          message="Your journal is safe, but this week couldn’t be shown."
-          onRetry={() => void refetch()}
-        />
-      );
-    case 'ready':
-      return (
-        <EmptyState
-          icon={NotebookText}
-          title="Nothing on this day"
-          message="The month view shows the days that have entries."
-          action={{ label: 'See the month', onPress: onOpenMonth }}
-        />
-      );
+  if (status !== 'ready') {
+    return (
+      <QueryFallback status={status} subject="this week" skeleton={<TimelineSkeleton />} onRetry={refetch} />
+    );
   }
+  return (
+    <EmptyState
+      icon={NotebookText}
+      title="Nothing on this day"
+      message="The month view shows the days that have entries."
+      action={{ label: 'See the month', onPress: onOpenMonth }}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ content: { gap: spacing.md } });

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { getLoadStatus } from '../../../api/query-client.ts';
 import { Button } from '../../../ui/button.tsx';
 import { BackHeader } from '../../../ui/header.tsx';
+import { QueryFallback } from '../../../ui/query-fallback.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import { Skeleton, SkeletonGroup } from '../../../ui/skeleton.tsx';
+import { CardSkeletons } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
-import { QueryFallback } from '../query-fallback.tsx';
 import { InviteCard } from './invite-card.tsx';
 import { NewInviteForm } from './new-invite-form.tsx';
 import { useInvitesQuery } from './queries.ts';
@@ -51,12 +51,6 @@ function CreatedInvite({ invite, onDismiss }: { invite: Invite; onDismiss: () =>
 }
 
 function OpenInvites({ query }: { query: ReturnType<typeof useInvitesQuery> }) {
-  const skeleton = (
-    <SkeletonGroup>
-      <Skeleton height={150} />
-    </SkeletonGroup>
-  );
-
   return (
     <View style={styles.invites}>
       <Text variant="labelStrong" color="textSecondary" role="heading">
@@ -66,7 +60,7 @@ function OpenInvites({ query }: { query: ReturnType<typeof useInvitesQuery> }) {
         <QueryFallback
           status={getLoadStatus(query)}
           subject="your invites"
-          skeleton={skeleton}
+          skeleton={<CardSkeletons heights={[150]} />}
           onRetry={query.refetch}
         />
       )}

@@ -9,6 +9,7 @@ import {
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../../ui/empty-state.tsx';
+import { QueryFallback } from '../../../ui/query-fallback.tsx';
 import { useProfile } from '../../account/use-profile.ts';
 import { ChallengeMarkBadges } from '../../challenges/challenge-mark-badges.tsx';
 import { GlucoseCard } from '../../glucose/glucose-card.tsx';
@@ -19,7 +20,6 @@ import type { TimelineRow } from '../../journal/timeline/group-timeline-rows.ts'
 import { NutritionSummary } from '../../journal/timeline/nutrition-summary.tsx';
 import { TimelineSkeleton } from '../../journal/timeline/timeline-skeleton.tsx';
 import { Timeline } from '../../journal/timeline/timeline.tsx';
-import { QueryFallback } from '../query-fallback.tsx';
 import { FeedbackControls } from './feedback-controls.tsx';
 import { OwnComments } from './own-comments.tsx';
 

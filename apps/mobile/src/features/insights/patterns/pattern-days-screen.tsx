@@ -7,11 +7,12 @@ import { useFormatter } from '../../../format/use-formatter.ts';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { BackHeader } from '../../../ui/header.tsx';
 import { ListRow, ListSection } from '../../../ui/list.tsx';
+import { QueryFallback } from '../../../ui/query-fallback.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
+import { CardSkeletons } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { useProfile } from '../../account/use-profile.ts';
-import { SectionPlaceholder } from '../section-placeholder.tsx';
 import { ComparisonCard, listGroups } from './comparison-card.tsx';
 import { describePattern, getReader } from './describe-pattern.ts';
 import { usePatternReportQuery } from './queries.ts';
@@ -42,10 +43,10 @@ export function PatternDaysScreen() {
       );
     }
     return (
-      <SectionPlaceholder
+      <QueryFallback
         status={getLoadStatus(query)}
-        subject="These days"
-        skeletonHeights={SKELETON_HEIGHTS}
+        subject="these days"
+        skeleton={<CardSkeletons heights={SKELETON_HEIGHTS} />}
         onRetry={query.refetch}
       />
     );

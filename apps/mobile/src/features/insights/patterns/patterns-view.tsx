@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { getLoadStatus } from '../../../api/query-client.ts';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { Button } from '../../../ui/button.tsx';
+import { QueryFallback } from '../../../ui/query-fallback.tsx';
+import { CardSkeletons } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { useProfile } from '../../account/use-profile.ts';
 import { useIsAiCoachAvailable } from '../../ai-coach/use-is-ai-coach-available.ts';
-import { SectionPlaceholder } from '../section-placeholder.tsx';
 import { ComparisonCard } from './comparison-card.tsx';
 import { buildCoachQuestion, describePattern, getReader } from './describe-pattern.ts';
 import { DESCRIPTIVE_SECTION_TITLE, DescriptiveCardView } from './descriptive-cards.tsx';
@@ -27,10 +28,10 @@ export function PatternsView({ clientId }: PatternsViewProps) {
   const query = usePatternReportQuery(clientId);
   if (query.data === undefined) {
     return (
-      <SectionPlaceholder
+      <QueryFallback
         status={getLoadStatus(query)}
-        subject="Patterns"
-        skeletonHeights={SKELETON_HEIGHTS}
+        subject="the patterns"
+        skeleton={<CardSkeletons heights={SKELETON_HEIGHTS} />}
         onRetry={query.refetch}
       />
     );

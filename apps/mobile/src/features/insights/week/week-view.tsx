@@ -15,11 +15,12 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../format/use-formatter.ts';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
+import { QueryFallback } from '../../../ui/query-fallback.tsx';
+import { CardSkeletons } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { useJournalWeek } from '../../journal/data/queries.ts';
 import { useCurrentDate } from '../../journal/data/use-current-date.ts';
-import { SectionPlaceholder } from '../section-placeholder.tsx';
 import { SleepCard, WaterCard } from './bar-cards.tsx';
 import { MealGlucoseCard } from './meal-glucose-card.tsx';
 import { MoodMealsCard } from './mood-meals-card.tsx';
@@ -75,10 +76,10 @@ function WeekCharts({ week, clientId, onOpenDay }: WeekViewProps & { week: DateR
   // Averages of only the pending entries would misstate a week that has not loaded.
   if (status !== 'ready') {
     return (
-      <SectionPlaceholder
+      <QueryFallback
         status={status}
-        subject="This week"
-        skeletonHeights={SKELETON_HEIGHTS}
+        subject="this week"
+        skeleton={<CardSkeletons heights={SKELETON_HEIGHTS} />}
         onRetry={refetch}
       />
     );

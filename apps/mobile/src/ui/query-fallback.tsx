@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { LoadStatus } from '../../api/query-client.ts';
-import { ErrorState, OfflineState } from '../../ui/error-state.tsx';
+import type { LoadStatus } from '../api/query-client.ts';
+import { ErrorState, OfflineState } from './error-state.tsx';
 
 interface QueryFallbackProps {
   status: LoadStatus;
