@@ -10,6 +10,7 @@ import {
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CompactFontScale } from './font-scale.tsx';
+import { HeaderDivider } from './header-divider.tsx';
 import { spacing, useColors } from './theme.ts';
 
 interface ScreenProps extends Pick<ScrollViewProps, 'onScroll'> {
@@ -49,13 +50,7 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
-
-  function handleRefresh() {
-    setIsRefreshing(true);
-    void onRefresh?.().finally(() => setIsRefreshing(false));
-  }
 
   return (
     <View
@@ -63,33 +58,16 @@ export function Screen({
     >
       <CompactFontScale>{header}</CompactFontScale>
       {isScrollable ? (
-        <KeyboardAwareScrollView
+        <ScrollingContent
           key={contentKey}
+          hasHeader={Boolean(header)}
           bottomOffset={(footer ? footerHeight : 0) + keyboardClearance}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="interactive"
+          onRefresh={onRefresh}
           onScroll={onScroll}
-          scrollEventThrottle={16}
-          refreshControl={
-            onRefresh && (
-              <RefreshControl
-                refreshing={isRefreshing}
-                onRefresh={handleRefresh}
-                tintColor={colors.accent}
-                colors={[colors.accent]}
-                progressBackgroundColor={colors.surface}
-              />
-            )
-          }
-          style={styles.fill}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: spacing.xxl + (footer ? 0 : bottomInset) },
-            contentStyle,
-          ]}
+          contentStyle={[{ paddingBottom: spacing.xxl + (footer ? 0 : bottomInset) }, contentStyle]}
         >
           {children}
-        </KeyboardAwareScrollView>
+        </ScrollingContent>
       ) : (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
@@ -105,6 +83,64 @@ export function Screen({
           <CompactFontScale>{footer}</CompactFontScale>
         </KeyboardStickyView>
       ) : null}
+    </View>
+  );
+}
+
+interface ScrollingContentProps extends Pick<
+  ScreenProps,
+  'onRefresh' | 'onScroll' | 'contentStyle' | 'children'
+> {
+  hasHeader: boolean;
+  /** The height to keep visible between the focused input and the keyboard. */
+  bottomOffset: number;
+}
+
+function ScrollingContent({
+  hasHeader,
+  bottomOffset,
+  onRefresh,
+  onScroll,
+  contentStyle,
+  children,
+}: ScrollingContentProps) {
+  const colors = useColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  function handleRefresh() {
+    setIsRefreshing(true);
+    void onRefresh?.().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <View style={styles.fill}>
+      <KeyboardAwareScrollView
+        bottomOffset={bottomOffset}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        onScroll={(event) => {
+          setIsScrolled(event.nativeEvent.contentOffset.y > 0);
+          onScroll?.(event);
+        }}
+        scrollEventThrottle={16}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={handleRefresh}
+              tintColor={colors.accent}
+              colors={[colors.accent]}
+              progressBackgroundColor={colors.surface}
+            />
+          )
+        }
+        style={styles.fill}
+        contentContainerStyle={[styles.content, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {hasHeader && isScrolled && <HeaderDivider />}
     </View>
   );
 }

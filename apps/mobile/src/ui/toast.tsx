@@ -4,6 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import type { Action } from './button.tsx';
+import { CompactFontScale } from './font-scale.tsx';
 import { Text } from './text.tsx';
 import { radius, shadows, sizes, spacing, TRANSITION_MS, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -55,7 +56,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {children}
       {toast && (
         <ToastOverlay>
-          <ToastView toast={toast} onDismiss={() => setToast(null)} />
+          <CompactFontScale>
+            <ToastView toast={toast} onDismiss={() => setToast(null)} />
+          </CompactFontScale>
         </ToastOverlay>
       )}
     </SetToastContext>

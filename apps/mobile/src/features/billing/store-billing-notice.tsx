@@ -1,6 +1,6 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { Notice } from '../../ui/notice.tsx';
-import { getProductName, STORE_NAMES } from './labels.ts';
+import { STORE_NAMES } from './labels.ts';
 import { useEntitlement } from './queries.ts';
 import { useOpenStoreSubscriptions } from './use-open-store-subscriptions.ts';
 
@@ -14,7 +14,7 @@ export function StoreBillingNotice() {
     <Notice
       icon={CreditCard}
       tone="mood"
-      title={`Your subscription to ${getProductName(subscription.productId)} still renews`}
+      title="Your subscription still renews"
       message={`We can’t stop it for you. Cancel it in ${STORE_NAMES[subscription.store]} so that you aren’t charged again.`}
       actions={[{ label: 'Manage subscription', onPress: () => openStoreSubscriptions(subscription) }]}
     />

@@ -84,6 +84,6 @@ export function useChallengeSubtitle({ startedOn, endedOn, waterGoalMl }: Challe
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   titles: { flex: 1 },
 });

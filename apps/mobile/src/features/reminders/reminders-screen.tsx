@@ -71,7 +71,7 @@ function ReminderControls({ settings }: { settings: ReminderSettings }) {
       <ListSection title="After a meal">
         <SwitchRow
           icon={Smile}
-          tone="glucose"
+          tone="mood"
           title="How do you feel?"
           subtitle="A moment to reflect on it"
           isOn={afterMeal.isEnabled}

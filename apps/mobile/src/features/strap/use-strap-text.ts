@@ -24,7 +24,7 @@ export function useStrapText({ status, lastSyncAt, isSyncing }: StrapIntegration
       return {
         statusText: 'Needs reconnecting',
         title: 'Your strap has stopped syncing',
-        message: `${STRAP_NAME} no longer accepts this connection. Reconnect, and we’ll catch up on what was missed.`,
+        message: `${STRAP_NAME} no longer accepts this connection. Reconnect, and we’ll catch up.`,
       };
     case 'connected':
       if (lastSyncAt !== null) {

@@ -1,7 +1,7 @@
 import { MAX_TEXT_LENGTH } from '@food-journal/core';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { MAX_FONT_SCALE } from '../font-scale.tsx';
+import { useMaxFontScale } from '../font-scale.tsx';
 import { IconButton } from '../icon-button.tsx';
 import { radius, sizes, spacing, typography, useColors } from '../theme.ts';
 
@@ -31,6 +31,7 @@ export function MessageComposer({
   isLocked = false,
 }: MessageComposerProps) {
   const colors = useColors();
+  const maxFontScale = useMaxFontScale();
   const body = value.trim();
   const backgroundColor = isLocked ? colors.surfaceMuted : colors.surface;
   return (
@@ -45,7 +46,7 @@ export function MessageComposer({
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         style={[styles.input, { color: colors.text }]}
       />
       <IconButton

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Button } from '../button.tsx';
+import { HeaderDivider } from '../header-divider.tsx';
 import { Text } from '../text.tsx';
 import { spacing, useColors } from '../theme.ts';
 
@@ -68,19 +69,22 @@ export function MessageList<Message extends { id: string }>({
   }
 
   return (
-    <FlatList
-      ref={listRef}
-      inverted
-      data={messages}
-      keyExtractor={(message) => message.id}
-      renderItem={({ item, index }) => renderRow(item, messages[index + 1])}
-      onLayout={(event) => (listHeightRef.current = event.nativeEvent.layout.height)}
-      onEndReached={handleEndReached}
-      ListFooterComponent={<PagingStatus paging={paging} />}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <FlatList
+        ref={listRef}
+        inverted
+        data={messages}
+        keyExtractor={(message) => message.id}
+        renderItem={({ item, index }) => renderRow(item, messages[index + 1])}
+        onLayout={(event) => (listHeightRef.current = event.nativeEvent.layout.height)}
+        onEndReached={handleEndReached}
+        ListFooterComponent={<PagingStatus paging={paging} />}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+      />
+      <HeaderDivider />
+    </>
   );
 }
 

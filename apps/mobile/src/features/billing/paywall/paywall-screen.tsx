@@ -86,7 +86,7 @@ function UnverifiedPlanScreen() {
         icon={WifiOff}
         tone="neutral"
         title="Confirm your plan"
-        message={`We haven’t been able to check it for ${formatCount(MAX_CACHE_AGE_DAYS, 'day')}. Connect to the internet to carry on. Everything you logged is safe.`}
+        message={`We haven’t been able to check it for ${formatCount(MAX_CACHE_AGE_DAYS, 'day')}. Connect to the internet to carry on. Your journal is safe.`}
       >
         <View style={styles.actions}>
           <Button label="Try again" icon={RotateCw} isLoading={isFetching} onPress={() => void refetch()} />

@@ -1,4 +1,5 @@
 import type { ProductId, Subscription } from '@food-journal/core';
+import { normalizeSpaces } from '@food-journal/test/support/normalize-spaces.ts';
 import { expect, test } from 'vitest';
 import { describeOffer } from './describe-offer.ts';
 
@@ -12,7 +13,8 @@ function getTerms(id: ProductId, overrides: Partial<Subscription> = {}): string 
     renewalProductId: 'coach',
     ...overrides,
   };
-  return describeOffer({ id, displayPrice: '£5', hasFreeTrial: false }, current, () => '3 February').terms;
+  const offer = describeOffer({ id, displayPrice: '£5', hasFreeTrial: false }, current, () => '3 February');
+  return normalizeSpaces(offer.terms);
 }
 
 test('dates the first payment of a trial', () => {

@@ -1,5 +1,6 @@
 import { compareProductTiers, TRIAL_DAY_COUNT, type Subscription } from '@food-journal/core';
 import type { StoreProduct } from '../../../dependencies/billing-provider.ts';
+import { preventLineBreaks } from '../../../format/text.ts';
 import { getProductName } from '../labels.ts';
 import type { FormatDay } from '../use-format-day.ts';
 
@@ -10,7 +11,7 @@ export interface Offer {
   terms: string;
 }
 
-const RENEWAL_TERMS = 'Renews until you cancel.';
+const RENEWAL_TERMS = `Renews ${preventLineBreaks('until you cancel.')}`;
 
 /** Returns the main button and its terms for the selected product. `current` is the active subscription. */
 export function describeOffer(

@@ -46,7 +46,13 @@ function SeatUsage({ seatCount, usedSeatCount }: NonNullable<Entitlement['seats'
       {seatCount > 0 && (
         <>
           <View aria-hidden style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
-            <View style={{ flex: coveredCount / seatCount, backgroundColor: colors.accent }} />
+            <View
+              style={{
+                flex: coveredCount / seatCount,
+                borderRadius: radius.full,
+                backgroundColor: colors.accent,
+              }}
+            />
           </View>
           <Text variant="labelStrong">
             {coveredCount} of {seatCount} in use
@@ -64,5 +70,5 @@ function SeatUsage({ seatCount, usedSeatCount }: NonNullable<Entitlement['seats'
 
 const styles = StyleSheet.create({
   usage: { gap: spacing.sm },
-  track: { flexDirection: 'row', height: spacing.sm, borderRadius: radius.full, overflow: 'hidden' },
+  track: { flexDirection: 'row', height: spacing.sm, borderRadius: radius.full },
 });

@@ -2,6 +2,7 @@ import type { ClientSummary, LocalDate } from '@food-journal/core';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { HeaderDivider } from '../../../ui/header-divider.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { PhotoCachePolicyContext } from '../../journal/meal-photo.tsx';
 import { ClientCard } from './client-card.tsx';
@@ -18,6 +19,7 @@ interface ClientListProps {
 export function ClientList({ clients, currentDate, header, emptyState, onRefresh }: ClientListProps) {
   const router = useRouter();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   function handleRefresh() {
     setIsRefreshing(true);
@@ -42,10 +44,12 @@ export function ClientList({ clients, currentDate, header, emptyState, onRefresh
         windowSize={7}
         refreshing={isRefreshing}
         onRefresh={handleRefresh}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
+      {isScrolled && <HeaderDivider />}
     </PhotoCachePolicyContext>
   );
 }

@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../../ui/empty-state.tsx';
@@ -46,7 +47,7 @@ export function ClientsScreen() {
     <>
       <SeatExpiryNotice />
       {hasClients && !isOnline && (
-        <Notice tone="neutral" message="You’re offline, so this list may be out of date." />
+        <Notice icon={WifiOff} tone="neutral" message="You’re offline, so this list may be out of date." />
       )}
     </>
   );

@@ -5,9 +5,8 @@ import { getErrorText } from '../../../api/error-text.ts';
 import { Button } from '../../../ui/button.tsx';
 import { FormTextField } from '../../../ui/form-text-field.tsx';
 import { BackHeader } from '../../../ui/header.tsx';
-import { Notice } from '../../../ui/notice.tsx';
+import { Introduction } from '../../../ui/introduction.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import { Text } from '../../../ui/text.tsx';
 import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { useValidateInviteCode } from './queries.ts';
 
@@ -27,10 +26,7 @@ export function InviteCodeForm({ onValidCode }: { onValidCode: (code: string) =>
       header={<BackHeader />}
       footer={<Button label="Continue" isLoading={validation.isPending} onPress={() => void submitCode()} />}
     >
-      <Text variant="display" role="heading">
-        Enter your coach’s code
-      </Text>
-      <Text color="textSecondary">Nothing is shared until you agree.</Text>
+      <Introduction title="Enter your coach’s code" message="Nothing is shared until you agree." />
       <FormTextField
         control={control}
         name="code"
@@ -38,6 +34,7 @@ export function InviteCodeForm({ onValidCode }: { onValidCode: (code: string) =>
         icon={Ticket}
         placeholder="K7M4XQ"
         invalidMessage={`A code has ${INVITE_CODE_LENGTH} letters and numbers.`}
+        refusalMessage={validation.isError ? getErrorText(validation.error) : undefined}
         autoFocus
         autoCapitalize="characters"
         autoComplete="off"
@@ -45,7 +42,6 @@ export function InviteCodeForm({ onValidCode }: { onValidCode: (code: string) =>
         returnKeyType="go"
         onSubmitEditing={() => void submitCode()}
       />
-      {validation.isError && <Notice role="alert" message={getErrorText(validation.error)} />}
     </Screen>
   );
 }

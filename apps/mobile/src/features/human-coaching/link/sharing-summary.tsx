@@ -15,7 +15,7 @@ export function SharingSummary() {
         icon={Lock}
         tone="sleep"
         title="Only you can see"
-        subtitle="Meals and moods you mark private, your AI coach chat and your settings."
+        subtitle="Meals and moods you mark private, any AI coach chat and your settings."
       />
     </ListSection>
   );

@@ -85,7 +85,7 @@ export function ClientDay({ client, date, newEntryIds }: ClientDayProps) {
           icon={NotebookText}
           tone="neutral"
           title="No entries on this day"
-          message="Whatever they log and share appears here."
+          message="What they share appears here."
         />
       ) : (
         <Timeline

@@ -1,3 +1,4 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { joinDetails } from '../../../format/text.ts';
 import { MessageComposer } from '../../../ui/chat/message-composer.tsx';
 import { FieldError } from '../../../ui/field-error.tsx';
@@ -29,7 +30,9 @@ export function ThreadFooter({ linkId, hasEnded }: ThreadFooterProps) {
   return (
     <>
       {sending.isError && <FieldError message={STORAGE_ERROR_MESSAGE} />}
-      {!isOnline && <Notice tone="neutral" message="Offline — your message will send when connected" />}
+      {!isOnline && (
+        <Notice icon={WifiOff} tone="neutral" message="Offline — your message will send when connected" />
+      )}
       <MessageComposer
         label="Message"
         placeholder="Message"

@@ -53,7 +53,7 @@ function describeEvidence({ sleep, meal, water, movement }: LoggingGuideProps['d
   if (Math.max(sleep, meal, water, movement) < MIN_COMPARABLE_DAY_COUNT) {
     return {
       title: 'Patterns take a few weeks',
-      message: `To see what goes with mood and energy, we need at least ${formatCount(MIN_COMPARABLE_DAY_COUNT, 'day')} with a mood and something else, such as sleep. Most patterns take longer.`,
+      message: `They start with ${formatCount(MIN_COMPARABLE_DAY_COUNT, 'day')} that each have a mood entry and one more thing, such as sleep. Most take longer to show.`,
     };
   }
   return {
@@ -66,5 +66,5 @@ function describeEvidence({ sleep, meal, water, movement }: LoggingGuideProps['d
 function describeDayCount(entryType: EntryType, dayCount: number): string {
   if (entryType === 'mood')
     return dayCount === 0 ? 'Once a day is enough' : `${formatCount(dayCount, 'day')} so far`;
-  return dayCount === 0 ? 'On a day with a mood' : `${formatCount(dayCount, 'day')} with a mood so far`;
+  return dayCount === 0 ? 'Along with how you feel' : `${formatCount(dayCount, 'day')} with a mood so far`;
 }

@@ -14,6 +14,7 @@ import { Skeleton, SkeletonGroup } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { radius, spacing, useColors } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
+import { useIsCompactWindow } from '../../../ui/use-is-compact-window.ts';
 import { MealPhoto } from '../meal-photo.tsx';
 
 const CELL_PADDING = 2;
@@ -30,12 +31,13 @@ interface MonthGridProps {
 
 export function MonthGrid({ month, days, currentDate, onSelectDate }: MonthGridProps) {
   const formatter = useFormatter();
+  const isCompactWindow = useIsCompactWindow();
   const firstRowIndent = <View style={{ width: `${COLUMN_WIDTH_PERCENT * getWeekdayIndex(month.from)}%` }} />;
 
   // Seven columns leave no room for text at a larger scale.
   return (
     <CompactFontScale>
-      <View style={styles.grid}>
+      <View style={[styles.grid, isCompactWindow && styles.compactGrid]}>
         <View aria-hidden style={styles.rows}>
           {listDates(getWeekRange(month.from)).map((date) => (
             <Text key={date} variant="caption" color="textSecondary" align="center" style={styles.column}>
@@ -112,8 +114,9 @@ function DayCell({ date, day, currentDate, onPress }: DayCellProps) {
 }
 
 const styles = StyleSheet.create({
+  grid: { gap: spacing.xs, marginHorizontal: -CELL_PADDING },
   // Wider than the screen's content, so that a column is a full touch target on a 320 pt screen.
-  grid: { gap: spacing.xs, marginHorizontal: -spacing.md - CELL_PADDING },
+  compactGrid: { marginHorizontal: -spacing.md - CELL_PADDING },
   rows: { flexDirection: 'row', flexWrap: 'wrap' },
   column: { width: `${COLUMN_WIDTH_PERCENT}%`, padding: CELL_PADDING },
   tile: { aspectRatio: 0.66, borderRadius: radius.small, overflow: 'hidden', alignItems: 'flex-start' },

@@ -37,6 +37,7 @@ export function MonthSelector({ month, currentDate, onChange }: MonthSelectorPro
       <IconButton
         icon={ChevronLeft}
         label="Previous month"
+        variant="plain"
         onPress={() => onChange(getMonthRange(addDays(month.from, -1)))}
       />
       <Touchable
@@ -57,6 +58,7 @@ export function MonthSelector({ month, currentDate, onChange }: MonthSelectorPro
       <IconButton
         icon={ChevronRight}
         label="Next month"
+        variant="plain"
         isDisabled={month.to >= currentDate}
         onPress={() => onChange(getMonthRange(addDays(month.to, 1)))}
       />
@@ -75,7 +77,7 @@ export function MonthSelector({ month, currentDate, onChange }: MonthSelectorPro
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.md },
   month: {
     flex: 1,
     flexDirection: 'row',

@@ -69,7 +69,7 @@ function ResultsPlaceholder({ text, query }: { text: string; query: SearchQuery 
       icon={SearchX}
       tone="neutral"
       title="Nothing found"
-      message={`No meal or mood matches “${text}”. Try fewer or shorter words.`}
+      message={`No meal or mood matches “${text}”. Try another word.`}
     />
   );
 }
