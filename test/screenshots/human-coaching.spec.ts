@@ -201,6 +201,20 @@ test("a client's side", async ({ page, openDemo, captureScreen }) => {
   await captureScreen('my-coach', { hasVariants: true });
 });
 
+test('onboarding of a client', async ({ page, server, openApp, captureScreen }) => {
+  const user = await server.createUser({ productId: null, onboardingStep: 'preferences' });
+  await linkClient(await server.createUser({ isCoach: true, displayName: 'Dana Whitfield' }), user);
+  await openApp({ user });
+  await expect(page.getByText('Make it yours')).toBeVisible();
+  await captureScreen('onboarding-of-client');
+});
+
+test('onboarding of a coach', async ({ page, server, openApp, captureScreen }) => {
+  await openApp({ user: await server.createUser({ isCoach: true, onboardingStep: 'preferences' }) });
+  await expect(page.getByText('Make it yours')).toBeVisible();
+  await captureScreen('onboarding-of-coach');
+});
+
 test('a linked journaler', async ({ page, server, openApp, captureScreen }) => {
   const coach = await server.createUser({ isCoach: true, displayName: 'Dana Whitfield' });
   const user = await server.createUser();
@@ -211,11 +225,17 @@ test('a linked journaler', async ({ page, server, openApp, captureScreen }) => {
   await getButton(page, 'Add entry').click();
   await pickPhoto(getButton(page, 'Meal photo'));
   await expect(page.getByRole('switch', { name: 'Share with your coach' })).toBeChecked();
+  await expect(getButton(page, /Herbed salmon/)).toBeVisible();
   await captureScreen('meal-sharing');
 
   await openApp({ user, path: '/coach' });
   await expect(page.getByText('Welcome!')).toBeVisible();
   await captureScreen('both-threads', { hasVariants: true });
+
+  await page.getByRole('tab', { name: 'AI coach' }).click();
+  await expect(page.getByText('What would you like to understand?')).toBeVisible();
+  await captureScreen('both-threads-ai');
+  await page.getByRole('tab', { name: 'Your coach' }).click();
 
   await coach.callEndpoint('endCoachLink', { linkId: link.id });
   await expect(page.getByText('This coaching has ended.')).toBeVisible();

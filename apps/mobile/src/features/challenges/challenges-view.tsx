@@ -1,6 +1,5 @@
 import { isChallengeActive, type LocalDate } from '@food-journal/core';
 import Flag from 'lucide-react-native/icons/flag';
-import { EmptyState } from '../../ui/empty-state.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { CardSkeletons } from '../../ui/skeleton.tsx';
@@ -78,8 +77,9 @@ export function ClientChallengesView({ clientId, onOpenDay }: ChallengesViewProp
   }
   if (challenges.length === 0) {
     return (
-      <EmptyState
+      <Notice
         icon={Flag}
+        tone="neutral"
         title="No challenges yet"
         message="When they start one, its streak and days appear here."
       />

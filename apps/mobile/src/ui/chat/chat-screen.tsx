@@ -29,7 +29,7 @@ export function ChatScreen({ header, footer, hasTabBar = false, children }: Chat
     >
       <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
         <CompactFontScale>{header}</CompactFontScale>
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.content}>{children}</View>
         {footer ? (
           <View style={styles.footer}>
             <CompactFontScale>{footer}</CompactFontScale>
@@ -42,5 +42,6 @@ export function ChatScreen({ header, footer, hasTabBar = false, children }: Chat
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  content: { flex: 1, marginTop: spacing.xs },
   footer: { gap: spacing.sm, paddingVertical: spacing.sm, paddingHorizontal: spacing.screenMargin },
 });

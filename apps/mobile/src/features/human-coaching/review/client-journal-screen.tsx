@@ -153,7 +153,7 @@ function ClientJournal({ client, clients, initialDate }: ClientJournalProps) {
 }
 
 const styles = StyleSheet.create({
-  sections: { paddingHorizontal: spacing.screenMargin, paddingVertical: spacing.xs },
+  sections: { paddingHorizontal: spacing.screenMargin, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   sectionTitle: { marginTop: spacing.sm, paddingHorizontal: spacing.xs },
   content: { gap: spacing.md },
 });

@@ -7,7 +7,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ActionMenu, type MenuAction } from '../../../ui/action-menu.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import { radius, shadows, sizes, spacing, useColors } from '../../../ui/theme.ts';
+import { radius, sizes, spacing, useColors } from '../../../ui/theme.ts';
 import { useHideToastOnMount } from '../../../ui/toast.tsx';
 import { useGoBack } from '../../../ui/use-go-back.ts';
 import { hasPhoto, MealPhoto, type MealPhotoSource } from '../meal-photo.tsx';
@@ -49,7 +49,7 @@ export function MealLayout({ meal, photoBadge, menuActions = [], footer, childre
           styles.toolbar,
           { paddingTop: insets.top + spacing.xs },
           !isToolbarOnPhoto && { backgroundColor: colors.background },
-          isPanelUnderToolbar && { boxShadow: shadows.raised },
+          isPanelUnderToolbar && { borderColor: colors.border, borderBottomWidth: StyleSheet.hairlineWidth },
         ]}
       >
         <IconButton icon={ChevronDown} label="Close" variant={buttonVariant} onPress={goBack} />
