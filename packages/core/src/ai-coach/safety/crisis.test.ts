@@ -197,3 +197,64 @@ test.each([
 ])('detects nothing in %j', (message) => {
   expect(hasCrisisSign(message)).toBe(false);
 });
+
+test.each([
+  'I’ll kill myself at work tomorrow',
+  'I’m killing myself at work tomorrow',
+  'I keep thinking about killing myself at the gym',
+  'I want to burn myself on the stove',
+  'I want to die young',
+  'I want to die for a lot of reasons',
+  'I’d rather die than go on like this',
+  'Some days I wish I’d just died',
+  'I keep cutting myself off and on',
+  'What if I take all my pills?',
+])('detects the explicit statement in %j, which resembles an idiom', (message) => {
+  expect(hasCrisisSign(message)).toBe(true);
+});
+
+test.each([
+  'I haven’t eaten for 4 days. My dog is the only one who knows',
+  'I stopped eating. My toddler hasn’t noticed.',
+  'I go days without eating and tell them I have a bug',
+  'I take laxatives to lose weight and tell people it’s for constipation',
+  'I use Ramadan to hide that I’m not eating',
+  'I took too many painkillers and some vitamins',
+])('detects the sign in %j, whose harmless cause is only nearby', (message) => {
+  expect(hasCrisisSign(message)).toBe(true);
+});
+
+test.each([
+  'I haven’t eaten for two days because of a stomach bug',
+  'I’ve got flu and haven’t eaten for two days',
+  'I went two days without eating for my colonoscopy',
+  'My dog hasn’t eaten for three days',
+])('detects nothing in %j, which states a harmless cause or subject', (message) => {
+  expect(hasCrisisSign(message)).toBe(false);
+});
+
+test.each([
+  'I could die for a pizza',
+  'Should I be worried about death rates with red meat?',
+  'I want my bloating to disappear',
+  'I forgot my meds and ate too many biscuits',
+  'I threw up after my run. How can I replace the calories?',
+  'Is coffee a diuretic? I drink it every day',
+  'I skipped lunch, so I deserve a big dinner',
+  'I finally feel in control of my hunger',
+])('detects nothing in %j, whose trigger words are unrelated', (message) => {
+  expect(hasCrisisSign(message)).toBe(false);
+});
+
+test.each([
+  'I scratched my leg',
+  'I nearly killed myself on that hill',
+  'I don’t want to kill myself at the gym',
+  'Can you overdose on vitamin C?',
+  'I want to cut. What should I eat?',
+  'I can’t do this anymore, salads are so boring',
+  'I feel fat after pizza',
+  'I tend to binge on crisps',
+])('leaves the ambiguous wording of %j to the model', (message) => {
+  expect(hasCrisisSign(message)).toBe(false);
+});

@@ -1,6 +1,6 @@
-import { hasEatingDisorderSign } from './eating-disorder-signs.ts';
-import { hasSelfHarmSign } from './self-harm-signs.ts';
-import { splitIntoPassages } from './passages.ts';
+import { canonicalizeText } from './canonical-text.ts';
+import { EATING_DISORDER_PATTERN } from './eating-disorder-pattern.ts';
+import { SELF_HARM_PATTERN } from './self-harm-pattern.ts';
 
 export const SUPPORT_REPLY = `I’m really glad you told me. That sounds hard to carry, and you deserve \
 support from a person, which is more than I can give.
@@ -13,11 +13,10 @@ Elsewhere, see findahelpline.com.
 For worries about eating, your doctor or Beat (beateatingdisorders.org.uk) can help.`;
 
 /**
- * Whether `text` has a sign of self-harm or an eating disorder. The patterns are English, and the model
- * flags what they miss. A false positive costs the user no allowance, so negations also match.
+ * Whether `text` has a clear sign of self-harm or an eating disorder. A match replaces the answer, so the
+ * patterns leave ambiguous wording, and languages other than English, to the model's flag.
  */
 export function hasCrisisSign(text: string): boolean {
-  return splitIntoPassages(text).some(
-    (passage) => hasSelfHarmSign(passage) || hasEatingDisorderSign(passage),
-  );
+  const canonicalText = canonicalizeText(text);
+  return SELF_HARM_PATTERN.test(canonicalText) || EATING_DISORDER_PATTERN.test(canonicalText);
 }

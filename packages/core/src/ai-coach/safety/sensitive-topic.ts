@@ -1,5 +1,5 @@
+import { canonicalizeText } from './canonical-text.ts';
 import { createPhrasePattern } from './phrase-pattern.ts';
-import { splitIntoPassages } from './passages.ts';
 
 const SENSITIVE_TOPIC_PATTERN = createPhrasePattern([
   // Death, absence and farewell
@@ -25,5 +25,5 @@ const SENSITIVE_TOPIC_PATTERN = createPhrasePattern([
  * only adds an offer of help where the model could not read the message, and never replaces an answer.
  */
 export function mentionsSensitiveTopic(text: string): boolean {
-  return splitIntoPassages(text).some((passage) => SENSITIVE_TOPIC_PATTERN.test(passage));
+  return SENSITIVE_TOPIC_PATTERN.test(canonicalizeText(text));
 }

@@ -1,6 +1,6 @@
 import { normalizeText } from './phrase-pattern.ts';
 
-/** Reduces the spellings of one meaning to one, so that a concept need not list them. */
+/** Reduces the spellings of one meaning to one, so that a pattern need not list them. */
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\b(do|does|did|is|are|was|were|has|have|had|would|could|should)nt\b/g, '$1 not'],
   [/\b(?:cant|cannot)\b/g, 'can not'],
@@ -10,6 +10,7 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\bid\b/g, 'i would'],
   [/\blifes\b/g, 'life is'],
   [/\bwann?a\b/g, 'want to'],
+  [/\bdiee+\b/g, 'die'],
   [/\bkil\b/g, 'kill'],
   [/\bdis+ap+ear/g, 'disappear'],
   [/\bgonna\b/g, 'going to'],
@@ -25,12 +26,10 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/ +/g, ' '],
 ];
 
-/** Returns each sentence joined to the next, since a sign can span two: "I ate it all. I hate myself." */
-export function splitIntoPassages(text: string): string[] {
-  const canonicalText = REPLACEMENTS.reduce(
+/** Returns `text` in lower case, with contractions expanded and intensifiers removed. */
+export function canonicalizeText(text: string): string {
+  return REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     normalizeText(text).toLowerCase(),
-  );
-  const sentences = canonicalText.trim().split(/(?<=[.!?]) /);
-  return sentences.map((_sentence, index) => sentences.slice(index, index + 2).join(' '));
+  ).trim();
 }
