@@ -1,6 +1,6 @@
 import { MINUTE_MS, type Clock } from '@food-journal/core';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { useExternalStore } from '../ui/use-external-store.ts';
 import { useDependencies } from './app-dependencies.ts';
 
 /** Returns `select` of the current time, and renders again when it changes. It must return a primitive. */
@@ -8,7 +8,7 @@ export function useTimeSelector<Value extends boolean | number | string | null>(
   select: (now: Date) => Value,
 ): Value {
   const { clock } = useDependencies();
-  return useExternalStore(
+  return useSyncExternalStore(
     (listener) => subscribeToTimeChanges(clock, listener),
     () => select(clock.getCurrentTime()),
   );

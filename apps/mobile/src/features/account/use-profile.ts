@@ -1,7 +1,7 @@
 import type { Profile } from '@food-journal/core';
 import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 import { filterMutationsByName, type Mutation } from '../../outbox/mutation.ts';
-import { useExternalStore } from '../../ui/use-external-store.ts';
 import { clearPendingDeletion } from './data/pending-deletion.ts';
 import { applyPendingProfileChanges, PROFILE_QUERY_KEY } from './profile-cache.ts';
 import { useAccount } from './scope/account-provider.tsx';
@@ -24,7 +24,7 @@ export function useProfile(): Profile {
   const { data: profile } = useProfileQuery();
   const { outbox } = useAccount();
   // A string compares by value, so the many components that read the profile ignore every other mutation.
-  const mutationsJson = useExternalStore(outbox.subscribe, () =>
+  const mutationsJson = useSyncExternalStore(outbox.subscribe, () =>
     JSON.stringify(filterMutationsByName(outbox.getMutations(), 'updateProfile')),
   );
   if (profile === undefined) throw new Error('useProfile requires useProfileQuery to have data');

@@ -1,10 +1,17 @@
 import type { Session } from '@food-journal/core';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { useDependencies } from '../../../dependencies/app-dependencies.ts';
 import { subscribeToRetryTriggers } from '../../../dependencies/retry-triggers.ts';
 import type { Mutation } from '../../../outbox/mutation.ts';
-import { useExternalStore } from '../../../ui/use-external-store.ts';
 import { useSession } from '../../auth/session-provider.tsx';
 import { hasPendingDeletion } from '../data/pending-deletion.ts';
 import { openAccountScope, type AccountScope } from './account-scope.ts';
@@ -21,7 +28,7 @@ export function useAccount(): AccountScope {
 /** The account's unsent and rejected mutations, oldest first. */
 export function useQueuedMutations(): readonly Mutation[] {
   const { outbox } = useAccount();
-  return useExternalStore(outbox.subscribe, outbox.getMutations);
+  return useSyncExternalStore(outbox.subscribe, outbox.getMutations);
 }
 
 /** Renders `children` while a session exists, once its cache and outbox are restored. */

@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
-import { useExternalStore } from '../../../ui/use-external-store.ts';
+import { useSyncExternalStore } from 'react';
 
 /** Whether the phone has a network. The API can still be unreachable. */
 export function useIsOnline(): boolean {
-  return useExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
+  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
 }
 
 function subscribeToOnlineState(listener: () => void): () => void {

@@ -8,10 +8,9 @@ import {
   type LocalDate,
 } from '@food-journal/core';
 import { noop, useQueries, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { getLoadStatus, type LoadStatus } from '../../../api/query-client.ts';
 import { hasErrorCode } from '../../../api/request-error.ts';
-import { useExternalStore } from '../../../ui/use-external-store.ts';
 import { useAccount, useQueuedMutations } from '../../account/scope/account-provider.tsx';
 import { applyPendingMutations, getMutationEntryId, type JournalEntry } from './apply-pending-mutations.ts';
 import { getEntryQueryKey } from './journal-cache.ts';
@@ -49,7 +48,7 @@ export function useWeekQuery(localDate: LocalDate, clientId?: string): JournalWe
   };
 }
 
-/** `useWeekQuery` for a visible week. An own week also prefetches its neighbours and follows recognition. */
+/** `useWeekQuery` for a screen. An own week also prefetches its neighbours and follows recognition. */
 export function useJournalWeek(localDate: LocalDate, clientId?: string): JournalWeek {
   const { userId } = useAccount();
   const isOwnJournal = (clientId ?? userId) === userId;
@@ -80,7 +79,7 @@ export interface EntryResult {
 export function useEntry(entryId: string): EntryResult {
   const { api, journalCache } = useAccount();
   const mutations = useQueuedMutations();
-  const weekEntry = useExternalStore(journalCache.subscribe, () => journalCache.findEntry(entryId));
+  const weekEntry = useSyncExternalStore(journalCache.subscribe, () => journalCache.findEntry(entryId));
   const query = useQuery({
     queryKey: getEntryQueryKey(entryId),
     queryFn: () => api.callEndpoint('getEntry', { id: entryId }).catch(ignoreNotFound),
@@ -98,7 +97,7 @@ export function useEntry(entryId: string): EntryResult {
 /** Whether a mutation of the entry has failed temporarily, as it does while the API is unreachable. */
 export function useHasFailedAttempt(entryId: string): boolean {
   const { outbox } = useAccount();
-  return useExternalStore(outbox.subscribeToFailures, () =>
+  return useSyncExternalStore(outbox.subscribeToFailures, () =>
     outbox
       .getMutations()
       .some((mutation) => getMutationEntryId(mutation) === entryId && outbox.hasFailedAttempt(mutation.id)),

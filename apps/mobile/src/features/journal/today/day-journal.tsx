@@ -4,7 +4,6 @@ import {
   filterEntriesByType,
   selectReadingsOfDate,
   type Entry,
-  type GlucoseReading,
   type LocalDate,
   type MealEntry,
 } from '@food-journal/core';
@@ -16,7 +15,7 @@ import { GlucoseCard } from '../../glucose/glucose-card.tsx';
 import { MealResponseBadge } from '../../glucose/meal-response-badge.tsx';
 import { useCoachFeedback } from '../../human-coaching/feedback/queries.ts';
 import { ReceivedFeedback } from '../../human-coaching/feedback/received-feedback.tsx';
-import type { JournalEntry } from '../data/apply-pending-mutations.ts';
+import { useWeekQuery } from '../data/queries.ts';
 import type { TimelineRow } from '../timeline/group-timeline-rows.ts';
 import { NutritionSummary } from '../timeline/nutrition-summary.tsx';
 import { Timeline } from '../timeline/timeline.tsx';
@@ -25,16 +24,15 @@ import { useStableValue } from './use-stable-value.ts';
 
 interface DayJournalProps {
   date: LocalDate;
-  weekEntries: readonly JournalEntry[];
-  glucoseReadings: readonly GlucoseReading[];
   isHidden: boolean;
 }
 
 /** The glucose line, nutrition totals and timeline of one day; nothing for a day without any. */
-export function DayJournal({ date, weekEntries, glucoseReadings, isHidden }: DayJournalProps) {
+export function DayJournal({ date, isHidden }: DayJournalProps) {
   const { volumeUnit, showMacros } = useProfile();
   const openEntry = useOpenEntry();
   const { comments, reactions } = useCoachFeedback(date);
+  const { entries: weekEntries, glucoseReadings } = useWeekQuery(date);
   const entries = weekEntries.filter((entry) => entry.localDate === date);
   const meals = useStableValue(filterEntriesByType(entries, 'meal'));
   const mealResponses = computeMealResponses(glucoseReadings, meals);
@@ -56,7 +54,7 @@ export function DayJournal({ date, weekEntries, glucoseReadings, isHidden }: Day
 
   if (entries.length === 0 && selectReadingsOfDate(glucoseReadings, date).length === 0) return null;
   return (
-    <View aria-hidden={isHidden} style={styles.day}>
+    <View style={isHidden ? styles.hidden : styles.day}>
       <GlucoseCard date={date} readings={glucoseReadings} meals={meals} />
       {showMacros && <NutritionSummary entries={entries} />}
       {entries.length > 0 && (
@@ -76,4 +74,5 @@ export function DayJournal({ date, weekEntries, glucoseReadings, isHidden }: Day
 
 const styles = StyleSheet.create({
   day: { gap: spacing.md },
+  hidden: { display: 'none' },
 });

@@ -53,7 +53,7 @@ export function TodayContent({ date, pastDate, currentDate, onSelectDate }: Toda
       <HealthAccessNotice />
       <StrapReconnectNotice />
       {entries.length > 0 && <ConnectionNotice status={week.status} onRetry={retry} />}
-      <PrerenderedDays selectedDate={date} currentDate={currentDate} week={week} />
+      <PrerenderedDays selectedDate={date} currentDate={currentDate} />
       {entries.length === 0 && <DayPlaceholder status={week.status} pastDate={pastDate} onRetry={retry} />}
     </>
   );
