@@ -21,7 +21,7 @@ export function DataUseSection({ importText }: { importText: string }) {
         <ListRow
           icon={Sparkles}
           title="Used by the AI coach"
-          subtitle={role === 'client' ? 'Only if you later buy your own plan' : 'While Smart Features are on'}
+          subtitle={role === 'client' ? 'Only later, on your own plan' : 'While Smart Features are on'}
         />
       )}
     </ListSection>

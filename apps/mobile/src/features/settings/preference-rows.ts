@@ -18,6 +18,6 @@ const JOURNAL_DISCLOSURE =
 /** A client's consent also covers the AI coach, because it still applies after the coach link ends. */
 export const AI_CONSENT_TEXTS: Record<Profile['role'], string> = {
   journaler: `${PHOTO_DISCLOSURE} When you write to the AI coach, ${JOURNAL_DISCLOSURE}`,
-  client: `${PHOTO_DISCLOSURE} If you later buy your own plan and write to its AI coach, ${JOURNAL_DISCLOSURE}`,
+  client: `${PHOTO_DISCLOSURE} If you later use the AI coach on your own plan, ${JOURNAL_DISCLOSURE}`,
   coach: PHOTO_DISCLOSURE,
 };
