@@ -5,6 +5,7 @@ import {
   WATER_GOAL_RANGE_ML,
   type ChallengeTemplate,
 } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -16,7 +17,6 @@ import { IconCircle } from '../../ui/icon-circle.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/theme.ts';
-import { createYupResolver } from '../../ui/yup-resolver.ts';
 import { convertToDeviceTime } from '../journal/entry-time.ts';
 import { TimeChip } from '../journal/forms/time-chip.tsx';
 import { useGuardedClose } from '../journal/forms/use-guarded-close.ts';
@@ -43,7 +43,7 @@ function StartChallengeForm({ template }: { template: ChallengeTemplate }) {
   const { name, instructions, icon, tone } = TEMPLATE_APPEARANCES[template];
   const [startTime, setStartTime] = useState(() => convertToDeviceTime(clock.getCurrentTime()));
   const { control, handleSubmit, formState } = useForm({
-    resolver: createYupResolver(formSchema),
+    resolver: yupResolver(formSchema),
     defaultValues: { template, title: template === 'custom' ? '' : name, waterGoalMl: null },
   });
   const closeForm = useGuardedClose(formState.isDirty);

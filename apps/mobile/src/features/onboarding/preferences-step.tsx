@@ -1,9 +1,9 @@
 import { profileChangesSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useRouter } from 'expo-router';
 import { Controller, useForm } from 'react-hook-form';
 import { Button } from '../../ui/button.tsx';
 import { ListSection, SwitchRow } from '../../ui/list.tsx';
-import { createYupResolver } from '../../ui/yup-resolver.ts';
 import { EmailNotice } from '../account/details/email-notice.tsx';
 import { NameField } from '../account/details/name-field.tsx';
 import { useProfile } from '../account/use-profile.ts';
@@ -25,7 +25,7 @@ export function PreferencesStep() {
   const saveProfile = useSaveProfile();
   const signOut = useSignOut();
   const { control, handleSubmit } = useForm({
-    resolver: createYupResolver(preferencesSchema),
+    resolver: yupResolver(preferencesSchema),
     defaultValues: { displayName, showMacros, smartFeaturesEnabled },
   });
 

@@ -1,4 +1,5 @@
 import { emailChangeSchema, normalizeEmail, signInSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useRouter } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useForm, useWatch } from 'react-hook-form';
@@ -6,7 +7,6 @@ import { Button } from '../../../ui/button.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { BackHeader } from '../../../ui/header.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { EmailField } from '../../auth/fields/email-field.tsx';
 import { PasswordField } from '../../auth/fields/password-field.tsx';
 import { getRefusalMessage, RequestFailure } from '../../auth/fields/request-failure.tsx';
@@ -37,7 +37,7 @@ function EmailForm() {
   const { email, isEmailConfirmed } = useProfile();
   const change = useCredentialChange('changeEmail');
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: createYupResolver(isEmailConfirmed ? signInSchema : emailChangeSchema),
+    resolver: yupResolver(isEmailConfirmed ? signInSchema : emailChangeSchema),
     defaultValues: { email: email ?? '', password: '' },
   });
   const typedEmail = useWatch({ control, name: 'email' });

@@ -1,8 +1,8 @@
 import { profileChangesSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../../ui/button.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
-import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { useGuardedClose } from '../../journal/forms/use-guarded-close.ts';
 import { useProfile } from '../use-profile.ts';
 import { useSaveProfile } from '../use-save-profile.ts';
@@ -14,7 +14,7 @@ export function NameScreen() {
   const { displayName } = useProfile();
   const saveProfile = useSaveProfile();
   const { control, formState, handleSubmit } = useForm({
-    resolver: createYupResolver(nameFormSchema),
+    resolver: yupResolver(nameFormSchema),
     defaultValues: { displayName },
   });
   const close = useGuardedClose(formState.isDirty);

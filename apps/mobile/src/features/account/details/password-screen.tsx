@@ -1,4 +1,5 @@
 import { passwordChangeSchema, passwordSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -13,7 +14,6 @@ import { Text } from '../../../ui/text.tsx';
 import { radius, sizes, spacing } from '../../../ui/theme.ts';
 import { useShowToast } from '../../../ui/toast.tsx';
 import { useGoBack } from '../../../ui/use-go-back.ts';
-import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { PasswordField } from '../../auth/fields/password-field.tsx';
 import { getRefusalMessage, RequestFailure } from '../../auth/fields/request-failure.tsx';
 import { useCredentialChange, usePasswordStatus, useRequestConfirmationMail } from './queries.ts';
@@ -52,7 +52,7 @@ function PasswordForm({ isCurrentPasswordRequired }: { isCurrentPasswordRequired
   const change = useCredentialChange('changePassword');
   const mailRequest = useRequestConfirmationMail();
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: createYupResolver(isCurrentPasswordRequired ? schemaWithCurrentPassword : passwordChangeSchema),
+    resolver: yupResolver(isCurrentPasswordRequired ? schemaWithCurrentPassword : passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
 

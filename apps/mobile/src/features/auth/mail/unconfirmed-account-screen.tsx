@@ -1,4 +1,5 @@
 import { signInSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDependencies } from '../../../dependencies/app-dependencies.ts';
@@ -9,7 +10,6 @@ import { Introduction } from '../../../ui/introduction.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
-import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { PasswordField } from '../fields/password-field.tsx';
 import { RequestFailure } from '../fields/request-failure.tsx';
 import { useMailSignIn, type MailSignInInput } from '../queries.ts';
@@ -22,7 +22,7 @@ export function UnconfirmedAccountScreen({ credential }: { credential: MailSignI
   const signIn = useMailSignIn();
   const newAccount = useMailSignIn();
   const { control, handleSubmit } = useForm({
-    resolver: createYupResolver(passwordFormSchema),
+    resolver: yupResolver(passwordFormSchema),
     defaultValues: { password: '' },
   });
 

@@ -1,4 +1,5 @@
 import { normalizeEmail, signUpSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useController, useForm } from 'react-hook-form';
@@ -7,7 +8,6 @@ import { BackHeader } from '../../../ui/header.tsx';
 import { Introduction } from '../../../ui/introduction.tsx';
 import { ListSection, SwitchRow } from '../../../ui/list.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { usePendingInviteCode } from '../../human-coaching/join/pending-invite-code.tsx';
 import { PendingInviteNotice } from '../../human-coaching/join/pending-invite-notice.tsx';
 import { LegalLinks } from '../../settings/legal-links.tsx';
@@ -28,7 +28,7 @@ export function CreateAccountScreen() {
   const signUp = useSignUp();
   const mailRequest = useRequestSignInMail();
   const { control, clearErrors, getValues, handleSubmit, setFocus, trigger } = useForm({
-    resolver: createYupResolver(signUpSchema),
+    resolver: yupResolver(signUpSchema),
     defaultValues: { email, password: '', role: 'journaler' },
   });
   const { field: roleField } = useController({ control, name: 'role' });

@@ -1,4 +1,5 @@
 import { normalizeEmail, signInSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,6 @@ import { Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { sizes, spacing } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
-import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { InviteCodeLink } from '../../human-coaching/join/invite-code-link.tsx';
 import { EmailField } from '../fields/email-field.tsx';
 import { PasswordField } from '../fields/password-field.tsx';
@@ -35,7 +35,7 @@ export function WelcomeScreen() {
   const signIn = useSignIn();
   const mailRequest = useRequestSignInMail();
   const { control, clearErrors, getValues, handleSubmit, setFocus, trigger } = useForm({
-    resolver: createYupResolver(signInSchema),
+    resolver: yupResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
 

@@ -1,4 +1,5 @@
 import { MAX_DISPLAY_NAME_LENGTH, newInviteSchema, type Invite } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useRouter } from 'expo-router';
 import Gift from 'lucide-react-native/icons/gift';
 import { Controller, useForm } from 'react-hook-form';
@@ -11,7 +12,6 @@ import { FormTextField } from '../../../ui/form-text-field.tsx';
 import { ListSection, SwitchRow } from '../../../ui/list.tsx';
 import { Notice } from '../../../ui/notice.tsx';
 import { spacing } from '../../../ui/theme.ts';
-import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { PlanRow } from '../../billing/plan-row.tsx';
 import { useEntitlement } from '../../billing/queries.ts';
 import { useCreateInvite } from './queries.ts';
@@ -23,7 +23,7 @@ export function NewInviteForm({ onCreated }: { onCreated: (invite: Invite) => vo
   const freeSeatCount = seats ? Math.max(0, seats.seatCount - seats.usedSeatCount) : 0;
   const creation = useCreateInvite();
   const { control, handleSubmit } = useForm({
-    resolver: createYupResolver(newInviteSchema),
+    resolver: yupResolver(newInviteSchema),
     defaultValues: { label: '', coversBilling: true },
   });
 

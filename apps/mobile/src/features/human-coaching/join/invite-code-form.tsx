@@ -1,4 +1,5 @@
 import { INVITE_CODE_LENGTH, inviteCodeInputSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useForm } from 'react-hook-form';
 import { getErrorText } from '../../../api/error-text.ts';
@@ -7,14 +8,13 @@ import { FormTextField } from '../../../ui/form-text-field.tsx';
 import { BackHeader } from '../../../ui/header.tsx';
 import { Introduction } from '../../../ui/introduction.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { useValidateInviteCode } from './queries.ts';
 
 /** A screen that asks for a code, and calls `onValidCode` once the server has accepted it. */
 export function InviteCodeForm({ onValidCode }: { onValidCode: (code: string) => void }) {
   const validation = useValidateInviteCode();
   const { control, handleSubmit } = useForm({
-    resolver: createYupResolver(inviteCodeInputSchema),
+    resolver: yupResolver(inviteCodeInputSchema),
     defaultValues: { code: '' },
   });
   const submitCode = handleSubmit(({ code }) =>

@@ -1,11 +1,11 @@
 import { coachMessageBodySchema, MAX_TEXT_LENGTH } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../../ui/button.tsx';
 import { FieldError } from '../../../ui/field-error.tsx';
 import { FormTextField } from '../../../ui/form-text-field.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
-import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { useJournalWeek } from '../../journal/data/queries.ts';
 import { useGuardedClose } from '../../journal/forms/use-guarded-close.ts';
 import { PhotoCachePolicyContext } from '../../journal/meal-photo.tsx';
@@ -20,7 +20,7 @@ export function CommentScreen() {
   const entry = useJournalWeek(date, clientId).entries.find(({ id }) => id === entryId);
   const sending = useSendMessage();
   const { control, handleSubmit, formState } = useForm({
-    resolver: createYupResolver(coachMessageBodySchema),
+    resolver: yupResolver(coachMessageBodySchema),
     defaultValues: { body: '' },
   });
   const closeSheet = useGuardedClose(formState.isDirty);

@@ -1,4 +1,5 @@
 import { DEFAULT_ENERGY_RATING, moodFieldsSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import { FormTextField } from '../../../ui/form-text-field.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
-import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { SharingSwitch } from '../../human-coaching/sharing/sharing-switch.tsx';
 import { createTextOptions, ENERGY_OPTIONS } from '../labels.ts';
 import { EntryFormLoader, type EntryFormProps } from './entry-form-loader.tsx';
@@ -27,7 +27,7 @@ export function MoodScreen() {
 function MoodForm({ entry, pastDate }: EntryFormProps<'mood'>) {
   const { time, setTime, resolveTime, isTimeEdited } = useEntryTime(entry, pastDate);
   const { control, handleSubmit, formState } = useForm({
-    resolver: createYupResolver(moodFieldsSchema),
+    resolver: yupResolver(moodFieldsSchema),
     mode: 'onChange',
     defaultValues: {
       moodRating: entry?.moodRating,

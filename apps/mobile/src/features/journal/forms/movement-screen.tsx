@@ -1,11 +1,11 @@
 import { MINUTE_MS, MOVEMENT_RANGE_MINUTES, movementFieldsSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { formatCount, formatDuration } from '../../../format/text.ts';
 import { SingleChoiceChips } from '../../../ui/chip-group.tsx';
 import { NumberField } from '../../../ui/number-field.tsx';
 import { spacing } from '../../../ui/theme.ts';
-import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { EntryFormLoader, type EntryFormProps } from './entry-form-loader.tsx';
 import { EntrySheet } from './entry-sheet.tsx';
 import { SuggestionField } from './suggestion-field.tsx';
@@ -28,7 +28,7 @@ export function MovementScreen() {
 function MovementForm({ entry, pastDate }: EntryFormProps<'movement'>) {
   const { time, setTime, resolveTime, isTimeEdited } = useEntryTime(entry, pastDate);
   const { control, handleSubmit, formState } = useForm({
-    resolver: createYupResolver(movementFieldsSchema),
+    resolver: yupResolver(movementFieldsSchema),
     mode: 'onChange',
     defaultValues: { kind: entry?.kind ?? DEFAULT_KIND, durationMinutes: entry?.durationMinutes },
   });

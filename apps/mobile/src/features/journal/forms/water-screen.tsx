@@ -1,4 +1,5 @@
 import { convertVolumeToMl, WATER_RANGE_ML, waterFieldsSchema } from '@food-journal/core';
+import { yupResolver } from '@hookform/resolvers/yup';
 import CupSoda from 'lucide-react-native/icons/cup-soda';
 import GlassWater from 'lucide-react-native/icons/glass-water';
 import Milk from 'lucide-react-native/icons/milk';
@@ -9,7 +10,6 @@ import { TouchableCard } from '../../../ui/card.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing } from '../../../ui/theme.ts';
-import { createYupResolver } from '../../../ui/yup-resolver.ts';
 import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
 import { useProfile } from '../../account/use-profile.ts';
 import { EntryFormLoader, type EntryFormProps } from './entry-form-loader.tsx';
@@ -35,7 +35,7 @@ function WaterForm({ entry, pastDate }: EntryFormProps<'water'>) {
   const hasLargeText = useHasLargeText();
   const { time, setTime, resolveTime, isTimeEdited } = useEntryTime(entry, pastDate);
   const { control, handleSubmit, formState } = useForm({
-    resolver: createYupResolver(waterFieldsSchema),
+    resolver: yupResolver(waterFieldsSchema),
     mode: 'onChange',
     defaultValues: entry && { volumeMl: entry.volumeMl },
   });
