@@ -29,7 +29,7 @@ export function preventLineBreaks(phrase: string): string {
   return phrase.replace(/ /g, NO_BREAK_SPACE);
 }
 
-/** Joins the non-empty parts with a middle dot. */
+/** Joins the non-empty parts with a middle dot, which never starts a line. */
 export function joinDetails(parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(`${NO_BREAK_SPACE}· `);
 }

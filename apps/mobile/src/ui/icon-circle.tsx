@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon.tsx';
 import { getToneColors, radius, useColors, type Tone } from './theme.ts';
 
-const CIRCLE_SIZES = { sm: 32, md: 40, lg: 44, xl: 72 };
+export const CIRCLE_SIZES = { sm: 32, md: 40, lg: 44, xl: 72 };
 const ICON_SIZES = { sm: 'sm', md: 'md', lg: 'md', xl: 'xl' } as const;
 
 export type CircleSize = keyof typeof CIRCLE_SIZES;

@@ -6,11 +6,10 @@ import { Button } from '../../ui/button.tsx';
 import { BackHeader } from '../../ui/header.tsx';
 import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { CardSkeletons } from '../../ui/skeleton.tsx';
 import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 import { confirmDataRemoval, confirmDisconnection } from '../integrations/confirm-disconnection.ts';
 import { DataUseSection } from '../integrations/data-use-section.tsx';
-import { IntegrationSummary } from '../integrations/integration-summary.tsx';
+import { IntegrationSkeleton, IntegrationSummary } from '../integrations/integration-summary.tsx';
 import { useConnectStrap, useDisconnectStrap, useStrapIntegration } from './queries.ts';
 import { STRAP_NAME, useStrapText } from './use-strap-text.ts';
 
@@ -33,7 +32,7 @@ export function StrapScreen() {
         <QueryFallback
           status={getLoadStatus(query)}
           subject="your strap’s status"
-          skeleton={<CardSkeletons heights={[220, 220]} />}
+          skeleton={<IntegrationSkeleton />}
           onRetry={query.refetch}
         />
       )}

@@ -59,7 +59,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.screenMargin,
-    paddingTop: spacing.sm,
     paddingBottom: spacing.xxl,
   },
   header: { gap: spacing.md },

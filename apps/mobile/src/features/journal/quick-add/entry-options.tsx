@@ -11,6 +11,7 @@ import { Icon } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { spacing, useColors } from '../../../ui/theme.ts';
 import { useHasLargeText } from '../../../ui/use-has-large-text.ts';
+import { useIsCompactWindow } from '../../../ui/use-is-compact-window.ts';
 import { ENTRY_APPEARANCES } from '../labels.ts';
 
 const FORM_TYPES = ['mood', 'water', 'movement', 'sleep'] as const;
@@ -25,6 +26,8 @@ interface EntryOptionsProps {
 export function EntryOptions({ canRecognize, isImportingPhoto, onPickPhoto, onOpenForm }: EntryOptionsProps) {
   const colors = useColors();
   const hasLargeText = useHasLargeText();
+  // In a compact window a quarter of the row is too narrow for the longest label.
+  const isCompactWindow = useIsCompactWindow();
   const photoCaption = canRecognize ? 'We name what’s on the plate' : 'Saved without any analysis';
   return (
     <>
@@ -75,7 +78,11 @@ export function EntryOptions({ canRecognize, isImportingPhoto, onPickPhoto, onOp
               key={type}
               isDisabled={isImportingPhoto}
               onPress={() => onOpenForm(type)}
-              style={[styles.formOption, hasLargeText && styles.fullRow]}
+              style={[
+                styles.formOption,
+                !isCompactWindow && styles.equalWidth,
+                hasLargeText && styles.fullRow,
+              ]}
             >
               <IconCircle icon={icon} tone={tone} size="lg" />
               <Text variant="labelStrong" numberOfLines={1} adjustsFontSizeToFit>
@@ -125,5 +132,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: 0,
   },
+  equalWidth: { flexBasis: 0 },
   fullRow: { minWidth: '100%', flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },
 });

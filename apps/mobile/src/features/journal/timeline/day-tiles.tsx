@@ -76,7 +76,7 @@ function Tile({ type, total, onPress, children }: TileProps) {
   const cardProps = {
     tone: type,
     'aria-label': `${label}: ${total ?? 'nothing logged'}`,
-    style: [styles.card, hasLargeText && styles.fullRowCard],
+    style: styles.card,
   };
   const content = (
     <>
@@ -112,13 +112,6 @@ const styles = StyleSheet.create({
   tile: { flex: 1 },
   fullRowTile: { width: '100%' },
   card: { gap: 2, paddingVertical: 10, paddingLeft: spacing.md, paddingRight: 0 },
-  fullRowCard: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    paddingRight: spacing.xxxl,
-  },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   addButton: {
     position: 'absolute',

@@ -29,6 +29,19 @@ test('shows an entry from another time zone at its original date and time', asyn
   expect(await screen.findByText('21:00')).toBeOnTheScreen();
 });
 
+test('a day change replaces the timeline', async () => {
+  const user = await createUser();
+  await user.createEntry('movement', { kind: 'Rowing', occurredAt: '2027-01-13T09:00:00.000Z' });
+  await user.createEntry('movement', { kind: 'Cycling', occurredAt: '2027-01-14T09:00:00.000Z' });
+  await renderApp({ user });
+  await screen.findByText(/Cycling/);
+
+  await pressButton('Previous day');
+
+  expect(screen.getByText(/Rowing/)).toBeVisible();
+  expect(screen.queryByText(/Cycling/)).toBeNull();
+});
+
 test('logs water on the new date after resuming past midnight', async () => {
   const clock = createTestClock('2027-01-13T23:50:00.000Z');
   const { user } = await renderApp({ dependencies: { ...createTestDependencies(), clock } });
