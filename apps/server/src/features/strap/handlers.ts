@@ -16,6 +16,7 @@ import {
   type StrapConnection,
 } from './queries.ts';
 import { StrapAuthorizationError, type StrapSource, type StrapTokens } from './strap-source.ts';
+import { getSyncStart } from './sync-strap.ts';
 import { encryptTokens } from './token-encryption.ts';
 
 // 6 bytes are 8 base64 characters, the length of `state` that WHOOP documents.
@@ -71,7 +72,8 @@ export async function connectStrap(
 
   return runInTransaction(context, async (transactionContext) => {
     await lockConnection(transactionContext.database, userId);
-    await detachStrapEntries(transactionContext.database, userId);
+    const firstSyncStart = getSyncStart(null, context.clock.getCurrentTime());
+    await detachStrapEntries(transactionContext.database, userId, firstSyncStart);
     return startSync(transactionContext, {
       userId,
       encryptedTokens: encryptTokens(config.secretKey, userId, tokens),

@@ -31,8 +31,7 @@ export async function hasStrapEntries(database: Database, userId: string): Promi
   const rows = await database
     .select({ id: entries.id })
     .from(entries)
-    // The externalId condition lets the query use the partial index on the source.
-    .where(and(buildStrapCondition(userId), isNotNull(entries.externalId)))
+    .where(buildStrapCondition(userId))
     .limit(1);
   return rows.length > 0;
 }
@@ -42,14 +41,29 @@ export async function deleteStrapEntries(database: Database, userId: string): Pr
   await database.delete(entries).where(buildStrapCondition(userId));
 }
 
-/** Exempts the user's strap entries from later syncs, which can come from another strap account. */
-export async function detachStrapEntries(database: Database, userId: string): Promise<void> {
-  const entryIds = database.select({ id: entries.id }).from(entries).where(buildStrapCondition(userId));
+/**
+ * Exempts the user's strap entries from later syncs, which can come from another strap account.
+ * `since` is the earliest time that such a sync reads.
+ */
+export async function detachStrapEntries(database: Database, userId: string, since: Date): Promise<void> {
+  const entryIds = database
+    .select({ id: entries.id })
+    .from(entries)
+    .where(and(buildStrapCondition(userId), buildSinceCondition(since)));
   await database.delete(strapImports).where(inArray(strapImports.entryId, entryIds));
 }
 
 function buildStrapCondition(userId: string): SQL | undefined {
-  return and(eq(entries.userId, userId), eq(entries.source, 'strap'));
+  // The externalId condition lets a query use the partial index on the source.
+  return and(eq(entries.userId, userId), eq(entries.source, 'strap'), isNotNull(entries.externalId));
+}
+
+function buildSinceCondition(since: Date): SQL | undefined {
+  return and(
+    // The date bound lets a query use the timeline index.
+    gte(entries.localDate, addDays(getLocalDate(since.toISOString(), 0), -1)),
+    gte(entries.occurredAt, since.toISOString()),
+  );
 }
 
 /** The lock makes a concurrent edit either exclude its entry here or wait for this transaction. */
@@ -66,12 +80,7 @@ async function deleteMissingEntries(database: Database, userId: string, external
   const missingRows = await lockUneditedEntries(
     database,
     userId,
-    and(
-      // The date bound lets the query use the timeline index.
-      gte(entries.localDate, addDays(getLocalDate(since.toISOString(), 0), -1)),
-      gte(entries.occurredAt, since.toISOString()),
-      notInArray(entries.externalId, externalIds),
-    ),
+    and(buildSinceCondition(since), notInArray(entries.externalId, externalIds)),
   );
   const missingIds = missingRows.map((row) => row.id);
   await database.delete(entries).where(inArray(entries.id, missingIds));

@@ -21,7 +21,7 @@ export async function syncStrap(dependencies: ServerDependencies, userId: string
   const connection = await findConnection(database, userId);
   if (strapSource === null || !isConnectionActive(connection)) return;
 
-  const since = getSyncStart(connection, clock.getCurrentTime());
+  const since = getSyncStart(connection.lastSyncAt, clock.getCurrentTime());
   const records = await callWithAccessToken(dependencies, strapSource, connection, (accessToken) =>
     strapSource.listRecords(accessToken, since),
   );
@@ -47,7 +47,7 @@ function isSyncSuperseded(initial: StrapConnection, current: StrapConnection): b
   return current.syncRequestedAt !== initial.syncRequestedAt || current.lastSyncAt !== initial.lastSyncAt;
 }
 
-function getSyncStart({ lastSyncAt }: StrapConnection, currentTime: Date): Date {
+export function getSyncStart(lastSyncAt: string | null, currentTime: Date): Date {
   const earliestTimeMs = currentTime.getTime() - MAX_HISTORY_MS;
   return new Date(
     lastSyncAt === null ? earliestTimeMs : Math.max(earliestTimeMs, Date.parse(lastSyncAt) - OVERLAP_MS),
