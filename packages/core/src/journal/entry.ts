@@ -13,6 +13,8 @@ export type MealReason = (typeof MEAL_REASONS)[number];
 export type MealLocation = (typeof MEAL_LOCATIONS)[number];
 export type RecognitionStatus = (typeof RECOGNITION_STATUSES)[number];
 
+export const FIRST_REVISION = 1;
+
 export interface EntryBase {
   id: string;
   /** An ISO 8601 UTC instant. For movement and sleep, the start. */

@@ -1,12 +1,16 @@
-import { ENTRY_TYPES, filterEntriesByType, type Entry, type EntryType } from '@food-journal/core';
+import {
+  ENTRY_TYPES,
+  filterEntriesByType,
+  FIRST_REVISION,
+  type Entry,
+  type EntryType,
+} from '@food-journal/core';
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { definePreparedQuery, type Database } from '../../database/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { buildSearchVector } from './search/search-terms.ts';
 import { entries, entryTombstones, TABLES_BY_TYPE } from './tables.ts';
-
-const FIRST_REVISION = 1;
 
 export type EntryToInsert = Entry & { externalId?: string };
 

@@ -1,5 +1,12 @@
-import { compareEntries, isDateInRange, type DateRange, type Entry, type Journal } from '@food-journal/core';
-import { notifyManager, type QueryClient } from '@tanstack/react-query';
+import {
+  compareEntries,
+  FIRST_REVISION,
+  isDateInRange,
+  type DateRange,
+  type Entry,
+  type Journal,
+} from '@food-journal/core';
+import { notifyManager, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { createPersistedKey } from '../../../storage/query-persister.ts';
 
 const OWN_WEEKS_KEY = createPersistedKey('journal');
@@ -10,6 +17,10 @@ export const PERSISTED_DERIVED_FROM_JOURNAL_KEY = createPersistedKey(...DERIVED_
 
 export function getEntryQueryKey(entryId: string) {
   return ['entry', entryId] as const;
+}
+
+function getWeek(weekQueryKey: QueryKey): DateRange {
+  return weekQueryKey.at(-1) as DateRange;
 }
 
 /** Puts the server's responses to writes into the cached weeks and entries of the signed-in user. */
@@ -48,7 +59,7 @@ export class JournalCache {
 
   /** Ignores `entry` when a later revision is cached or the entry was deleted. */
   storeEntry(entry: Entry): Promise<void> {
-    return this.runWithoutReads(entry.id, () => {
+    return this.runWithoutReads(entry.id, entry, () => {
       const cachedEntries = [
         this.findEntry(entry.id),
         this.queryClient.getQueryData<Entry | null>(getEntryQueryKey(entry.id)),
@@ -62,7 +73,7 @@ export class JournalCache {
 
   removeEntry(entryId: string): Promise<void> {
     this.deletedIds.add(entryId);
-    return this.runWithoutReads(entryId, () => this.replaceEntry(entryId, null));
+    return this.runWithoutReads(entryId, null, () => this.replaceEntry(entryId, null));
   }
 
   /** Fetches the visible weeks again, after the server changed the journal by itself (an import, for example). */
@@ -73,16 +84,18 @@ export class JournalCache {
     await this.queryClient.invalidateQueries({ queryKey: OWN_WEEKS_KEY });
   }
 
-  /** A read that started before the write can lack it, so reads in flight are cancelled and then repeated. */
-  private async runWithoutReads(entryId: string, updateCache: () => void): Promise<void> {
+  /** A read that started before the write can lack it, so the affected reads are cancelled and then repeated. */
+  private async runWithoutReads(
+    entryId: string,
+    entry: Entry | null,
+    updateCache: () => void,
+  ): Promise<void> {
     const { queryClient } = this;
-    const weeksToRefetch = queryClient.getQueryCache().findAll({
-      queryKey: OWN_WEEKS_KEY,
-      predicate: (query) =>
-        query.state.fetchStatus !== 'idle' || (query.isActive() && query.state.data === undefined),
-    });
+    const weeksToRefetch = this.findAffectedWeeks(entryId, entry).filter(
+      (query) => query.state.fetchStatus !== 'idle' || (query.isActive() && query.state.data === undefined),
+    );
     await Promise.all([
-      queryClient.cancelQueries({ queryKey: OWN_WEEKS_KEY }),
+      queryClient.cancelQueries({ predicate: (query) => weeksToRefetch.includes(query) }),
       queryClient.cancelQueries({ queryKey: getEntryQueryKey(entryId) }),
     ]);
     updateCache();
@@ -91,6 +104,16 @@ export class JournalCache {
     const refetch = queryClient.refetchQueries({ predicate: (query) => weeksToRefetch.includes(query) });
     // A week without data cannot take the entry, which would disappear if it left the outbox before this read.
     if (weeksToRefetch.some((query) => query.isActive() && query.state.data === undefined)) await refetch;
+  }
+
+  /** The weeks that have the entry before or after the write: all of them when its previous date is unknown. */
+  private findAffectedWeeks(entryId: string, entry: Entry | null) {
+    const previousEntry = entry?.revision === FIRST_REVISION ? entry : this.findEntry(entryId);
+    const weekQueries = this.queryClient.getQueryCache().findAll({ queryKey: OWN_WEEKS_KEY });
+    if (previousEntry === undefined) return weekQueries;
+
+    const dates = [previousEntry.localDate, (entry ?? previousEntry).localDate];
+    return weekQueries.filter(({ queryKey }) => dates.some((date) => isDateInRange(date, getWeek(queryKey))));
   }
 
   private invalidateDerivedQueries(): void {
@@ -120,8 +143,6 @@ export class JournalCache {
   private listWeeks() {
     return this.queryClient
       .getQueriesData<Journal>({ queryKey: OWN_WEEKS_KEY })
-      .flatMap(([queryKey, journal]) =>
-        journal ? [{ queryKey, week: queryKey.at(-1) as DateRange, journal }] : [],
-      );
+      .flatMap(([queryKey, journal]) => (journal ? [{ queryKey, week: getWeek(queryKey), journal }] : []));
   }
 }

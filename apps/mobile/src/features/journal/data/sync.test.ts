@@ -171,6 +171,22 @@ test('an older read does not overwrite the response to a write', async () => {
   expect(phone.listEntries(TODAY)).toHaveLength(1);
 });
 
+test('a write does not cancel the read of another week', async () => {
+  const { network, user, phone } = await startPhone();
+  await user.createEntry('mood', { occurredAt: '2026-12-01T12:00:00.000Z' });
+  let deliverRead;
+  network.delayResponse = vi.fn().mockReturnValueOnce(new Promise((resolve) => (deliverRead = resolve)));
+  const otherWeekRead = phone.fetchWeek('2026-12-01');
+  await vi.waitFor(() => expect(network.delayResponse).toHaveBeenCalled(), { timeout: 30_000 });
+  await createEntry(phone.scope, WATER);
+  await phone.waitForOutbox();
+
+  deliverRead();
+  await otherWeekRead;
+
+  expect(phone.listEntries('2026-12-01')).toHaveLength(1);
+});
+
 describe('a rejected create', () => {
   async function createFutureMeal() {
     const { phone, user } = await startPhone();
