@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { addDays, getLocalDate, type Entry } from '@food-journal/core';
+import { addDays, DAY_MS, getLocalDate, type Entry } from '@food-journal/core';
 import { and, eq, gte, inArray, isNotNull, notInArray, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
@@ -46,10 +46,12 @@ export async function deleteStrapEntries(database: Database, userId: string): Pr
  * `since` is the earliest time that such a sync reads.
  */
 export async function detachStrapEntries(database: Database, userId: string, since: Date): Promise<void> {
+  // A sync also reads a record that starts before `since` and ends after it.
+  const earliestStart = new Date(since.getTime() - DAY_MS);
   const entryIds = database
     .select({ id: entries.id })
     .from(entries)
-    .where(and(buildStrapCondition(userId), buildSinceCondition(since)));
+    .where(and(buildStrapCondition(userId), buildSinceCondition(earliestStart)));
   await database.delete(strapImports).where(inArray(strapImports.entryId, entryIds));
 }
 

@@ -190,6 +190,18 @@ test('reconnecting to another strap account after a revoked grant keeps the entr
   expect(await user.listEntries()).toEqual([entry]);
 });
 
+test('a new connection does not change an earlier entry that spans the start of its import', async () => {
+  const { whoop, user, connectStrap } = await createStrapUser(server);
+  const record = createWhoopRecord({ start: '2026-07-18T18:00:00Z', end: '2026-07-18T22:00:00Z' });
+  whoop.sleeps = [record];
+  await connectStrap();
+  whoop.sleeps = [{ ...record, end: '2026-07-18T23:00:00Z' }];
+
+  await connectStrap();
+
+  expect(await user.listEntries({ from: '2026-07-18', to: '2026-07-18' })).toMatchObject([{ revision: 1 }]);
+});
+
 test('a sync that overlaps a reconnection does not shorten the new connection’s first import', async () => {
   const { whoop, user, authorizeStrap, connectStrap } = await createStrapUser(server);
   await connectStrap();

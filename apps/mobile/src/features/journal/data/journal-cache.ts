@@ -91,7 +91,7 @@ export class JournalCache {
     updateCache: () => void,
   ): Promise<void> {
     const { queryClient } = this;
-    const weeksToRefetch = this.findAffectedWeeks(entryId, entry).filter(
+    const weeksToRefetch = this.findAffectedWeeks(entry).filter(
       (query) => query.state.fetchStatus !== 'idle' || (query.isActive() && query.state.data === undefined),
     );
     await Promise.all([
@@ -106,13 +106,15 @@ export class JournalCache {
     if (weeksToRefetch.some((query) => query.isActive() && query.state.data === undefined)) await refetch;
   }
 
-  /** The weeks that have the entry before or after the write: all of them when its previous date is unknown. */
-  private findAffectedWeeks(entryId: string, entry: Entry | null) {
-    const previousEntry = entry?.revision === FIRST_REVISION ? entry : this.findEntry(entryId);
+  /** The weeks that have `entry` before or after the write. `entry` is `null` after a delete. */
+  private findAffectedWeeks(entry: Entry | null) {
     const weekQueries = this.queryClient.getQueryCache().findAll({ queryKey: OWN_WEEKS_KEY });
-    if (previousEntry === undefined) return weekQueries;
+    if (entry === null) return weekQueries;
+    const previousEntry = entry.revision === FIRST_REVISION ? entry : this.findEntry(entry.id);
+    // In a revision that this phone has not seen, another device can have moved the entry to any week.
+    if (previousEntry === undefined || entry.revision > previousEntry.revision + 1) return weekQueries;
 
-    const dates = [previousEntry.localDate, (entry ?? previousEntry).localDate];
+    const dates = [previousEntry.localDate, entry.localDate];
     return weekQueries.filter(({ queryKey }) => dates.some((date) => isDateInRange(date, getWeek(queryKey))));
   }
 

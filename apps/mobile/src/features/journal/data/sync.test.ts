@@ -25,6 +25,18 @@ async function startPhone(profile) {
   return { network, user, phone };
 }
 
+/** Resolves once the server has answered the read. The returned function delivers that response. */
+async function startDelayedRead({ network, phone }, localDate) {
+  let deliverResponse;
+  network.delayResponse = vi.fn().mockReturnValueOnce(new Promise((resolve) => (deliverResponse = resolve)));
+  const read = phone.fetchWeek(localDate);
+  await vi.waitFor(() => expect(network.delayResponse).toHaveBeenCalled(), { timeout: 30_000 });
+  return function finishRead() {
+    deliverResponse();
+    return read;
+  };
+}
+
 function listUploadUrls(network) {
   return network.requests.filter((request) => request.method === 'PUT').map((request) => request.url);
 }
@@ -158,15 +170,11 @@ test('a create whose response is lost gives one entry', async () => {
 
 test('an older read does not overwrite the response to a write', async () => {
   const { network, phone } = await startPhone();
-  let deliverRead;
-  network.delayResponse = vi.fn().mockReturnValueOnce(new Promise((resolve) => (deliverRead = resolve)));
-  const olderRead = phone.fetchWeek(TODAY);
-  await vi.waitFor(() => expect(network.delayResponse).toHaveBeenCalled(), { timeout: 30_000 });
+  const finishRead = await startDelayedRead({ network, phone }, TODAY);
   await createEntry(phone.scope, WATER);
   await phone.waitForOutbox();
 
-  deliverRead();
-  await olderRead;
+  await finishRead();
 
   expect(phone.listEntries(TODAY)).toHaveLength(1);
 });
@@ -174,15 +182,11 @@ test('an older read does not overwrite the response to a write', async () => {
 test('a write does not cancel the read of another week', async () => {
   const { network, user, phone } = await startPhone();
   await user.createEntry('mood', { occurredAt: '2026-12-01T12:00:00.000Z' });
-  let deliverRead;
-  network.delayResponse = vi.fn().mockReturnValueOnce(new Promise((resolve) => (deliverRead = resolve)));
-  const otherWeekRead = phone.fetchWeek('2026-12-01');
-  await vi.waitFor(() => expect(network.delayResponse).toHaveBeenCalled(), { timeout: 30_000 });
+  const finishRead = await startDelayedRead({ network, phone }, '2026-12-01');
   await createEntry(phone.scope, WATER);
   await phone.waitForOutbox();
 
-  deliverRead();
-  await otherWeekRead;
+  await finishRead();
 
   expect(phone.listEntries('2026-12-01')).toHaveLength(1);
 });
@@ -242,6 +246,20 @@ test('an entry that another device moved to a different week is found at its lat
   await phone.fetchWeek('2027-01-05');
 
   expect(phone.scope.journalCache.findEntry(id).localDate).toBe('2027-01-05');
+});
+
+test('an older read of the week to which another device moved an entry does not undo its deletion', async () => {
+  const { network, phone, user } = await startPhone();
+  const { id } = await user.createEntry('water');
+  await phone.fetchWeek(TODAY);
+  await user.callEndpoint('updateEntry', { id, occurredAt: '2027-01-05T12:00:00.000Z' });
+  const finishRead = await startDelayedRead({ network, phone }, '2027-01-05');
+  await undoCreateEntry(phone.scope, id);
+  await phone.waitForOutbox();
+
+  await finishRead();
+
+  expect(phone.listEntries('2027-01-05')).toEqual([]);
 });
 
 test('a photo meal that cannot be stored leaves no photo file', async () => {
