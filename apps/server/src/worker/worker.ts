@@ -39,8 +39,6 @@ async function superviseRunner(
       const runner = await run({
         ...createRunnerOptions(dependencies, pool),
         concurrency: CONCURRENT_JOB_COUNT,
-        // Without batching, a connection lost while recording a job's result is an unhandled rejection.
-        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
         parsedCronItems: parseCronItems(
           scheduledJobs.map((job) => ({ task: job.name, match: job.schedule })),
         ),
@@ -67,6 +65,9 @@ function createRunnerOptions(dependencies: ServerDependencies, pool: pg.Pool): R
   return {
     pgPool: pool,
     noHandleSignals: true,
+    // Without batching nothing awaits the write of a job's result: a runner can finish before it, and a lost
+    // connection is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(
       [...jobs, ...scheduledJobs].map((job) => [job.name, createTask(dependencies, job)]),
     ),
